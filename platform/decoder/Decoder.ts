@@ -1,0 +1,4 @@
+export interface Decoder {
+  /** Decodes a local audio file to mono samples at 16 kHz. Rejects for an empty or corrupt file. */
+  decodeAudio(uri: string): Promise<Float32Array>;
+}
