@@ -13,6 +13,7 @@ import type { Reminder } from './reminder/Reminder';
 import type { ShareSheet } from './sharing/ShareSheet';
 import type { KeyValueStore, SecureStore } from './storage/KeyValueStore';
 import type { Transcriber } from './transcriber/Transcriber';
+import type { Uploader } from './uploader/Uploader';
 
 export interface AppConfig {
   apiUrl: string;
@@ -24,6 +25,7 @@ export interface AppConfig {
 export interface Services {
   config: AppConfig;
   fetch: typeof fetch;
+  uploader: Uploader;
   identity: IdentityProvider;
   billing: Billing;
   recorder: Recorder;
