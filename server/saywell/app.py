@@ -1,0 +1,37 @@
+"""The application factory."""
+
+from flask import Flask
+from flask_smorest import Api
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from saywell.adapters import Adapters
+from saywell.api import create_api
+from saywell.auth.session import init_sessions
+from saywell.config import Settings
+from saywell.errors import register_error_handlers
+from saywell.extensions import init_extensions
+from saywell.tasks import init_celery
+from saywell.wallet import routes as wallet_routes
+
+MAX_BODY_BYTES = 64 * 1024  # The audio upload route sets its own limit.
+
+
+def create_app(settings: Settings, adapters: Adapters) -> Flask:
+    app = Flask("saywell", static_folder=None)
+    app.config.update(SECRET_KEY=settings.secret_key, MAX_CONTENT_LENGTH=MAX_BODY_BYTES)
+    app.extensions.update(settings=settings, adapters=adapters)
+    if proxy_count := settings.trusted_proxy_count:
+        app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+
+    init_extensions(app, settings)
+    init_celery(app, settings)
+    init_sessions(app)
+    register_routes(app)
+    register_error_handlers(app)
+    return app
+
+
+def register_routes(app: Flask) -> Api:
+    api = create_api(app)
+    api.register_blueprint(wallet_routes.blueprint)
+    return api

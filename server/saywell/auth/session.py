@@ -1,0 +1,61 @@
+"""Session tokens and the signed-in user of the current request."""
+
+import time
+import uuid
+from datetime import timedelta
+from typing import cast
+
+from flask import Flask, Response, g, request
+from flask_jwt_extended import JWTManager, create_access_token, get_jwt, verify_jwt_in_request
+from flask_jwt_extended.exceptions import JWTExtendedException
+from jwt import PyJWTError
+
+from saywell.accounts.models import User
+from saywell.database import db
+from saywell.errors import InvalidSessionError
+
+SESSION_LIFETIME = timedelta(days=60)
+SESSION_RENEWAL_AGE = timedelta(days=1)
+RENEWAL_HEADER = "X-Session-Token"
+
+
+def init_sessions(app: Flask) -> None:
+    app.config.update(JWT_ACCESS_TOKEN_EXPIRES=SESSION_LIFETIME, JWT_DECODE_LEEWAY=5)
+    JWTManager(app)
+    app.after_request(renew_session)
+
+
+def create_session_token(user_id: uuid.UUID) -> str:
+    return create_access_token(str(user_id))
+
+
+def authenticate_request() -> None:
+    if request.method == "OPTIONS":
+        return
+    try:
+        verify_jwt_in_request()
+    except (JWTExtendedException, PyJWTError) as error:
+        raise InvalidSessionError from error
+    g.user_id = uuid.UUID(get_jwt()["sub"])
+    get_current_user()
+
+
+def get_current_user_id() -> uuid.UUID:
+    return cast(uuid.UUID, g.user_id)
+
+
+def get_current_user() -> User:
+    """Load the signed-in user, once per request. A deleted account's session is invalid."""
+    if "user" not in g:
+        g.user = db.session.get(User, get_current_user_id())
+    if g.user is None:
+        raise InvalidSessionError
+    return cast(User, g.user)
+
+
+def renew_session(response: Response) -> Response:
+    if "user_id" in g and response.status_code < 400:
+        token_age_sec = time.time() - get_jwt()["iat"]
+        if token_age_sec >= SESSION_RENEWAL_AGE.total_seconds():
+            response.headers[RENEWAL_HEADER] = create_session_token(get_current_user_id())
+    return response

@@ -1,0 +1,48 @@
+"""Settings, read from environment variables of the same name in upper case."""
+
+from typing import cast
+
+from flask import current_app
+from pydantic import Field
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_SECRET_LENGTH = 32
+
+
+class Settings(BaseSettings):
+    """What `create_app` needs, whichever adapters it is given."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
+    redis_url: str = Field(pattern=r"^rediss?://", repr=False)
+    secret_key: str = Field(min_length=MIN_SECRET_LENGTH, repr=False)
+    encryption_key: str = Field(min_length=MIN_SECRET_LENGTH, repr=False)
+
+    database_pool_size: int = Field(default=10, ge=1)
+    redis_key_prefix: str = "saywell:"
+    trusted_proxy_count: int = Field(default=0, ge=0)
+    rate_limit_enabled: bool = True
+    sentry_dsn: str | None = Field(default=None, repr=False)
+    sentry_environment: str = "production"
+
+    mail_server: str = "localhost"
+    mail_port: int = 587
+    mail_use_tls: bool = True
+    mail_username: str | None = None
+    mail_password: str | None = Field(default=None, repr=False)
+    mail_default_sender: str | None = None
+
+
+class ProductionSettings(Settings):
+    """Adds the credentials of the real adapters. A field without a default is mandatory."""
+
+    apple_bundle_id: str
+    apple_team_id: str
+    apple_sign_in_key_id: str
+    apple_sign_in_private_key: str = Field(repr=False)
+    google_client_id: str
+
+
+def get_settings() -> Settings:
+    return cast(Settings, current_app.extensions["settings"])
