@@ -1,0 +1,69 @@
+import { createWordSet, INTERJECTIONS } from '@/analysis/text/lexicon';
+import { isSentenceEnd } from '@/analysis/text/tokenize';
+import type { Token } from '@/analysis/types';
+
+/** The neighbours of a filler candidate. A word in another sentence is the empty string. */
+export interface WordContext {
+  previous: string;
+  secondPrevious: string;
+  next: string;
+  secondNext: string;
+  /** Up to `LOOKBEHIND_WORD_COUNT` earlier words of the sentence, nearest first. */
+  precedingWords: string[];
+  hasPunctuationBefore: boolean;
+  hasPunctuationAfter: boolean;
+  /** True when only interjections and fillers precede the candidate in its sentence. */
+  isSentenceInitial: boolean;
+  /** True when no word near the candidate has punctuation, so its absence is no evidence. */
+  isUnpunctuated: boolean;
+}
+
+const LOOKBEHIND_WORD_COUNT = 16;
+const PUNCTUATION_WINDOW_WORD_COUNT = 40;
+const SENTENCE_OPENERS = createWordSet(
+  INTERJECTIONS,
+  'so like right anyways hi hello hey basically arre arey अरे',
+);
+
+function collectPrecedingWords(tokens: Token[], startIndex: number): string[] {
+  const words: string[] = [];
+  const firstIndex = Math.max(0, startIndex - LOOKBEHIND_WORD_COUNT);
+  for (let index = startIndex - 1; index >= firstIndex && !isSentenceEnd(tokens[index]); index--) {
+    words.push(tokens[index].normalized);
+  }
+  return words;
+}
+
+function getWordAfter(tokens: Token[], index: number): string {
+  return index + 1 < tokens.length && !isSentenceEnd(tokens[index])
+    ? tokens[index + 1].normalized
+    : '';
+}
+
+function hasPunctuationNear(tokens: Token[], index: number): boolean {
+  const firstIndex = Math.max(0, index - PUNCTUATION_WINDOW_WORD_COUNT);
+  return tokens
+    .slice(firstIndex, index + PUNCTUATION_WINDOW_WORD_COUNT)
+    .some((token) => token.trailingPunctuation !== '' && token.trailingPunctuation !== '-');
+}
+
+/** Describes the surroundings of tokens `startIndex` (inclusive) to `endIndex` (exclusive). */
+export function createWordContext(
+  tokens: Token[],
+  startIndex: number,
+  endIndex: number,
+): WordContext {
+  const precedingWords = collectPrecedingWords(tokens, startIndex);
+  const next = getWordAfter(tokens, endIndex - 1);
+  return {
+    previous: precedingWords[0] ?? '',
+    secondPrevious: precedingWords[1] ?? '',
+    next,
+    secondNext: next === '' ? '' : getWordAfter(tokens, endIndex),
+    precedingWords,
+    hasPunctuationBefore: startIndex > 0 && tokens[startIndex - 1].trailingPunctuation !== '',
+    hasPunctuationAfter: tokens[endIndex - 1].trailingPunctuation !== '',
+    isSentenceInitial: precedingWords.every((word) => SENTENCE_OPENERS.has(word)),
+    isUnpunctuated: !hasPunctuationNear(tokens, startIndex),
+  };
+}
