@@ -1,0 +1,88 @@
+import { estimateWordSpans } from '@/analysis/alignment/estimatedWords';
+import { matchTimedWords } from '@/analysis/alignment/timedWords';
+import { extractFeatures } from '@/analysis/audio/features';
+import { detectFilledPauses } from '@/analysis/audio/filledPauses';
+import { ANALYSIS_SAMPLE_RATE, FRAMES_PER_SEC, MIN_PAUSE_DURATION_SEC } from '@/analysis/constants';
+import { countFillers, isHesitation } from '@/analysis/fillerCounts';
+import { computePaceSeries } from '@/analysis/pace';
+import { measureProsody, measureWordProsody } from '@/analysis/prosody';
+import { Scheduler } from '@/analysis/scheduler';
+import {
+  convertToFrames,
+  convertToTimeSpan,
+  countFrames,
+  findGaps,
+  mergeSpans,
+} from '@/analysis/spans';
+import { computeSum, roundTo } from '@/analysis/statistics';
+import { detectFillers } from '@/analysis/text/fillers';
+import { tokenizeTranscript } from '@/analysis/text/tokenize';
+import type { Analysis, AnalysisInput } from '@/analysis/types';
+import { computeWaveformPeaks } from '@/analysis/waveform';
+
+const MIN_SPEECH_SEC = 5;
+
+/** Measures one take, yielding to the event loop as it works. */
+export async function analyzeTake(input: AnalysisInput): Promise<Analysis> {
+  const { samples, language } = input;
+  const scheduler = new Scheduler();
+  const [features, transcript] = await Promise.all([
+    extractFeatures(samples, scheduler),
+    input.transcript,
+  ]);
+  const { baseline, ...prosody } = await measureProsody(features, scheduler);
+  const speechRuns = mergeSpans(features.sounds, convertToFrames(MIN_PAUSE_DURATION_SEC));
+  const pauses = findGaps(speechRuns);
+  const filledPauses = detectFilledPauses(features);
+
+  const tokens = transcript ? tokenizeTranscript(transcript.text) : [];
+  const hasWords = tokens.length > 0;
+  const fillerMatches = detectFillers(tokens, language);
+  await scheduler.yieldIfDue();
+  const timedSpans = transcript?.words
+    ? matchTimedWords(tokens, transcript.words, features.frameCount)
+    : null;
+  const wordSpans = timedSpans ?? estimateWordSpans(tokens, features);
+  const words = await scheduler.map(wordSpans, (span, index) => ({
+    ...tokens[index],
+    ...convertToTimeSpan(span),
+    ...measureWordProsody(features, baseline, span),
+  }));
+  const counts = countFillers(
+    fillerMatches,
+    Math.max(0, filledPauses.length - fillerMatches.filter(isHesitation).length),
+  );
+
+  const durationSec = samples.length / ANALYSIS_SAMPLE_RATE;
+  const speechSec = computeSum(speechRuns.map(countFrames)) / FRAMES_PER_SEC;
+  const speechExtent = {
+    start: speechRuns[0]?.start ?? 0,
+    end: speechRuns[speechRuns.length - 1]?.end ?? 0,
+  };
+  return {
+    language,
+    durationSec,
+    speechSec,
+    hasEnoughSpeech: speechSec >= MIN_SPEECH_SEC,
+    metrics: {
+      wpm:
+        hasWords && features.frameCount > 0 ? roundTo((tokens.length * 60) / durationSec, 1) : null,
+      pauseCount: pauses.length,
+      longestPauseSec: Math.max(0, ...pauses.map(countFrames)) / FRAMES_PER_SEC,
+      energyDb: roundTo(features.rmsDb, 1),
+      fillerCount: hasWords ? counts.fillerCount : null,
+      fillers: counts.fillers,
+    },
+    pauses: pauses.map(convertToTimeSpan),
+    speechRuns: speechRuns.map(convertToTimeSpan),
+    filledPauses: filledPauses.map(convertToTimeSpan),
+    isUmCountEstimated: counts.isUmCountEstimated,
+    transcript: transcript && hasWords ? transcript.text : null,
+    words,
+    hasWordTimings: timedSpans !== null,
+    fillerMatches,
+    paceSeries: computePaceSeries(wordSpans, speechExtent),
+    ...prosody,
+    waveformPeaks: computeWaveformPeaks(samples),
+  };
+}
