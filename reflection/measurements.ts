@@ -1,0 +1,104 @@
+import type { Analysis, FillerMatch, TimeSpan } from '@/analysis/types';
+
+import { computeMedianBetween, getDurationSec } from './statistics';
+
+export type MeasurementName =
+  | 'durationSec'
+  | 'wpm'
+  | 'openingPaceRatio'
+  | 'pausesPerMin'
+  | 'longestPauseSec'
+  | 'fillersPerMin'
+  | 'umsPerMin'
+  | 'hedgesPerMin'
+  | 'restartsPerMin'
+  | 'energyRangeDb'
+  | 'endingLevelDb'
+  | 'pitchRangeSemitones';
+
+/** A key is absent when the take does not support that measurement. */
+export type Measurements = Partial<Record<MeasurementName, number>>;
+
+export const OPENING_DURATION_SEC = 15;
+export const ENDING_DURATION_SEC = 8;
+/** A lower rate means that recognition missed most of the speech. */
+const MIN_PLAUSIBLE_WPM = 40;
+/** The um detector has false positives, so a lower count or rate is weak evidence. */
+const MIN_UM_COUNT = 6;
+const MIN_UMS_PER_MIN = 5;
+
+export function isFilledPause(filler: string): boolean {
+  return filler === 'um' || filler === 'uh';
+}
+
+/** Filler uses other than um and uh. */
+export function getWordFillers(analysis: Analysis): FillerMatch[] {
+  return analysis.fillerMatches.filter(({ filler }) => !isFilledPause(filler));
+}
+
+/** The take without its leading and trailing silence. */
+export function getSpeechSpan({ speechRuns, durationSec }: Analysis): TimeSpan {
+  return {
+    startSec: speechRuns[0]?.startSec ?? 0,
+    endSec: speechRuns[speechRuns.length - 1]?.endSec ?? durationSec,
+  };
+}
+
+function measureUmsPerMin({ metrics, filledPauses, durationSec }: Analysis): number | undefined {
+  const mergedCount = (metrics.fillers.um ?? 0) + (metrics.fillers.uh ?? 0);
+  const umCount = Math.max(mergedCount, filledPauses.length);
+  const umsPerMin = umCount / (durationSec / 60);
+  return umCount >= MIN_UM_COUNT && umsPerMin >= MIN_UMS_PER_MIN ? umsPerMin : undefined;
+}
+
+/** Level of the last seconds of speech relative to the speech before them. */
+function measureEndingLevelDb(analysis: Analysis): number | undefined {
+  const span = getSpeechSpan(analysis);
+  if (getDurationSec(span) < 3 * ENDING_DURATION_SEC) return undefined;
+  const boundarySec = span.endSec - ENDING_DURATION_SEC;
+  const endingDb = computeMedianBetween(analysis.energySeries, boundarySec, span.endSec);
+  const earlierDb = computeMedianBetween(analysis.energySeries, span.startSec, boundarySec);
+  return endingDb === undefined || earlierDb === undefined ? undefined : endingDb - earlierDb;
+}
+
+/** Word rate of the opening divided by the word rate after it. Needs real word timings. */
+function measureOpeningPaceRatio(analysis: Analysis): number | undefined {
+  const span = getSpeechSpan(analysis);
+  const remainderSec = getDurationSec(span) - OPENING_DURATION_SEC;
+  if (!analysis.hasWordTimings || remainderSec < 2 * OPENING_DURATION_SEC) return undefined;
+  const boundarySec = span.startSec + OPENING_DURATION_SEC;
+  const openingCount = analysis.words.filter(({ startSec }) => startSec < boundarySec).length;
+  const remainderCount = analysis.words.length - openingCount;
+  return openingCount / OPENING_DURATION_SEC / (remainderCount / remainderSec);
+}
+
+function measureTranscript(analysis: Analysis): Measurements {
+  const { wpm } = analysis.metrics;
+  if (wpm === null || wpm < MIN_PLAUSIBLE_WPM) return {};
+  const durationMin = analysis.durationSec / 60;
+  return {
+    wpm,
+    openingPaceRatio: measureOpeningPaceRatio(analysis),
+    fillersPerMin: getWordFillers(analysis).length / durationMin,
+  };
+}
+
+/** Returns the finite measurements of a take; none when it holds too little speech. */
+export function measureTake(analysis: Analysis): Record<string, number> {
+  if (!analysis.hasEnoughSpeech) return {};
+  const measurements: Measurements = {
+    durationSec: analysis.durationSec,
+    pausesPerMin: analysis.metrics.pauseCount / (getDurationSec(getSpeechSpan(analysis)) / 60),
+    longestPauseSec: analysis.metrics.longestPauseSec,
+    umsPerMin: measureUmsPerMin(analysis),
+    energyRangeDb: analysis.energyRangeDb,
+    endingLevelDb: measureEndingLevelDb(analysis),
+    pitchRangeSemitones: analysis.pitchRangeSemitones ?? undefined,
+    ...measureTranscript(analysis),
+  };
+  return Object.fromEntries(
+    Object.entries(measurements)
+      .filter(([, value]) => Number.isFinite(value))
+      .map(([name, value]) => [name, Math.round(value * 100) / 100]),
+  );
+}
