@@ -4,14 +4,20 @@ from flask import Flask
 from flask_smorest import Api
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from saywell import health
+from saywell.accounts import routes as account_routes
 from saywell.adapters import Adapters
 from saywell.api import create_api
+from saywell.auth import routes as auth_routes
 from saywell.auth.session import init_sessions
 from saywell.config import Settings
+from saywell.error_reporting import init_error_reporting
 from saywell.errors import register_error_handlers
 from saywell.extensions import init_extensions
+from saywell.logs import init_request_logging
 from saywell.tasks import init_celery
 from saywell.wallet import routes as wallet_routes
+from saywell.wallet.stream import init_stream_hub
 
 MAX_BODY_BYTES = 64 * 1024  # The audio upload route sets its own limit.
 
@@ -23,7 +29,10 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     if proxy_count := settings.trusted_proxy_count:
         app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
 
+    init_error_reporting(settings)
+    init_request_logging(app)
     init_extensions(app, settings)
+    init_stream_hub(app, settings)
     init_celery(app, settings)
     init_sessions(app)
     register_routes(app)
@@ -33,5 +42,8 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
 
 def register_routes(app: Flask) -> Api:
     api = create_api(app)
+    api.register_blueprint(health.blueprint)
+    api.register_blueprint(auth_routes.blueprint)
+    api.register_blueprint(account_routes.blueprint)
     api.register_blueprint(wallet_routes.blueprint)
     return api

@@ -1,6 +1,6 @@
 """Settings, read from environment variables of the same name in upper case."""
 
-from typing import cast
+from typing import Literal, cast
 
 from flask import current_app
 from pydantic import Field
@@ -23,6 +23,7 @@ class Settings(BaseSettings):
     redis_key_prefix: str = "saywell:"
     trusted_proxy_count: int = Field(default=0, ge=0)
     rate_limit_enabled: bool = True
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
     sentry_dsn: str | None = Field(default=None, repr=False)
     sentry_environment: str = "production"
 

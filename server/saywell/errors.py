@@ -6,12 +6,12 @@ from http import HTTPStatus
 from typing import Any
 
 from flask import Flask, Response, jsonify
+from redis import RedisError
 from sqlalchemy import exc as database_errors
 from werkzeug.exceptions import HTTPException
 
 logger = logging.getLogger(__name__)
 
-UNAVAILABLE_MESSAGE = "Saywell is busy right now. Please try again in a moment."
 DEFAULT_HTTP_ERROR = ("bad_request", "That request couldn’t be read.")
 HTTP_ERRORS: dict[int, tuple[str, str]] = {
     403: ("forbidden", "That isn’t available to this account."),
@@ -23,7 +23,7 @@ HTTP_ERRORS: dict[int, tuple[str, str]] = {
     422: ("invalid_request", "Some of that information isn’t valid."),
     429: ("rate_limited", "That’s a lot at once. Please try again in a moment."),
     500: ("internal_error", "Something went wrong on our side. Please try again."),
-    503: ("unavailable", UNAVAILABLE_MESSAGE),
+    503: ("unavailable", "Saywell is busy right now. Please try again in a moment."),
 }
 
 
@@ -78,13 +78,13 @@ def handle_http_error(error: HTTPException) -> Response:
     return response
 
 
-def handle_database_outage(error: Exception) -> Response:
-    logger.error("Database unavailable: %s", type(error).__name__)
+def handle_outage(error: Exception) -> Response:
+    logger.error("PostgreSQL or Redis unavailable: %s", type(error).__name__)
     return build_error_response(503, *HTTP_ERRORS[503])
 
 
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(HTTPException, handle_http_error)
-    app.register_error_handler(database_errors.OperationalError, handle_database_outage)
-    app.register_error_handler(database_errors.TimeoutError, handle_database_outage)
+    for error_type in (database_errors.OperationalError, database_errors.TimeoutError, RedisError):
+        app.register_error_handler(error_type, handle_outage)

@@ -17,7 +17,9 @@ logger = logging.getLogger(__name__)
 TASK_TIME_LIMIT_SEC = 600
 
 # Periodic task name -> interval in seconds.
-PERIODIC_TASKS: dict[str, int] = {}
+PERIODIC_TASKS: dict[str, int] = {
+    "saywell.auth.tasks.revoke_apple_tokens": 300,
+}
 
 
 def init_celery(app: Flask, settings: Settings) -> Celery:

@@ -3,7 +3,7 @@ import uuid
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import select
+from sqlalchemy import ForeignKey, select
 from sqlalchemy.orm import Mapped, mapped_column
 
 from saywell.database import Base, db, get_utc_now
@@ -44,6 +44,17 @@ class User(Base):
     # The handle of the next share. It is redrawn after each one, so takes cannot be linked.
     anon_handle: Mapped[str] = mapped_column(default=generate_anon_handle)
     encrypted_apple_token: Mapped[bytes | None]
+
+
+class HistoryDeletion(Base):
+    """The idempotency key of a completed history deletion."""
+
+    __tablename__ = "history_deletions"
+
+    user_id: Mapped[uuid.UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    idempotency_key: Mapped[uuid.UUID] = mapped_column(primary_key=True)
 
 
 def lock_user(user_id: uuid.UUID) -> User:

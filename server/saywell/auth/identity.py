@@ -2,6 +2,9 @@
 
 from typing import Protocol
 
+CLOCK_SKEW_SEC = 60
+PROVIDER_TIMEOUT_SEC = 5
+
 
 class InvalidIdentityError(Exception):
     """The provider did not issue this token to this app, or it has expired."""

@@ -2,10 +2,11 @@
 
 import time
 import uuid
+from collections.abc import Callable
 from datetime import timedelta
-from typing import cast
+from typing import Any, TypeVar, cast
 
-from flask import Flask, Response, g, request
+from flask import Flask, Response, current_app, g, request
 from flask_jwt_extended import JWTManager, create_access_token, get_jwt, verify_jwt_in_request
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
@@ -17,6 +18,8 @@ from saywell.errors import InvalidSessionError
 SESSION_LIFETIME = timedelta(days=60)
 SESSION_RENEWAL_AGE = timedelta(days=1)
 RENEWAL_HEADER = "X-Session-Token"
+
+View = TypeVar("View", bound=Callable[..., Any])
 
 
 def init_sessions(app: Flask) -> None:
@@ -37,7 +40,14 @@ def authenticate_request() -> None:
     except (JWTExtendedException, PyJWTError) as error:
         raise InvalidSessionError from error
     g.user_id = uuid.UUID(get_jwt()["sub"])
-    get_current_user()
+    if not hasattr(current_app.view_functions[str(request.endpoint)], "skips_user_lookup"):
+        get_current_user()
+
+
+def skip_user_lookup(view: View) -> View:
+    """Mark a view whose own query raises InvalidSessionError when the account is deleted."""
+    view.skips_user_lookup = True  # type: ignore[attr-defined]
+    return view
 
 
 def get_current_user_id() -> uuid.UUID:
