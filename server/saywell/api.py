@@ -4,9 +4,16 @@ from typing import Any
 
 from flask import Flask
 from flask_smorest import Api, Blueprint
+from pydantic.alias_generators import to_snake
 
 from saywell.auth.session import authenticate_request
 from saywell.schemas import ErrorSchema
+
+
+def rename_path_parameters(_endpoint: str | None, values: dict[str, Any]) -> None:
+    """Pass a rule's `<uuid:takeId>`, which names it in the OpenAPI file, as `take_id`."""
+    for name in list(values):
+        values[to_snake(name)] = values.pop(name)
 
 
 class AuthenticatedBlueprint(Blueprint):  # type: ignore[misc]
@@ -14,6 +21,7 @@ class AuthenticatedBlueprint(Blueprint):  # type: ignore[misc]
 
     def __init__(self, name: str, import_name: str, **options: Any) -> None:
         super().__init__(name, import_name, **options)
+        self.url_value_preprocessor(rename_path_parameters)
         self.before_request(authenticate_request)
 
 
