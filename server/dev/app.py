@@ -7,11 +7,13 @@ from flask import Flask
 from flask_cors import CORS
 
 from dev.identity import FakeIdentityProvider
+from dev.store_verifier import create_fake_store_verifiers
 from saywell.adapters import Adapters
 from saywell.app import create_app
 from saywell.auth.session import RENEWAL_HEADER
 from saywell.config import Settings
 from saywell.database import parse_database_url
+from saywell.reflections.writers.factory import create_reflection_writer
 
 DEFAULT_DATABASE_URL = "postgresql:///saywell_dev"
 DEFAULT_REDIS_URL = "redis://127.0.0.1:6379/0"
@@ -39,6 +41,8 @@ def create_dev_adapters() -> Adapters:
     return Adapters(
         apple_identity=FakeIdentityProvider(),
         google_identity=FakeIdentityProvider(),
+        store_verifiers=create_fake_store_verifiers(),
+        reflection_writer=create_reflection_writer(load_dev_settings()),
     )
 
 

@@ -10,11 +10,13 @@ from saywell.adapters import Adapters
 from saywell.api import create_api
 from saywell.auth import routes as auth_routes
 from saywell.auth.session import init_sessions
+from saywell.billing import routes as billing_routes
 from saywell.config import Settings
 from saywell.error_reporting import init_error_reporting
 from saywell.errors import register_error_handlers
 from saywell.extensions import init_extensions
 from saywell.logs import init_request_logging
+from saywell.reflections import routes as reflection_routes
 from saywell.tasks import init_celery
 from saywell.wallet import routes as wallet_routes
 from saywell.wallet.stream import init_stream_hub
@@ -46,4 +48,6 @@ def register_routes(app: Flask) -> Api:
     api.register_blueprint(auth_routes.blueprint)
     api.register_blueprint(account_routes.blueprint)
     api.register_blueprint(wallet_routes.blueprint)
+    api.register_blueprint(billing_routes.blueprint)
+    api.register_blueprint(reflection_routes.blueprint)
     return api

@@ -27,6 +27,11 @@ class Settings(BaseSettings):
     sentry_dsn: str | None = Field(default=None, repr=False)
     sentry_environment: str = "production"
 
+    # Without a URL, the built-in writer writes cloud reflections.
+    language_model_url: str | None = Field(default=None, pattern=r"^https?://")
+    language_model_name: str = "default"
+    language_model_api_key: str | None = Field(default=None, repr=False)
+
     mail_server: str = "localhost"
     mail_port: int = 587
     mail_use_tls: bool = True
@@ -43,6 +48,13 @@ class ProductionSettings(Settings):
     apple_sign_in_key_id: str
     apple_sign_in_private_key: str = Field(repr=False)
     google_client_id: str
+
+    # A store without credentials answers store_unavailable.
+    app_store_issuer_id: str | None = None
+    app_store_key_id: str | None = None
+    app_store_private_key: str | None = Field(default=None, repr=False)
+    google_play_package_name: str | None = None
+    google_play_service_account: dict[str, str] | None = Field(default=None, repr=False)
 
 
 def get_settings() -> Settings:

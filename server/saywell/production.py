@@ -7,8 +7,10 @@ from saywell.adapters import Adapters
 from saywell.app import create_app
 from saywell.auth.apple import AppleIdentityProvider
 from saywell.auth.google import GoogleIdentityProvider
+from saywell.billing.stores.factory import create_store_verifiers
 from saywell.config import ProductionSettings
 from saywell.logs import configure_logging
+from saywell.reflections.writers.factory import create_reflection_writer
 
 
 def load_production_settings() -> ProductionSettings:
@@ -32,6 +34,8 @@ def create_production_adapters(settings: ProductionSettings) -> Adapters:
             private_key=settings.apple_sign_in_private_key,
         ),
         google_identity=GoogleIdentityProvider(settings.google_client_id),
+        store_verifiers=create_store_verifiers(settings),
+        reflection_writer=create_reflection_writer(settings),
     )
 
 

@@ -19,6 +19,8 @@ TASK_TIME_LIMIT_SEC = 600
 # Periodic task name -> interval in seconds.
 PERIODIC_TASKS: dict[str, int] = {
     "saywell.auth.tasks.revoke_apple_tokens": 300,
+    "saywell.billing.tasks.recheck_purchases": 60,
+    "saywell.billing.tasks.recheck_refunded_purchases": 3600,
 }
 
 

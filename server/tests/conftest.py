@@ -15,11 +15,13 @@ from sqlalchemy import create_engine
 from dev.app import load_dev_settings
 from dev.databases import create_temporary_database
 from dev.identity import FakeIdentityProvider
+from dev.store_verifier import create_fake_store_verifiers
 from saywell.accounts.models import User
 from saywell.adapters import Adapters
 from saywell.app import create_app
 from saywell.config import Settings
 from saywell.database import Base, db, parse_database_url
+from saywell.reflections.writers.builtin.writer import BuiltinWriter
 from tests.clients import IsolatedClient, create_client
 from tests.factories import create_user
 
@@ -55,6 +57,8 @@ def adapters(request: pytest.FixtureRequest) -> Adapters:
     return Adapters(
         apple_identity=request.getfixturevalue("apple_identity"),
         google_identity=FakeIdentityProvider(),
+        store_verifiers=create_fake_store_verifiers(),
+        reflection_writer=BuiltinWriter(),
     )
 
 

@@ -1,0 +1,17 @@
+"""Word tokenisation for English, romanised Hindi and Devanagari text."""
+
+import re
+import unicodedata
+
+# `\w` excludes combining marks, which Devanagari uses for its vowels.
+_LETTER = r"[\w\u0300-\u036f\u0900-\u0963\u0966-\u097f]"
+WORD_PATTERN = re.compile(rf"[$₹£€]?{_LETTER}+(?:(?:['’-]|(?<=\d)[.,:](?=\d)){_LETTER}+)*%?")
+
+
+def normalise_word(word: str) -> str:
+    return unicodedata.normalize("NFKC", word).casefold().replace("’", "'")
+
+
+def split_words(text: str) -> list[str]:
+    """Return the normalised words of `text`."""
+    return [normalise_word(word) for word in WORD_PATTERN.findall(text)]

@@ -1,0 +1,273 @@
+"""The phrases that signal each rhetorical move, in English and Hindi.
+
+`explicit` cues are precise enough to tell the speaker that the move was made. `possible` cues are
+not, but they stop the writer from saying that the move is missing.
+"""
+
+import enum
+import re
+from dataclasses import dataclass
+
+from saywell.prompts.pool import PromptKind
+from saywell.reflections.writers.builtin.transcript import compile_cues
+
+
+class Move(enum.Enum):
+    CLAIM = enum.auto()
+    REASON = enum.auto()
+    EXAMPLE = enum.auto()
+    ASK = enum.auto()
+    COUNTERPOINT = enum.auto()
+    CONCLUSION = enum.auto()
+    STEPS = enum.auto()
+    ANALOGY = enum.auto()
+    PITFALL = enum.auto()
+    NEED = enum.auto()
+    OFFER = enum.auto()
+    BENEFIT = enum.auto()
+    SETTING = enum.auto()
+    TURN = enum.auto()
+    FEELING = enum.auto()
+    ENDING = enum.auto()
+
+
+# In the order in which a listener expects them.
+EXPECTED_MOVES = {
+    PromptKind.PERSUADE: (Move.CLAIM, Move.REASON, Move.EXAMPLE, Move.ASK),
+    PromptKind.ARGUE: (Move.CLAIM, Move.REASON, Move.EXAMPLE, Move.COUNTERPOINT, Move.CONCLUSION),
+    PromptKind.TEACH: (Move.STEPS, Move.EXAMPLE, Move.PITFALL, Move.CONCLUSION),
+    PromptKind.PITCH: (Move.NEED, Move.OFFER, Move.BENEFIT, Move.ASK),
+    PromptKind.TELL: (Move.SETTING, Move.TURN, Move.FEELING, Move.ENDING),
+}
+
+
+@dataclass(frozen=True)
+class MoveCues:
+    explicit: re.Pattern[str]
+    possible: re.Pattern[str]
+    # The range of positions, as fractions of the words, in which a cue counts.
+    earliest_position: float = 0.0
+    latest_position: float = 1.0
+
+
+NUMBER = (
+    r"(?:[$₹£€]?\d\S*|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|fifteen"
+    r"|(?:twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety)(?:-\S+)?|hundred|thousand)"
+)
+_WHEN = (
+    r"last (?:year|month|week|weekend|summer|winter|night|diwali|\w{3,6}day)",
+    rf"(?:{NUMBER}|a|a few|a couple of|many|some) (?:years?|months?|weeks?|days) (?:ago|back)",
+    rf"when i was (?:{NUMBER}|a|in|at|about|young|little)",
+    r"ek baar (?:main|maine|mere|meri|hum)|pichh?le (?:saal|mahine|hafte)|saal pehle",
+    r"एक बार (?:मैं|मैंने|मेरे|मेरी|हम)|पिछले (?:साल|महीने|हफ्ते|हफ़्ते)|साल पहले",
+)
+_EMOTION = (
+    r"(?:nervous|scared|afraid|terrified|embarrassed|ashamed|proud|relieved|angry|furious|excited"
+    r"|shocked|guilty|lonely|helpless|grateful|happy|sad|worried|upset|stupid|awful|terrible)"
+)
+
+CUES_BY_MOVE = {
+    Move.CLAIM: MoveCues(
+        compile_cues(
+            r"i (?:really |strongly |honestly |firmly |do )?believe|in my (?:opinion|view)",
+            r"my (?:answer|view|position|pick|choice|vote) is",
+            r"i(?:'d| would) (?:choose|pick|rather)",
+            r"(?:you|we|everyone|everybody|people) (?:really |all )?(?:should|ought to|must)",
+            r"i (?:think|feel) (?:\S+ ){1,7}(?:should|better|best|worth|matters?|wrong|important)",
+            r"i (?:prefer|disagree|recommend)|matters more|is better than|are better than",
+            r"mujhe lagta hai|mere (?:hisaab|hisab|khayal) se|mera man+a hai|\S+n[aie] chahiye",
+            r"मुझे लगता है|मेरे (?:हिसाब|ख्याल) से|मेरा मानना है|\S+न[ाीे] चाहिए",
+        ),
+        compile_cues(
+            r"i (?:\S+ )?(?:think|feel|say|want|agree|love)|i'd|should(?:n't)?|need to|have to",
+            r"better|best|worth|for me|let's|^(?:yes|no)|chahiye|behtar|चाहिए|बेहतर",
+        ),
+    ),
+    Move.REASON: MoveCues(
+        compile_cues(
+            r"because|(?:the|one|another|my) (?:\S+ )?reason (?:is|why)",
+            r"k(?:yu|yo|yun|yon)ki|wajah (?:yeh? )?hai|क्योंकि|क्यूंकि|वजह (?:यह |ये )?है",
+        ),
+        compile_cues(
+            r"since|reasons?|why|means|so that|therefore|due to|cause|that way|^(?:first|second)",
+            r"so (?:you|we|it|they)|is+i?liye|wajah|taaki|इसलिए|इसीलिए|वजह|ताकि",
+        ),
+    ),
+    Move.EXAMPLE: MoveCues(
+        compile_cues(
+            r"for (?:example|instance)|let's say|^(?:imagine|suppose|say you)|i remember",
+            r"maan (?:lo|lijiye)|example ke liye|jaise ki|मान (?:लो|लीजिए)|उदाहरण के लिए|जैसे कि",
+            *_WHEN,
+        ),
+        compile_cues(
+            r"such as|example|imagine|picture|once|one time|yesterday|ago|when i|like a|think of",
+            r"my (?:\S+ )?(?:friend|brother|sister|mother|mom|mum|father|dad|cousin|colleague)",
+            r"i (?:was|had|went|saw|tried|used to)|jaise|maine|जैसे|मैंने",
+            NUMBER,
+        ),
+    ),
+    Move.ASK: MoveCues(
+        compile_cues(
+            r"i(?:'m| am) asking|i (?:ask|urge|invite) you|i(?:'d like| want| need) you to|my ask",
+            r"^(?:please|let's|just try|try|join|give (?:it|me|us)|sign up|come|will you|can we)",
+            r"(?:try|shuru|start) (?:karo|kijiye)|(?:karke|kar ke) dekh(?:o|iye)",
+            r"करके (?:देखो|देखिए)|(?:शुरू|ट्राई|कोशिश) (?:करो|कीजिए)",
+        ),
+        compile_cues(
+            r"try|please|ask(?:ing)?|tomorrow|today|tonight|this week(?:end)?|next time|join|let's",
+            r"(?:can|could|would|will) you|you should|all i need|^(?:start|go|take|give|call|book)",
+            r"karo|\S+iye|aaj|kal|करो|\S+िए|आज|कल",
+        ),
+        earliest_position=0.55,
+    ),
+    Move.COUNTERPOINT: MoveCues(
+        compile_cues(
+            r"(?:some|many|other) people (?:\S+ )?(?:say|think|argue|feel|believe|prefer|worry)",
+            r"you (?:might|may|could) (?:say|think|argue|worry)|on the other hand|to be fair",
+            r"i (?:admit|accept)|admittedly|it's true that|critics|i know (?:some|what you)",
+            r"log (?:kehte|kahte|bolte|sochte|kahenge)|d(?:u|oo)sri taraf",
+            r"लोग (?:कहते|बोलते|सोचते|कहेंगे)|दूसरी तरफ",
+        ),
+        compile_cues(
+            r"although|though|however|of course|granted|other side|people say|downside|whereas",
+            r"^(?:sure|yes|while)|i (?:agree|understand)|halanki|maana|हालांकि|माना",
+        ),
+    ),
+    Move.CONCLUSION: MoveCues(
+        compile_cues(
+            r"(?:that's|that is|this is) why|in (?:short|conclusion|summary)|to (?:sum|recap)",
+            r"bottom line|the (?:main|key) (?:thing|point)|(?:so|just) remember|^remember",
+            r"is+i?liye|yaad rakh(?:o|na|iye)|इसलिए|इसीलिए|याद (?:रखो|रखना|रखिए)",
+        ),
+        compile_cues(
+            r"so|overall|therefore|in the end|that's how|finally|for me|remember|toh|तो",
+        ),
+        earliest_position=0.75,
+    ),
+    Move.STEPS: MoveCues(
+        compile_cues(
+            r"^first(?:ly)?|first (?:step|you)|step (?:one|1)|^(?:start|begin) (?:by|with)",
+            r"sabse pe?a?hle|सबसे पहले",
+        ),
+        compile_cues(r"first|second|next|then|after that|steps?|pehle|phir|baad|पहले|फिर|बाद"),
+        latest_position=0.7,
+    ),
+    Move.ANALOGY: MoveCues(
+        compile_cues(
+            r"think of (?:\S+ ){1,3}(?:as|like)|(?:works|a bit|exactly|is just) like (?:a|an)",
+            r"the same way (?:that|you|a)|ki tarah|की तरह",
+        ),
+        compile_cues(r"like|jaise|जैसे"),
+    ),
+    Move.PITFALL: MoveCues(
+        compile_cues(
+            r"(?:common|biggest|usual|one|the) mistake|be careful|watch out|^(?:don't|never|avoid)",
+            r"make sure|the trick is|dhyan rakh(?:o|na|iye)|galti|ध्यान (?:रखो|रखना|रखिए)|गलती",
+        ),
+        compile_cues(
+            r"don't|do not|never|avoid|mistakes?|wrong|otherwise|careful|too|mat|warna|मत"
+        ),
+    ),
+    Move.NEED: MoveCues(
+        compile_cues(
+            r"(?:the|a|our|biggest|real) problem|struggles? (?:to|with)|tired of|frustrat\S+",
+            r"(?:we|you|people|they) (?:\S+ )?(?:waste|lose)|(?:is|gets|are) (?:wasted|thrown)",
+            r"problem (?:yeh? )?hai|dikkat|pareshani|दिक्कत|परेशानी|समस्या",
+        ),
+        compile_cues(
+            r"problems?|issues?|needs?|hard|difficult|can't|no|nobody|never|too|every|wast\S+",
+            r"right now|have you ever|looking for|nahin?|mushkil|नहीं|मुश्किल",
+        ),
+        latest_position=0.7,
+    ),
+    Move.OFFER: MoveCues(
+        compile_cues(
+            r"(?:my|our|the) (?:idea|solution|proposal|plan|fix) is|i(?:'m| am)? propos(?:e|ing)",
+            r"(?:i|we)(?:'ve| have)? (?:built|created|designed)|what if we|i (?:suggest|recommend)",
+            r"what i bring|(?:mera|hamara) (?:idea|plan|solution)|(?:मेरा|हमारा) (?:आइडिया|सुझाव)",
+        ),
+        compile_cues(
+            r"idea|solution|plan|offer|called|introduc\S+|here's|let's|should|app|service|product",
+            r"(?:i|we) (?:can|will|would|could|want|am)|i'm|i'll|we'll|i'd|hum|हम",
+        ),
+    ),
+    Move.BENEFIT: MoveCues(
+        compile_cues(
+            r"(?:would|will|can|could|it|that|this|you|we)(?:'d|'ll)? saves?",
+            r"(?:which|that|this) means (?:you|we)|so (?:that )?you (?:can|never|don't)",
+            r"you(?:'ll| will)? (?:get|gain) (?:a|an|more|your)|the benefit",
+            r"fa+yda|bach(?:ega|egi|enge)|फायदा|फ़ायदा|बचेगा|बचेंगे",
+        ),
+        compile_cues(
+            r"sav\S+|helps?|faster|cheaper|easier|better|more|less|fewer|benefits?|free|means",
+            r"you(?:'ll| can| will| get)|aasa+n|sasta|आसान|सस्ता",
+        ),
+    ),
+    Move.SETTING: MoveCues(
+        compile_cues(
+            *_WHEN,
+            r"in (?:19|20)\d\d|it was (?:my first|a \S+ (?:morning|evening|night|day|afternoon))",
+            r"(?:in|on|during) my (?:first|second|final|last) (?:year|day|week|job|month)",
+            r"jab main|bachpan mein|जब मैं|बचपन में",
+        ),
+        compile_cues(
+            r"when|once|ago|was|were|years?|day|morning|night|college|school|tha|thi|था|थी|थे",
+        ),
+        latest_position=0.35,
+    ),
+    Move.TURN: MoveCues(
+        compile_cues(
+            r"suddenly|all of a sudden|out of nowhere|but then|that's when|that was when",
+            r"(?:it )?turn(?:ed|s) out|to my surprise|then i reali[sz]ed|until one",
+            r"^(?:then )?one day",
+            r"achanak|tabhi|lekin phir|ek din|अचानक|तभी|लेकिन फिर|एक दिन",
+        ),
+        compile_cues(r"but|until|however|reali[sz]ed|instead|except|lekin|par|magar|लेकिन|मगर"),
+        earliest_position=0.1,
+        latest_position=0.85,
+    ),
+    Move.FEELING: MoveCues(
+        compile_cues(
+            rf"i (?:was|felt|got) (?:so |really |very |completely |a bit )?{_EMOTION}",
+            r"i (?:panicked|froze|cried)|my (?:heart|hands|stomach) (?:was|were|sank|dropped)",
+            r"dar (?:lag|gaya|gayi)|ghabra|sharam|khushi hui|डर (?:लग|गया|गई)|घबरा|शर्म|खुशी हुई",
+        ),
+        compile_cues(
+            rf"{_EMOTION}|felt|feel\S*|laugh\S*|cr(?:y|ied|ying)|lov\S+|hat\S+|smil\S+|panic\S*",
+            r"laga|khush|gussa|लगा|खुश|गुस्सा",
+        ),
+    ),
+    Move.ENDING: MoveCues(
+        compile_cues(
+            r"since (?:then|that day)|ever since|from (?:that day|then on)|to this day|in the end",
+            r"i (?:learned|learnt)|taught me|looking back",
+            r"us din (?:se|ke baad)|tab se|maine seekha|aaj bhi|उस दिन (?:से|के बाद)|तब से|मैंने सीखा",
+        ),
+        compile_cues(
+            r"now|still|today|finally|eventually|lesson|reali[sz]ed|never|always|ab|aaj|अब|आज",
+        ),
+        earliest_position=0.65,
+    ),
+}
+
+HEDGE_CUES = compile_cues(r"maybe|i guess|probably|i suppose|i don't know|perhaps|shayad|शायद")
+PREAMBLE_CUES = compile_cues(
+    r"(?:i'm|i am) (?:going to|gonna) (?:talk|speak) about|i (?:want|would like) to talk about",
+    r"that's a (?:good|great|tough|hard|interesting) question|(?:my|today's) topic is|let me think",
+)
+TRAILING_CUES = compile_cues(
+    r"(?:so|and) yeah|yeah that's (?:about |pretty much )?(?:it|all)",
+    r"that's (?:about|pretty much|basically) it|that's (?:it|all) i (?:guess|think|have)",
+    r"or something|i guess|bas (?:itna|yahi)(?: hi)?|बस (?:इतना|यही)(?: ही)?",
+)
+CHAIN_CUES = compile_cues(r"and then|aur phir|और फिर")
+NEXT_STEP_CUES = compile_cues(r"then|next|second|after that|finally|phir|uske baad|फिर|उसके बाद")
+SPEECH_CUES = compile_cues(
+    r"(?:he|she|they|my \S+|the \S+) (?:just )?(?:said|shouted|whispered|told me|asked me)",
+    r"\S+ ne (?:kaha|bola)|(?:usne|unhone) (?:kaha|bola)|\S+ ने कहा|(?:उसने|उन्होंने) कहा",
+)
+FIGURE_CUES = compile_cues(
+    rf"(?:{NUMBER} )+(?:percent|rupees|dollars|pounds|minutes|hours|days|weeks|months|years"
+    r"|people|times|kilos|kilometres|kilometers|miles|lakh|crore|ghante|minute|din|log)",
+    r"\d\S*%|[$₹£€]\d\S*",
+)

@@ -1,0 +1,201 @@
+"""A transcript indexed by word and clause, with cue search and exact quotation."""
+
+import re
+from bisect import bisect_right
+from dataclasses import dataclass
+from itertools import pairwise
+
+from saywell.reflections.words import WORD_PATTERN, normalise_word
+from saywell.reflections.writers.builtin import vocabulary
+
+MIN_QUOTE_WORD_COUNT = 5
+MAX_QUOTE_WORD_COUNT = 18
+# A recogniser that punctuates ends a sentence at least this often.
+MAX_WORDS_PER_SENTENCE = 60
+SENTENCE_END_PATTERN = re.compile(r"[.?!।…“”\"«»]")
+ABBREVIATIONS = frozenset({"mr", "mrs", "ms", "dr", "rs", "st", "vs"})
+# Marks the start of a clause in the text that cues are matched against.
+CLAUSE_MARK = "|"
+
+
+@dataclass(frozen=True)
+class Word:
+    text: str
+    start_offset: int
+    end_offset: int
+    # The spacing and punctuation between this word and the next.
+    separator: str
+
+    @property
+    def ends_sentence(self) -> bool:
+        return self.text not in ABBREVIATIONS and bool(SENTENCE_END_PATTERN.search(self.separator))
+
+
+@dataclass(frozen=True)
+class Span:
+    """The words from index `start` up to, but excluding, index `end`."""
+
+    start: int
+    end: int
+
+    def __len__(self) -> int:
+        return self.end - self.start
+
+    def overlaps(self, other: "Span") -> bool:
+        return self.start < other.end and other.start < self.end
+
+
+class Transcript:
+    def __init__(self, text: str) -> None:
+        self.text = " ".join(text.split())
+        self.words = _parse_words(self.text)
+        sentence_count = sum(word.ends_sentence for word in self.words[:-1]) + 1
+        self.is_punctuated = sentence_count > max(1, len(self.words) / MAX_WORDS_PER_SENTENCE)
+        starts = [index for index in range(len(self.words)) if self._starts_clause(index)]
+        self.clauses = [Span(start, end) for start, end in pairwise([*starts, len(self.words)])]
+        self._cue_text, self._cue_offsets = self._build_cue_text(set(starts))
+
+    def find_cues(self, pattern: re.Pattern[str]) -> list[Span]:
+        """Return the matches of `pattern` in the normalised words, ignoring filled pauses."""
+        return [
+            Span(
+                bisect_right(self._cue_offsets, match.start()) - 1,
+                bisect_right(self._cue_offsets, match.end() - 1),
+            )
+            for match in pattern.finditer(self._cue_text)
+        ]
+
+    def get_words(self, span: Span) -> list[str]:
+        return [word.text for word in self.words[span.start : span.end]]
+
+    def get_position(self, span: Span) -> float:
+        """Return the fraction of the words that precede `span`."""
+        return span.start / len(self.words)
+
+    def quote(self, span: Span) -> str:
+        """Return the characters of `span` exactly as spoken, inside quotation marks."""
+        start, end = self.words[span.start].start_offset, self.words[span.end - 1].end_offset
+        return f"“{self.text[start:end]}”"
+
+    def find_line(self, cue: Span) -> Span | None:
+        """Return a quotable line around `cue`, or None when the speech there is too broken."""
+        start = next(clause.start for clause in reversed(self.clauses) if clause.start <= cue.start)
+        while start < cue.start and self.words[start].text in vocabulary.LEAD_INS:
+            start += 1
+        for line_start in (start, cue.start):
+            line = self._extend_line(line_start, cue)
+            if line and self._is_fluent(line):
+                return line
+        return None
+
+    def find_closing_line(self) -> Span | None:
+        """Return the last clause, if it is quotable as a whole."""
+        line = self.find_line(Span(len(self.words) - 1, len(self.words)))
+        return line if line and line.end == len(self.words) else None
+
+    def _extend_line(self, start: int, cue: Span) -> Span | None:
+        """Return the span from `start` to the first natural stop that says more than `cue`."""
+        limit = min(start + MAX_QUOTE_WORD_COUNT, len(self.words))
+        clause_ends = {clause.end for clause in self.clauses}
+        phrase_end = None
+        for end in range(start + 1, limit + 1):
+            last_word = self.words[end - 1]
+            is_complete = (
+                end >= cue.end
+                and end - start >= MIN_QUOTE_WORD_COUNT
+                and (last_word.ends_sentence or last_word.text not in vocabulary.INCOMPLETE_ENDINGS)
+            )
+            if last_word.ends_sentence or end == len(self.words):
+                return Span(start, end) if is_complete else None
+            if is_complete and end in clause_ends:
+                return Span(start, end)
+            if is_complete and end >= cue.end + 3 and self._starts_phrase(end):
+                phrase_end = end
+        return Span(start, phrase_end) if phrase_end else None
+
+    def _is_fluent(self, line: Span) -> bool:
+        words = self.get_words(line)
+        pairs = list(pairwise(words))
+        return (
+            vocabulary.FILLED_PAUSES.isdisjoint(words)
+            and ("you", "know") not in pairs
+            and all(first != second for first, second in pairs)
+            and all(first != second for first, second in zip(pairs, pairs[2:], strict=False))
+            and any(word not in vocabulary.STOP_WORDS for word in words)
+        )
+
+    def _starts_phrase(self, index: int) -> bool:
+        word = self.words[index].text
+        return (
+            "," in self.words[index - 1].separator
+            or word in vocabulary.COORDINATORS
+            or word in vocabulary.SUBORDINATORS
+        )
+
+    def _starts_clause(self, index: int) -> bool:
+        if index == 0 or self.words[index - 1].ends_sentence:
+            return True
+        previous, word = self.words[index - 1], self.words[index].text
+        if previous.text in vocabulary.COORDINATORS | vocabulary.CLAUSE_OPENERS:
+            return False
+        if word in vocabulary.CLAUSE_OPENERS:
+            return previous.text not in vocabulary.INCOMPLETE_ENDINGS and (
+                not self.is_punctuated or word in ("but", "because") or "," in previous.separator
+            )
+        if word in vocabulary.COORDINATORS:
+            return "," in previous.separator or self._is_subject(index + 1)
+        if self.is_punctuated:
+            return False
+        if previous.text in vocabulary.HINDI_FINAL_VERBS:
+            return word not in vocabulary.HINDI_FINAL_VERBS | vocabulary.SUBORDINATORS
+        if f"{word} {self._get_word(index + 1)}" in vocabulary.OPENING_PHRASES:
+            return previous.text not in vocabulary.INCOMPLETE_ENDINGS
+        return self._is_subject(index) and previous.text not in (
+            vocabulary.INCOMPLETE_ENDINGS | vocabulary.CLAUSE_INTRODUCERS
+        )
+
+    def _is_subject(self, index: int) -> bool:
+        word = self._get_word(index)
+        if word in vocabulary.AMBIGUOUS_SUBJECTS:
+            return self._get_word(index + 1) in vocabulary.FINITE_VERBS
+        return word in vocabulary.SUBJECTS or word == "then"
+
+    def _get_word(self, index: int) -> str:
+        return self.words[index].text if index < len(self.words) else ""
+
+    def _build_cue_text(self, clause_starts: set[int]) -> tuple[str, list[int]]:
+        """Return the searchable text and the offset at which each word starts in it."""
+        cue_text, offsets = " ", []
+        is_clause_open = False
+        for index, word in enumerate(self.words):
+            is_clause_open = is_clause_open or index in clause_starts
+            if is_clause_open and word.text not in vocabulary.LEAD_INS:
+                cue_text += f"{CLAUSE_MARK} "
+                is_clause_open = False
+            offsets.append(len(cue_text))
+            if word.text not in vocabulary.FILLED_PAUSES:
+                cue_text += f"{word.text} "
+        return cue_text, offsets
+
+
+def compile_cues(*alternatives: str) -> re.Pattern[str]:
+    """Compile regular expressions over normalised words for `Transcript.find_cues`.
+
+    A leading `^` anchors an alternative to the start of a clause. A space matches across a clause
+    boundary, since the boundaries of unpunctuated speech are estimates.
+    """
+    mark = re.escape(CLAUSE_MARK)
+    expressions = [
+        alternative.replace(" ", f"(?: {mark})? ").replace("^", f"(?<={mark} )")
+        for alternative in alternatives
+    ]
+    return re.compile(f"(?<= )(?:{'|'.join(expressions)})(?= )")
+
+
+def _parse_words(text: str) -> list[Word]:
+    matches = list(WORD_PATTERN.finditer(text))
+    next_offsets = [match.start() for match in matches[1:]] + [len(text)]
+    return [
+        Word(normalise_word(match[0]), match.start(), match.end(), text[match.end() : next_offset])
+        for match, next_offset in zip(matches, next_offsets, strict=False)
+    ]
