@@ -6,6 +6,7 @@ from pathlib import Path
 from flask import Flask
 from flask_cors import CORS
 
+from dev.audio_store import DirectoryAudioStore
 from dev.identity import FakeIdentityProvider
 from dev.store_verifier import create_fake_store_verifiers
 from saywell.adapters import Adapters
@@ -34,6 +35,7 @@ def load_dev_settings() -> Settings:
         secret_key=DEV_SECRET,
         encryption_key=DEV_SECRET,
         sentry_environment="development",
+        mail_default_sender="alerts@saywell.test",
     )
 
 
@@ -43,11 +45,13 @@ def create_dev_adapters() -> Adapters:
         google_identity=FakeIdentityProvider(),
         store_verifiers=create_fake_store_verifiers(),
         reflection_writer=create_reflection_writer(load_dev_settings()),
+        audio_store=DirectoryAudioStore(get_data_directory() / "audio"),
     )
 
 
 def create_dev_app() -> Flask:
     app = create_app(load_dev_settings(), create_dev_adapters())
     app.extensions["mail"].suppress = True
+    app.config["SESSION_COOKIE_SECURE"] = False  # The dev console is served over HTTP.
     CORS(app, expose_headers=[RENEWAL_HEADER], max_age=600)
     return app

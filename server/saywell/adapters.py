@@ -9,6 +9,7 @@ from flask import current_app
 from saywell.auth.identity import IdentityProvider, RevocableIdentityProvider
 from saywell.billing.stores.interface import Store, StoreVerifier
 from saywell.reflections.writers.interface import ReflectionWriter
+from saywell.takes.audio_store import AudioStore
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -17,6 +18,7 @@ class Adapters:
     google_identity: IdentityProvider
     store_verifiers: Mapping[Store, StoreVerifier]
     reflection_writer: ReflectionWriter
+    audio_store: AudioStore
 
 
 def get_adapters() -> Adapters:

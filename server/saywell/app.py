@@ -11,12 +11,17 @@ from saywell.api import create_api
 from saywell.auth import routes as auth_routes
 from saywell.auth.session import init_sessions
 from saywell.billing import routes as billing_routes
+from saywell.community import routes as community_routes
 from saywell.config import Settings
 from saywell.error_reporting import init_error_reporting
 from saywell.errors import register_error_handlers
 from saywell.extensions import init_extensions
 from saywell.logs import init_request_logging
+from saywell.moderation import routes as moderation_routes
+from saywell.moderation.console import init_console
+from saywell.prompts import routes as prompt_routes
 from saywell.reflections import routes as reflection_routes
+from saywell.takes import routes as take_routes
 from saywell.tasks import init_celery
 from saywell.wallet import routes as wallet_routes
 from saywell.wallet.stream import init_stream_hub
@@ -37,6 +42,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     init_stream_hub(app, settings)
     init_celery(app, settings)
     init_sessions(app)
+    init_console(app)
     register_routes(app)
     register_error_handlers(app)
     return app
@@ -50,4 +56,8 @@ def register_routes(app: Flask) -> Api:
     api.register_blueprint(wallet_routes.blueprint)
     api.register_blueprint(billing_routes.blueprint)
     api.register_blueprint(reflection_routes.blueprint)
+    api.register_blueprint(prompt_routes.blueprint)
+    api.register_blueprint(take_routes.blueprint)
+    api.register_blueprint(community_routes.blueprint)
+    api.register_blueprint(moderation_routes.blueprint)
     return api

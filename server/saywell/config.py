@@ -38,6 +38,7 @@ class Settings(BaseSettings):
     mail_username: str | None = None
     mail_password: str | None = Field(default=None, repr=False)
     mail_default_sender: str | None = None
+    console_url: str | None = None  # Linked in the mail to moderators.
 
 
 class ProductionSettings(Settings):
@@ -48,6 +49,10 @@ class ProductionSettings(Settings):
     apple_sign_in_key_id: str
     apple_sign_in_private_key: str = Field(repr=False)
     google_client_id: str
+
+    s3_bucket: str
+    s3_endpoint_url: str | None = None
+    s3_region: str | None = None
 
     # A store without credentials answers store_unavailable.
     app_store_issuer_id: str | None = None

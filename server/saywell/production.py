@@ -11,6 +11,7 @@ from saywell.billing.stores.factory import create_store_verifiers
 from saywell.config import ProductionSettings
 from saywell.logs import configure_logging
 from saywell.reflections.writers.factory import create_reflection_writer
+from saywell.takes.s3_audio_store import S3AudioStore
 
 
 def load_production_settings() -> ProductionSettings:
@@ -36,6 +37,7 @@ def create_production_adapters(settings: ProductionSettings) -> Adapters:
         google_identity=GoogleIdentityProvider(settings.google_client_id),
         store_verifiers=create_store_verifiers(settings),
         reflection_writer=create_reflection_writer(settings),
+        audio_store=S3AudioStore(settings.s3_bucket, settings.s3_endpoint_url, settings.s3_region),
     )
 
 

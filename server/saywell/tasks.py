@@ -21,6 +21,9 @@ PERIODIC_TASKS: dict[str, int] = {
     "saywell.auth.tasks.revoke_apple_tokens": 300,
     "saywell.billing.tasks.recheck_purchases": 60,
     "saywell.billing.tasks.recheck_refunded_purchases": 3600,
+    "saywell.moderation.tasks.send_moderator_alerts": 60,
+    "saywell.takes.tasks.expire_unpublished_audio": 600,
+    "saywell.takes.tasks.purge_deleted_audio": 60,
 }
 
 

@@ -13,6 +13,7 @@ from redis import Redis
 from sqlalchemy import create_engine
 
 from dev.app import load_dev_settings
+from dev.audio_store import InMemoryAudioStore
 from dev.databases import create_temporary_database
 from dev.identity import FakeIdentityProvider
 from dev.store_verifier import create_fake_store_verifiers
@@ -53,12 +54,18 @@ def apple_identity() -> FakeIdentityProvider:
 
 
 @pytest.fixture
+def audio_store() -> InMemoryAudioStore:
+    return InMemoryAudioStore()
+
+
+@pytest.fixture
 def adapters(request: pytest.FixtureRequest) -> Adapters:
     return Adapters(
         apple_identity=request.getfixturevalue("apple_identity"),
         google_identity=FakeIdentityProvider(),
         store_verifiers=create_fake_store_verifiers(),
         reflection_writer=BuiltinWriter(),
+        audio_store=request.getfixturevalue("audio_store"),
     )
 
 
