@@ -43,3 +43,6 @@ export interface Services {
   reminder: Reminder;
   shareSheet: ShareSheet;
 }
+
+/** The services that depend only on the device, not on a server or store account. */
+export type DeviceServices = Omit<Services, 'config' | 'identity' | 'billing'>;

@@ -2,6 +2,19 @@ export type PlanId = 'monthly' | 'annual' | 'lifetime';
 export type PackId = 'pack_600' | 'pack_1800' | 'pack_4500';
 export type ProductId = PlanId | PackId;
 
+export const PRODUCT_IDS: ProductId[] = [
+  'monthly',
+  'annual',
+  'lifetime',
+  'pack_600',
+  'pack_1800',
+  'pack_4500',
+];
+
+export function isPack(productId: ProductId): productId is PackId {
+  return productId.startsWith('pack_');
+}
+
 export interface Product {
   id: ProductId;
   /** Price as the store formats it for the user's storefront. */

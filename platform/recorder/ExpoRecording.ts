@@ -1,0 +1,118 @@
+import type { AudioRecorder } from 'expo-audio';
+import { AppState, type NativeEventSubscription } from 'react-native';
+
+import type { FileStore } from '../files/FileStore';
+import { setAudioMode } from './audioMode';
+import type { Recording, RecordingStatus } from './Recorder';
+
+/** Metering at or below this level is drawn as silence. */
+const METERING_FLOOR_DB = -55;
+
+function convertMeteringToLevel(meteringDb = METERING_FLOOR_DB): number {
+  const level = 1 - meteringDb / METERING_FLOOR_DB;
+  return Number.isFinite(level) ? Math.min(1, Math.max(0, level)) : 0;
+}
+
+/**
+ * One recording on a started expo-audio recorder.
+ *
+ * expo-audio resumes every paused recorder when the app returns to the foreground or a call ends.
+ * `isPaused` holds the intended state, and `enforcePause` reverts such a resume.
+ */
+export class ExpoRecording implements Recording {
+  private isPaused = false;
+  private hasFailed = false;
+  private durationSec = 0;
+  private finishedUri: Promise<string> | null = null;
+  private uri: string | null;
+  private readonly subscriptions: Pick<NativeEventSubscription, 'remove'>[];
+
+  constructor(
+    private readonly recorder: AudioRecorder,
+    private readonly files: FileStore,
+  ) {
+    // Read now: after a media services reset, `recorder.uri` names a new, empty file.
+    this.uri = recorder.uri;
+    this.subscriptions = [
+      recorder.addListener('recordingStatusUpdate', ({ hasError, mediaServicesDidReset }) => {
+        if (hasError || mediaServicesDidReset) this.markFailed();
+      }),
+      AppState.addEventListener('change', (state) => {
+        if (state === 'background') this.isPaused = true;
+        this.enforcePause();
+      }),
+    ];
+  }
+
+  getStatus(): RecordingStatus {
+    const level = this.finishedUri ? 0 : this.pollRecorder();
+    return {
+      isRecording: !this.isPaused,
+      durationSec: this.durationSec,
+      level,
+      hasFailed: this.hasFailed,
+    };
+  }
+
+  pause(): void {
+    this.isPaused = true;
+    this.enforcePause();
+  }
+
+  resume(): void {
+    if (this.finishedUri || this.hasFailed) return;
+    // On Android, `record` throws while the recorder is running.
+    if (!this.recorder.isRecording) this.recorder.record();
+    this.isPaused = false;
+  }
+
+  finish(): Promise<string> {
+    this.finishedUri ??= this.stopRecorder();
+    return this.finishedUri;
+  }
+
+  async discard(): Promise<void> {
+    // A failed stop has still released the recorder, and its partial file is deleted below.
+    await this.finish().catch(() => undefined);
+    if (this.uri) await this.files.deleteTemporaryFile(this.uri);
+  }
+
+  /** Updates the state from the native recorder and returns the input level. */
+  private pollRecorder(): number {
+    const status = this.recorder.getStatus();
+    // `durationMillis` drops to 0 after a failure.
+    this.durationSec = Math.max(this.durationSec, status.durationMillis / 1000);
+    if (status.mediaServicesDidReset) this.markFailed();
+    // An iOS call stops the input without an event.
+    if (!this.recorder.isRecording) this.isPaused = true;
+    this.enforcePause();
+    return this.isPaused ? 0 : convertMeteringToLevel(status.metering);
+  }
+
+  private markFailed(): void {
+    this.hasFailed = true;
+    this.isPaused = true;
+  }
+
+  private enforcePause(): void {
+    if (!this.isPaused || this.finishedUri || this.hasFailed) return;
+    // On iOS, `getStatus().isRecording` stays true and the duration keeps counting when the system
+    // has stopped the input, so it is checked here in place of `recorder.isRecording`.
+    if (this.recorder.getStatus().isRecording) this.recorder.pause();
+  }
+
+  private async stopRecorder(): Promise<string> {
+    this.pollRecorder();
+    this.isPaused = true;
+    this.subscriptions.forEach((subscription) => subscription.remove());
+    try {
+      await this.recorder.stop();
+      this.uri ??= this.recorder.uri;
+    } finally {
+      this.recorder.release();
+      await setAudioMode({ allowsRecording: false });
+    }
+    if (!this.uri) throw new Error('AudioRecorder.uri is empty after stop');
+    return this.uri;
+  }
+}

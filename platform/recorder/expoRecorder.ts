@@ -1,0 +1,61 @@
+import {
+  AudioModule,
+  type AudioRecorder,
+  getRecordingPermissionsAsync,
+  type PermissionResponse,
+  type RecordingOptions,
+  RecordingPresets,
+  requestRecordingPermissionsAsync,
+} from 'expo-audio';
+import { Linking, Platform } from 'react-native';
+
+import type { FileStore } from '../files/FileStore';
+import { setAudioMode } from './audioMode';
+import { ExpoRecording } from './ExpoRecording';
+import type { MicrophonePermission, Recorder } from './Recorder';
+
+export type AudioRecorderClass = new (options: Partial<RecordingOptions>) => AudioRecorder;
+
+function getRecordingOptions(): RecordingOptions {
+  const preset = RecordingPresets.HIGH_QUALITY;
+  return {
+    ...preset,
+    // The native constructor reads the platform's options from the top level.
+    ...(Platform.OS === 'android' ? preset.android : preset.ios),
+    sampleRate: 44_100,
+    numberOfChannels: 1,
+    bitRate: 64_000,
+    isMeteringEnabled: true,
+  };
+}
+
+function convertPermission({ granted, status }: PermissionResponse): MicrophonePermission {
+  if (granted) return 'granted';
+  return status === 'undetermined' ? 'undetermined' : 'denied';
+}
+
+export function createExpoRecorder(
+  files: FileStore,
+  RecorderClass: AudioRecorderClass = AudioModule.AudioRecorder,
+): Recorder {
+  return {
+    getPermission: async () => convertPermission(await getRecordingPermissionsAsync()),
+    requestPermission: async () => convertPermission(await requestRecordingPermissionsAsync()),
+    openSystemSettings: () => Linking.openSettings(),
+
+    async startRecording() {
+      await setAudioMode({ allowsRecording: true });
+      let recorder: AudioRecorder | undefined;
+      try {
+        recorder = new RecorderClass(getRecordingOptions());
+        await recorder.prepareToRecordAsync();
+        recorder.record();
+        return new ExpoRecording(recorder, files);
+      } catch (error) {
+        recorder?.release();
+        await setAudioMode({ allowsRecording: false });
+        throw error;
+      }
+    },
+  };
+}
