@@ -82,7 +82,10 @@ function isFillerAchha(context: WordContext): boolean {
   if (hasPunctuationAfter) return isClauseInitial(context);
   if (PREDICATE_WORDS.has(next) || COMMON_HEAD_NOUNS.has(next)) return false;
   const precedesClause =
-    HINDI_PRONOUNS.has(next) || SUBJECT_PRONOUNS.has(next) || isDiscourseWord(next);
+    HINDI_PRONOUNS.has(next) ||
+    SUBJECT_PRONOUNS.has(next) ||
+    isDiscourseWord(next) ||
+    next === 'to';
   // In "achha phone hai", the auxiliary closes a predicate that "achha" opens.
   if (!precedesClause && HINDI_AUXILIARIES.has(context.secondNext))
     return /^(th(ee|i)k|ठीक)$/.test(next);
@@ -96,7 +99,7 @@ function isFillerHaan(context: WordContext, spelling: string): boolean {
   if (HINDI_POSTPOSITIONS.has(previous) && !context.hasPunctuationBefore) return false;
   // Inside a clause, the short spellings stand for the auxiliaries "hai" and "hain".
   const isShortSpelling = spelling === 'ha' || spelling === 'han';
-  return !isShortSpelling || isUtteranceInitial(context) || context.hasPunctuationBefore;
+  return !isShortSpelling || isClauseInitial(context) || previous === 'or';
 }
 
 /** Literal as "then" in "agar ... toh" and as the emphatic particle in "main toh". */

@@ -47,7 +47,7 @@ const LIKE_INTRODUCERS = createWordSet(
   COORDINATORS,
   SUBORDINATORS,
   INTERJECTIONS,
-  'then some very gonna wanna kinda sorta mean know maybe',
+  'this these those couple then some very gonna wanna kinda sorta mean know maybe',
 );
 const NON_NOMINAL_STARTS = createWordSet(
   PREPOSITIONS,
@@ -89,12 +89,14 @@ function endsWhatQuestion({ previous, precedingWords }: WordContext): boolean {
 
 /** True when the next word cannot start the noun phrase that the preposition "like" needs. */
 function lacksNominalComplement({ next }: WordContext): boolean {
-  return NON_NOMINAL_STARTS.has(next) || next === 'like' || /..ly$/.test(next);
+  const isAdverbOrParticiple = /^.{3,}(ly|ed)$/.test(next) && next !== 'family';
+  return NON_NOMINAL_STARTS.has(next) || isAdverbOrParticiple;
 }
 
 /** After "be", a noun phrase makes a comparison ("it is like a maze"); anything else does not. */
 function isFillerAfterCopula({ next, secondNext, hasPunctuationAfter }: WordContext): boolean {
   if (next === '') return false;
+  if (next === 'you' && !hasPunctuationAfter) return secondNext === 'know';
   if (hasPunctuationAfter || isNumber(next) || isNumber(secondNext)) return true;
   return !['a', 'an'].includes(next) && !POSSESSIVES.has(next) && !INDEFINITE_PRONOUNS.has(next);
 }
@@ -113,6 +115,11 @@ function opensClause({ next }: WordContext): boolean {
   );
 }
 
+/** "like I do", "like you have": a clause whose verb is elided compares manner. */
+function isMannerClause({ secondNext }: WordContext): boolean {
+  return DO_FORMS.has(secondNext) || /^(have|had|are|were|used|always)$/.test(secondNext);
+}
+
 export function isFillerLike(context: WordContext): boolean {
   const { previous, next } = context;
   if (isSetOffByCommas(context)) return true;
@@ -124,5 +131,5 @@ export function isFillerLike(context: WordContext): boolean {
   const head = context.precedingWords.find((word) => !PREVERBAL_ADVERBS.has(word)) ?? '';
   if (COPULAS.has(head)) return isFillerAfterCopula(context);
   if (TRANSITIVE_VERBS.has(previous) || isNumber(next) || INTERJECTIONS.has(next)) return true;
-  return context.isUnpunctuated && (SUBJECT_CONTRACTIONS.has(next) || SUBORDINATORS.has(next));
+  return context.isUnpunctuated && opensClause(context) && !isMannerClause(context);
 }

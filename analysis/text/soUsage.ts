@@ -1,23 +1,39 @@
 /** Tells the sentence-opening filler "so" from the intensifier and the connective. */
 import {
+  BE_CONTRACTIONS,
+  BE_FORMS,
   createWordSet,
   DETERMINERS,
   FINITE_AUXILIARIES,
   INTERJECTIONS,
+  PREVERBAL_ADVERBS,
   QUESTION_WORDS,
+  SUBJECT_CONTRACTIONS,
+  SUBJECT_PRONOUNS,
+  SUBORDINATORS,
 } from '@/analysis/text/lexicon';
 import type { WordContext } from '@/analysis/text/wordContext';
 
 const IDIOM_CONTINUATIONS = createWordSet('far much many long often few little forth called');
-const PRO_FORM_VERBS = createWordSet(
-  'think hope guess suppose believe do did doing say said if or',
+const INTENSIFIER_PRECEDERS = createWordSet(
+  BE_FORMS,
+  BE_CONTRACTIONS,
+  PREVERBAL_ADVERBS,
+  'not think hope guess suppose believe say if or',
 );
-const TURN_MARKERS = createWordSet('yeah yes yep okay ok alright right well anyway anyways');
+const TURN_MARKERS = createWordSet(
+  INTERJECTIONS,
+  'right anyways exactly sure thanks everyone guys',
+);
 const TOPIC_OPENERS = createWordSet(
   QUESTION_WORDS,
   FINITE_AUXILIARIES,
-  "let's let today first anyway anyways basically here here's this tell imagine what's",
+  DETERMINERS,
+  SUBORDINATORS,
+  `let's let today now first anyway anyways basically hopefully here here's that's there's what's
+  tell imagine you for in`,
 );
+const OPINION_VERBS = createWordSet('mean guess think');
 const CONJUNCTIONS = createWordSet('and but');
 
 /** "so far", "so many people", "so that we can". */
@@ -34,10 +50,21 @@ function followsConjunction({ precedingWords }: WordContext): boolean {
   return CONJUNCTIONS.has(precedingWords.find((word) => !/^(um|uh|so)$/.test(word)) ?? '');
 }
 
-/** Without punctuation, a marker before "so" or a new topic after it implies a sentence start. */
-function impliesSentenceStart({ previous, next }: WordContext): boolean {
-  if (PRO_FORM_VERBS.has(previous)) return false;
-  return TURN_MARKERS.has(previous) || INTERJECTIONS.has(previous) || TOPIC_OPENERS.has(next);
+/** True when the next word can open a clause, unlike the adjective of "so tired". */
+function precedesClause({ next }: WordContext): boolean {
+  return SUBJECT_PRONOUNS.has(next) || SUBJECT_CONTRACTIONS.has(next);
+}
+
+/**
+ * Decides without punctuation. A result clause usually has a personal subject ("it rained so we
+ * left"), whereas a new sentence follows a turn marker, opens a topic or repeats an earlier "so".
+ */
+function impliesSentenceStart(context: WordContext): boolean {
+  const { previous, next, secondNext, precedingWords } = context;
+  if (INTENSIFIER_PRECEDERS.has(previous) && !precedesClause(context)) return false;
+  if (TURN_MARKERS.has(previous) || TOPIC_OPENERS.has(next)) return true;
+  if (!precedesClause(context)) return false;
+  return precedingWords.includes('so') || (next === 'i' && OPINION_VERBS.has(secondNext));
 }
 
 export function isFillerSo(context: WordContext): boolean {

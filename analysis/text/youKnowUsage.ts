@@ -4,9 +4,9 @@ import type { WordContext } from '@/analysis/text/wordContext';
 
 const CLAUSE_EMBEDDERS = createWordSet(
   DO_FORMS,
-  'as if let lets letting would unless once until whether before who',
+  'as if let lets letting unless once until whether before who',
 );
-const COMPLEMENT_STARTS = createWordSet(QUESTION_WORDS, 'me him them us about');
+const OBJECT_STARTS = createWordSet('me him them us');
 
 /** "do you know", "as you know", "let you know". */
 function isEmbedded({ previous, secondPrevious, hasPunctuationBefore }: WordContext): boolean {
@@ -15,13 +15,15 @@ function isEmbedded({ previous, secondPrevious, hasPunctuationBefore }: WordCont
   return !(DO_FORMS.has(previous) && /^(i|we|they|to|you|can)$/.test(secondPrevious));
 }
 
-/** "you know what I mean" is formulaic, but "you know how it works" has a real complement. */
+/** "you know how it works", "you know me". Unpunctuated, a medial "you know how" is a filler. */
 function takesComplement(context: WordContext): boolean {
-  const { next, hasPunctuationAfter, isUnpunctuated } = context;
-  if (hasPunctuationAfter || next === '') return false;
-  if (COMPLEMENT_STARTS.has(next)) return !(isUnpunctuated && next === 'when');
-  const isInsideClause = !context.hasPunctuationBefore && !context.isSentenceInitial;
-  return !isUnpunctuated && (next === 'that' || (isInsideClause && /^(the|your|it)$/.test(next)));
+  const { next, hasPunctuationAfter, isUnpunctuated, isSentenceInitial } = context;
+  if (hasPunctuationAfter) return false;
+  if (OBJECT_STARTS.has(next)) return true;
+  if (QUESTION_WORDS.has(next)) return !isUnpunctuated || (isSentenceInitial && next !== 'when');
+  if (next === 'that') return !isUnpunctuated || isSentenceInitial;
+  const isInsideClause = !context.hasPunctuationBefore && !isSentenceInitial;
+  return !isUnpunctuated && isInsideClause && /^(the|your|it)$/.test(next);
 }
 
 export function isFillerYouKnow(context: WordContext): boolean {
