@@ -2,6 +2,7 @@ import type { Language } from '@/analysis/types';
 import type { ReflectionMode, Wallet } from '@/api/types';
 import type { TakeDigest } from '@/reflection/types';
 import type { Prompt, TakeResult, TakeRow } from '@/storage/schemas';
+import type { TemporaryFile } from '@/storage/temporaryFile';
 
 export type { Prompt, ReflectionNote } from '@/storage/schemas';
 
@@ -25,11 +26,8 @@ export interface TakeDetail extends TakeResult {
   isRewriteRevealed: boolean;
 }
 
-/** A temporary plaintext `.m4a` file. `release` deletes it. */
-export interface AudioFile {
-  uri: string;
-  release(): Promise<void>;
-}
+/** A temporary plaintext `.m4a` file. */
+export type AudioFile = TemporaryFile;
 
 export interface SaveTakeInput {
   recordingUri: string;

@@ -114,7 +114,7 @@ export const outboxEntrySchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('debit'), debit: debitSchema }),
   z.object({ type: z.literal('setLanguage'), language: languageSchema }),
   z.object({ type: z.literal('setDeviceMode') }),
-  z.object({ type: z.literal('cancelShare'), takeId: z.string() }),
+  z.object({ type: z.literal('cancelShare'), takeId: z.string(), keepsRemoteTake: z.boolean() }),
   z.object({ type: z.literal('deleteTake'), takeId: z.string() }),
   z.object({ type: z.literal('deleteHistory'), idempotencyKey: z.string() }),
 ]);
