@@ -20,7 +20,7 @@ const BANDS: Record<Exclude<BandedName, 'wpm'>, Band> = {
   umsPerMin: { min: -Infinity, target: 0, max: 4 },
   hedgesPerMin: { min: -Infinity, target: 0, max: 2 },
   restartsPerMin: { min: -Infinity, target: 0, max: 2 },
-  energyRangeDb: { min: 8, target: 14, max: Infinity },
+  energyRangeDb: { min: 4, target: 7, max: Infinity },
   endingLevelDb: { min: -3, target: 0, max: Infinity },
   pitchRangeSemitones: { min: 4.5, target: 8, max: Infinity },
 };

@@ -1,9 +1,9 @@
+import { computeMedian } from '@/analysis/statistics';
 import type { Language } from '@/analysis/types';
 
 import { computeDeviation, type BandedName } from './bands';
 import type { Measurements } from './measurements';
 import type { Topic } from './observations/types';
-import { computeMedian } from './statistics';
 import type { TipGoal } from './tips/catalog';
 import type { TakeDigest } from './types';
 
@@ -37,7 +37,7 @@ export interface Change extends Direction {
 const MIN_IMPROVABLE_DEVIATION = 0.6;
 
 /** Ums are left out: their detection is too uncertain to compare between takes. */
-export const TRACKED_MEASUREMENTS: TrackedMeasurement[] = [
+const TRACKED_MEASUREMENTS: TrackedMeasurement[] = [
   {
     name: 'wpm',
     topic: 'pace',
@@ -126,7 +126,7 @@ export const TRACKED_MEASUREMENTS: TrackedMeasurement[] = [
   {
     name: 'energyRangeDb',
     topic: 'energy',
-    minDelta: 3,
+    minDelta: 2,
     increase: {
       clause: 'your volume rose and fell more',
       trendClause: 'your voice has more light and shade',

@@ -1,5 +1,6 @@
 import { describeComparison } from './comparison';
 import { measureTake } from './measurements';
+import { selectDeviceObservations } from './selectDeviceObservations';
 import { selectRuleObservations } from './selectRuleObservations';
 import { selectTip } from './tips/selectTip';
 import type { Reflection, ReflectionPart, ReflectionRequest } from './types';
@@ -43,7 +44,10 @@ export function createReflection(request: ReflectionRequest): Reflection {
 
   const source = analysis.words.length >= MIN_DEVICE_WORD_COUNT ? request.source : 'rule';
   const context = { analysis, measurements, prompt, history };
-  const selection = selectRuleObservations(context);
+  const selection =
+    source === 'device'
+      ? selectDeviceObservations(context, request)
+      : selectRuleObservations(context);
   const tryNext = selectTip(selection.pattern, request);
   const { worked, pattern, surprise } = renderSelection(selection, tryNext, request);
   const comparison =

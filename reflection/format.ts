@@ -1,5 +1,11 @@
 const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten'.split(' ');
 
+export const QUOTE_PLACEHOLDER = '{quote}';
+
+export function insertQuote(template: string, quote: string | undefined): string {
+  return quote === undefined ? template : template.replace(QUOTE_PLACEHOLDER, () => quote);
+}
+
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -1,6 +1,8 @@
+import { roundTo } from '@/analysis/statistics';
 import type { Analysis, FillerMatch, TimeSpan } from '@/analysis/types';
 
 import { computeMedianBetween, getDurationSec } from './statistics';
+import { findHedges, findRestarts } from './text/disfluencies';
 
 export type MeasurementName =
   | 'durationSec'
@@ -19,7 +21,7 @@ export type MeasurementName =
 /** A key is absent when the take does not support that measurement. */
 export type Measurements = Partial<Record<MeasurementName, number>>;
 
-export const OPENING_DURATION_SEC = 15;
+const OPENING_DURATION_SEC = 15;
 export const ENDING_DURATION_SEC = 8;
 /** A lower rate means that recognition missed most of the speech. */
 const MIN_PLAUSIBLE_WPM = 40;
@@ -44,10 +46,13 @@ export function getSpeechSpan({ speechRuns, durationSec }: Analysis): TimeSpan {
   };
 }
 
-function measureUmsPerMin({ metrics, filledPauses, durationSec }: Analysis): number | undefined {
-  const mergedCount = (metrics.fillers.um ?? 0) + (metrics.fillers.uh ?? 0);
-  const umCount = Math.max(mergedCount, filledPauses.length);
-  const umsPerMin = umCount / (durationSec / 60);
+export function countUms({ metrics: { fillers } }: Analysis): number {
+  return (fillers.um ?? 0) + (fillers.uh ?? 0);
+}
+
+function measureUmsPerMin(analysis: Analysis): number | undefined {
+  const umCount = countUms(analysis);
+  const umsPerMin = umCount / (analysis.durationSec / 60);
   return umCount >= MIN_UM_COUNT && umsPerMin >= MIN_UMS_PER_MIN ? umsPerMin : undefined;
 }
 
@@ -80,6 +85,8 @@ function measureTranscript(analysis: Analysis): Measurements {
     wpm,
     openingPaceRatio: measureOpeningPaceRatio(analysis),
     fillersPerMin: getWordFillers(analysis).length / durationMin,
+    hedgesPerMin: findHedges(analysis.words).length / durationMin,
+    restartsPerMin: findRestarts(analysis.words).length / durationMin,
   };
 }
 
@@ -99,6 +106,6 @@ export function measureTake(analysis: Analysis): Record<string, number> {
   return Object.fromEntries(
     Object.entries(measurements)
       .filter(([, value]) => Number.isFinite(value))
-      .map(([name, value]) => [name, Math.round(value * 100) / 100]),
+      .map(([name, value]) => [name, roundTo(value, 2)]),
   );
 }

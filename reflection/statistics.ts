@@ -1,15 +1,5 @@
+import { computeMedian } from '@/analysis/statistics';
 import type { SeriesPoint, TimeSpan } from '@/analysis/types';
-
-export function computeSum(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
-export function computeMedian(values: number[]): number | undefined {
-  if (values.length === 0) return undefined;
-  const sorted = [...values].sort((first, second) => first - second);
-  const middle = (sorted.length - 1) / 2;
-  return (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
-}
 
 /** Returns the first item with the largest key, or undefined when `items` is empty. */
 export function findMaxBy<Item>(items: Item[], getKey: (item: Item) => number): Item | undefined {
@@ -36,5 +26,17 @@ export function computeMedianBetween(
   endSec: number,
 ): number | undefined {
   const points = series.filter(({ timeSec }) => timeSec >= startSec && timeSec < endSec);
-  return computeMedian(points.map(({ value }) => value));
+  return points.length > 0 ? computeMedian(points.map(({ value }) => value)) : undefined;
+}
+
+/** The largest group of `items` that share a key; empty when `items` is. */
+export function findLargestGroup<Item>(items: Item[], getKey: (item: Item) => string): Item[] {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return findMaxBy([...groups.values()], (group) => group.length) ?? [];
 }

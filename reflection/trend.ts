@@ -1,10 +1,11 @@
+import { computeSum } from '@/analysis/statistics';
 import type { Language } from '@/analysis/types';
 
 import { computeDeviation } from './bands';
 import { computeBaseline, findChanges, getComparableTakes, type Change } from './changes';
 import { capitalizeText } from './format';
 import { isFilledPause } from './measurements';
-import { computeSum, findMaxBy } from './statistics';
+import { findMaxBy } from './statistics';
 import type { TakeDigest } from './types';
 
 const MIN_GROUP_SIZE = 3;

@@ -1,3 +1,5 @@
+import { clamp } from '@/analysis/statistics';
+
 import type { ObservationContext, Observer } from './types';
 
 export function collectObservations<Result>(
@@ -9,5 +11,5 @@ export function collectObservations<Result>(
 
 /** Weight of a measurement: 0.5 at `threshold`, rising linearly to 1 at `saturation`. */
 export function computeWeight(value: number, threshold: number, saturation: number): number {
-  return Math.max(0, Math.min(1, 0.5 + (0.5 * (value - threshold)) / (saturation - threshold)));
+  return clamp(0.5 + (0.5 * (value - threshold)) / (saturation - threshold), 0, 1);
 }

@@ -1,20 +1,132 @@
 import type { Analysis, FillerMatch } from '@/analysis/types';
 
+import { formatCount, formatPosition, formatTimes } from '../format';
 import { getWordFillers } from '../measurements';
-import { findMaxBy } from '../statistics';
+import { findLargestGroup, findMaxBy } from '../statistics';
+import { isSentenceStart } from '../text/phrases';
+import { quoteRepeated, type Quote } from '../text/quotes';
+import { computeWeight } from './collect';
+import type { Observation, ObservationContext, PatternObservation } from './types';
 
-export function findTopFiller(
+const MIN_HABIT_COUNT = 3;
+const CLUSTER_WORD_COUNT = 25;
+const MIN_CLEAN_WORD_COUNT = 60;
+
+function findMostFrequent(
   analysis: Analysis,
-): { quote: string; matches: FillerMatch[] } | undefined {
-  const uses = getWordFillers(analysis);
-  const groups = [...new Set(uses.map(({ filler }) => filler))].map((filler) =>
-    uses.filter((use) => use.filler === filler),
-  );
-  const matches = findMaxBy(groups, (group) => group.length);
-  if (!matches) return undefined;
-  const { words, transcript } = analysis;
+  uses: FillerMatch[],
+): { quote: Quote; count: number } | null {
+  const group = findLargestGroup(uses, ({ filler }) => filler);
+  return group.length > 0 ? { quote: quoteRepeated(analysis, group), count: group.length } : null;
+}
+
+export function quoteTopFiller(analysis: Analysis): string | undefined {
+  return findMostFrequent(analysis, getWordFillers(analysis))?.quote.text;
+}
+
+export function observeFavouriteFiller({
+  analysis,
+}: ObservationContext): PatternObservation | null {
+  const top = findMostFrequent(analysis, getWordFillers(analysis));
+  if (!top || top.count < MIN_HABIT_COUNT) return null;
+  const { text, momentSec } = top.quote;
+  const times = formatTimes(top.count);
   return {
-    matches,
-    quote: `“${transcript?.slice(words[matches[0].startIndex].startOffset, words[matches[0].endIndex - 1].endOffset)}”`,
+    kind: 'favourite_filler',
+    topic: 'fillers',
+    goal: 'fewer_fillers',
+    tipQuote: text,
+    weight: computeWeight(top.count, 2, 7),
+    momentSec,
+    statements: [
+      `you reached for ${text} ${times}`,
+      `your go-to filler was ${text}, heard ${times}`,
+      `we heard ${text} slip in ${times}`,
+    ],
+    effects: [
+      'probably while the next thought was forming',
+      'and your sentences would stand without it',
+    ],
+  };
+}
+
+export function observeSentenceStartFillers({
+  analysis,
+}: ObservationContext): PatternObservation | null {
+  const openers = getWordFillers(analysis).filter(({ startIndex }) =>
+    isSentenceStart(analysis.words, startIndex),
+  );
+  const top = findMostFrequent(analysis, openers);
+  if (!top || top.count < MIN_HABIT_COUNT) return null;
+  const { text, momentSec } = top.quote;
+  const count = formatCount(top.count);
+  return {
+    kind: 'sentence_start_fillers',
+    topic: 'fillers',
+    goal: 'fewer_fillers',
+    tipQuote: text,
+    weight: computeWeight(top.count, 1, 6),
+    momentSec,
+    statements: [
+      `${count} of your sentences began with ${text}`,
+      `you used ${text} as a run-up to ${count} sentences`,
+    ],
+    effects: [
+      'which keeps the real first word waiting',
+      'though each could have started without it',
+    ],
+  };
+}
+
+export function observeFillerCluster({ analysis }: ObservationContext): PatternObservation | null {
+  const uses = getWordFillers(analysis);
+  const windows = uses.map((first, index) =>
+    uses
+      .slice(index, index + CLUSTER_WORD_COUNT)
+      .filter(({ startIndex }) => startIndex - first.startIndex < CLUSTER_WORD_COUNT),
+  );
+  const cluster = findMaxBy(windows, (window) => window.length) ?? [];
+  const top = findMostFrequent(analysis, cluster);
+  if (!top || cluster.length < MIN_HABIT_COUNT) return null;
+  const momentSec = analysis.words[cluster[0].startIndex].startSec;
+  const position = formatPosition(momentSec, analysis.durationSec);
+  return {
+    kind: 'filler_cluster',
+    topic: 'fillers',
+    goal: 'fewer_fillers',
+    tipQuote: top.quote.text,
+    weight: computeWeight(cluster.length, 2.5, 6),
+    momentSec,
+    statements: [
+      `fillers such as ${top.quote.text} bunched up ${position}`,
+      `${formatCount(cluster.length)} fillers came close together ${position}`,
+    ],
+    effects: [
+      'which often marks the spot where an idea is still forming',
+      'so that may be the part to think through first',
+    ],
+  };
+}
+
+/** A long stretch without filler words, in a take that has several elsewhere. */
+export function observeCleanStretch({ analysis }: ObservationContext): Observation | null {
+  const { words, fillerMatches } = analysis;
+  if (getWordFillers(analysis).length <= MIN_HABIT_COUNT) return null;
+  const gaps = [0, ...fillerMatches.map(({ endIndex }) => endIndex)].map((startIndex, index) => ({
+    startIndex,
+    wordCount: (fillerMatches[index]?.startIndex ?? words.length) - startIndex,
+  }));
+  const gap = findMaxBy(gaps, ({ wordCount }) => wordCount);
+  if (!gap || gap.wordCount < MIN_CLEAN_WORD_COUNT) return null;
+  return {
+    kind: 'clean_stretch',
+    topic: 'fillers',
+    weight: computeWeight(gap.wordCount, MIN_CLEAN_WORD_COUNT, 200),
+    momentSec: words[gap.startIndex].startSec,
+    statements: [
+      `for ${gap.wordCount} words in a row, you needed none of your usual padding words`,
+      `your padding words dropped away for one stretch of ${gap.wordCount} words`,
+    ],
+    effects: ['so you already know how it feels', 'and that part is worth a replay'],
   };
 }

@@ -1,4 +1,5 @@
 import type { BandedName } from '../bands';
+import { QUOTE_PLACEHOLDER } from '../format';
 import type { TipGoal } from '../tips/catalog';
 import type { Observation, Topic } from './types';
 
@@ -144,11 +145,11 @@ export const METRIC_WORDINGS: MetricWording[] = [
     high: {
       kind: 'frequent_fillers',
       goal: 'fewer_fillers',
-      tendency: 'a little padding slipped in',
+      tendency: `a little padding slipped in with ${QUOTE_PLACEHOLDER}`,
       statements: [
-        'filler words kept slipping in',
-        'you often reached for a filler word',
-        'filler words turned up again and again',
+        `filler words such as ${QUOTE_PLACEHOLDER} kept slipping in`,
+        `you often reached for a filler word like ${QUOTE_PLACEHOLDER}`,
+        `filler words turned up again and again, ${QUOTE_PLACEHOLDER} among them`,
       ],
       effects: [
         'which can blur the words that matter',
@@ -164,7 +165,7 @@ export const METRIC_WORDINGS: MetricWording[] = [
       goal: 'fewer_ums',
       tendency: 'some ums slipped in',
       statements: [
-        'ums and uhs filled a number of your gaps',
+        'ums and uhs filled many of the gaps between your thoughts',
         'you often bridged a gap with an um or an uh',
         'we heard quite a few ums and uhs',
       ],
@@ -182,7 +183,7 @@ export const METRIC_WORDINGS: MetricWording[] = [
       statements: [
         'your voice moved between softer and stronger',
         'you let your volume rise and fall',
-        'there was light and shade in your voice',
+        'you gave some lines more strength than others',
       ],
       effects: ['which helps the important words stand out', 'and that keeps a listener’s ear'],
     },

@@ -1,7 +1,9 @@
 import { computeDeviation, getBand } from '../bands';
+import { insertQuote } from '../format';
+import { countUms } from '../measurements';
 import { findMaxBy, getDurationSec } from '../statistics';
-import { findTopFiller } from './fillers';
-import { METRIC_WORDINGS, type MetricWording } from './metricWording';
+import { quoteTopFiller } from './fillers';
+import { METRIC_WORDINGS, type MetricWording, type PatternWording } from './metricWording';
 import type { Observation, ObservationContext, PatternObservation } from './types';
 
 interface MetricReading extends MetricWording {
@@ -9,8 +11,10 @@ interface MetricReading extends MetricWording {
   isLow: boolean;
 }
 
-/** A take has to be this close to zero fillers, relative to the band, to be praised for it. */
-const MAX_PRAISED_FILLER_DEVIATION = 0.6;
+/** A metric with a one-sided band is praised only when it is well inside that band. */
+const MAX_PRAISED_DEVIATION = 0.6;
+/** With more ums than this, praise for having few filler words would ring false. */
+const MAX_UMS_WITH_FILLER_PRAISE = 3;
 
 /** Praises no metric, so it is true of any take with enough speech. */
 const COMPLETED_TAKE: Observation = {
@@ -48,9 +52,11 @@ export function observeMetricStrengths(context: ObservationContext): Observation
   const outOfBandTopics = readings
     .filter(({ deviation }) => deviation > 1)
     .map(({ topic }) => topic);
-  const strengths = readings.flatMap(({ name, topic, deviation, inBand }) => {
+  const umCount = countUms(context.analysis);
+  const strengths = readings.flatMap(({ topic, deviation, inBand, low, high }) => {
     if (!inBand || outOfBandTopics.includes(topic)) return [];
-    if (name === 'fillersPerMin' && deviation > MAX_PRAISED_FILLER_DEVIATION) return [];
+    if (!(low && high) && deviation > MAX_PRAISED_DEVIATION) return [];
+    if (topic === 'fillers' && umCount > MAX_UMS_WITH_FILLER_PRAISE) return [];
     return { ...inBand, topic, weight: 0.45 - 0.2 * deviation, momentSec: null };
   });
   return [...strengths, COMPLETED_TAKE];
@@ -64,7 +70,19 @@ function findMomentSec({ name }: MetricReading, { analysis }: ObservationContext
   return null;
 }
 
-/** One pattern for each metric, worst first. A metric in its band is worded as a tendency. */
+/** Words a metric that is inside its band as a slight tendency. */
+function softenPattern({
+  kind,
+  tendency,
+}: PatternWording): Pick<Observation, 'kind' | 'statements' | 'effects'> {
+  return {
+    kind: `slightly_${kind}`,
+    statements: [`if anything, ${tendency}`, `on a close listen, ${tendency}`, tendency],
+    effects: ['though it was still comfortable to hear', 'though not enough to get in your way'],
+  };
+}
+
+/** One pattern for each metric, worst first. */
 export function observeMetricPatterns(context: ObservationContext): PatternObservation[] {
   return readMetrics(context)
     .reverse()
@@ -73,29 +91,19 @@ export function observeMetricPatterns(context: ObservationContext): PatternObser
       const wording = reading.isLow ? reading.low : reading.high;
       // A deviation of 0 supports no tendency. Pauses are exempt so that one pattern always exists.
       if (!wording || (deviation === 0 && reading.name !== 'pausesPerMin')) return [];
-      const { tendency, ...pattern } = wording;
-      const evidence = {
-        topic,
-        momentSec: findMomentSec(reading, context),
-        tipQuote:
-          pattern.goal === 'fewer_fillers' ? findTopFiller(context.analysis)?.quote : undefined,
-      };
-      if (deviation > 1)
-        return { ...pattern, ...evidence, weight: Math.min(0.85, 0.25 + 0.25 * deviation) };
+      const isInBand = deviation <= 1;
+      const { kind, statements, effects } = isInBand ? softenPattern(wording) : wording;
+      const tipQuote =
+        wording.goal === 'fewer_fillers' ? quoteTopFiller(context.analysis) : undefined;
       return {
-        ...evidence,
-        kind: `slightly_${pattern.kind}`,
-        goal: pattern.goal,
-        weight: 0.3 * deviation,
-        statements: [
-          `if anything, ${tendency}`,
-          `it’s a small thing, but ${tendency}`,
-          `listening closely, ${tendency}`,
-        ],
-        effects: [
-          'though well within what’s comfortable to hear',
-          'though not enough to get in your way',
-        ],
+        kind,
+        topic,
+        goal: wording.goal,
+        tipQuote,
+        weight: isInBand ? 0.3 * deviation : Math.min(0.7, 0.3 + 0.2 * deviation),
+        momentSec: findMomentSec(reading, context),
+        statements: statements.map((statement) => insertQuote(statement, tipQuote)),
+        effects,
       };
     });
 }

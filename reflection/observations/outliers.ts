@@ -60,7 +60,7 @@ export function observeLoudestMoment({ analysis }: ObservationContext): Observat
     momentSec: peak.timeSec,
     statements: [
       `your voice was at its strongest ${position}`,
-      `something ${position} brought out your fullest voice`,
+      `${position}, something brought out your fullest voice`,
       `your biggest burst of energy came ${position}`,
     ],
     effects: [],
@@ -79,7 +79,7 @@ export function observeHighestPitch({ analysis }: ObservationContext): Observati
     momentSec: peak.timeSec,
     statements: [
       `your voice climbed to its highest notes ${position}`,
-      `something ${position} lifted your pitch above the rest of the take`,
+      `${position}, something lifted your pitch above the rest of the take`,
       `the high point of your melody came ${position}`,
     ],
     effects: [],

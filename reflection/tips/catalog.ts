@@ -1,8 +1,6 @@
-/** Replaced by the pattern's `tipQuote`. A tip that has it is skipped when there is no quote. */
-export const QUOTE_PLACEHOLDER = '{quote}';
-
 /**
  * Tips by goal. A tip's identity is its goal and index, so add new tips at the end of a list.
+ * `{quote}` stands for the pattern's `tipQuote`; a tip that has it is skipped when there is none.
  * Today shows the last tip on its own, so none may depend on the rest of its reflection.
  *
  * Goals that a rule reflection can repeat daily have eight tips: one for each day of a week and

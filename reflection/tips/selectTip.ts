@@ -1,17 +1,34 @@
+import { insertQuote, QUOTE_PLACEHOLDER } from '../format';
 import type { PatternObservation } from '../observations/types';
 import { findMaxBy } from '../statistics';
-import type { ReflectionPart, ReflectionRequest } from '../types';
-import { QUOTE_PLACEHOLDER, TIPS, type TipGoal } from './catalog';
+import type { ReflectionPart, ReflectionRequest, TakeDigest } from '../types';
+import { TIPS, type TipGoal } from './catalog';
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 const KIND_SEPARATOR = ':';
 
-function listTips(goal: TipGoal, quote: string | undefined): ReflectionPart[] {
+type TipSubject = Pick<PatternObservation, 'goal' | 'tipQuote'>;
+
+function listTips({ goal, tipQuote }: TipSubject): ReflectionPart[] {
   return TIPS[goal].flatMap((template, index) => {
-    if (quote === undefined && template.includes(QUOTE_PLACEHOLDER)) return [];
-    const text = template.split(QUOTE_PLACEHOLDER).join(quote);
+    if (tipQuote === undefined && template.includes(QUOTE_PLACEHOLDER)) return [];
+    const text = insertQuote(template, tipQuote);
     return { kind: `${goal}${KIND_SEPARATOR}${index}`, text, momentSec: null };
   });
+}
+
+/** The least recently given tip. Of several never given, the concise style takes the shortest. */
+function findLeastRecentTip(
+  subject: TipSubject,
+  { history, styleHint }: ReflectionRequest,
+): { tip: ReflectionPart; lastUse?: TakeDigest } {
+  const tips = listTips(subject);
+  if (styleHint === 'concise') tips.sort((first, second) => first.text.length - second.text.length);
+  const givenKinds = history.map(({ reflection }) => reflection.tryNext.kind);
+  const unusedTip = tips.find(({ kind }) => !givenKinds.includes(kind));
+  if (unusedTip) return { tip: unusedTip };
+  const tip = findMaxBy(tips, ({ kind }) => givenKinds.indexOf(kind)) ?? tips[0];
+  return { tip, lastUse: history[givenKinds.indexOf(tip.kind)] };
 }
 
 /** The goal of a stored tip, or null when the tip did not come from the catalog. */
@@ -20,25 +37,18 @@ export function getTipGoal(tip: ReflectionPart): TipGoal | null {
   return goal in TIPS ? (goal as TipGoal) : null;
 }
 
-/**
- * Returns the least recently given tip for the pattern's goal. When all of those were given in
- * the past week, returns the least recently given general tip.
- */
-export function selectTip(
-  { goal, tipQuote }: PatternObservation,
-  { history, createdAt, styleHint }: ReflectionRequest,
-): ReflectionPart {
-  const findUseIndex = (tip: ReflectionPart): number =>
-    history.findIndex(({ reflection }) => reflection.tryNext.kind === tip.kind);
+/** A tip for the subject's goal that was not given in the past week, if one is left. */
+export function findFreshTip(
+  subject: TipSubject,
+  request: ReflectionRequest,
+): ReflectionPart | null {
+  const { tip, lastUse } = findLeastRecentTip(subject, request);
+  const isRecent =
+    lastUse && Date.parse(request.createdAt) - Date.parse(lastUse.createdAt) <= WEEK_MS;
+  return isRecent ? null : tip;
+}
 
-  const findLeastRecent = (tips: ReflectionPart[]): ReflectionPart => {
-    if (styleHint === 'concise')
-      tips.sort((first, second) => first.text.length - second.text.length);
-    return tips.find((tip) => findUseIndex(tip) < 0) ?? findMaxBy(tips, findUseIndex) ?? tips[0];
-  };
-
-  const tip = findLeastRecent(listTips(goal, tipQuote));
-  const lastUse = history[findUseIndex(tip)];
-  const isRepeat = lastUse && Date.parse(createdAt) - Date.parse(lastUse.createdAt) <= WEEK_MS;
-  return isRepeat ? findLeastRecent(listTips('general', undefined)) : tip;
+/** A fresh tip for the subject's goal, or else the least recently given general tip. */
+export function selectTip(subject: TipSubject, request: ReflectionRequest): ReflectionPart {
+  return findFreshTip(subject, request) ?? findLeastRecentTip({ goal: 'general' }, request).tip;
 }

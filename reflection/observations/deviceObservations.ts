@@ -1,0 +1,144 @@
+import { collectObservations } from './collect';
+import {
+  observeContrast,
+  observeDirectAddress,
+  observeExample,
+  observeImage,
+  observeMissingAddress,
+  observeMissingReason,
+  observeNumber,
+  observeQuestion,
+  observeReason,
+  observeSignposts,
+} from './content';
+import {
+  observeCleanStretch,
+  observeFavouriteFiller,
+  observeFillerCluster,
+  observeSentenceStartFillers,
+} from './fillers';
+import {
+  observeClearClosing,
+  observeDirectOpening,
+  observeLateStart,
+  observePromptEcho,
+  observeTrailingClosing,
+  observeWarmUpOpening,
+} from './framing';
+import { observeMetricPatterns, observeMetricStrengths } from './metrics';
+import { observeSpeakingTime, OUTLIER_OBSERVERS } from './outliers';
+import {
+  observeFollowedTip,
+  observeOpenTip,
+  observeRecentChange,
+  observeRecentImprovement,
+} from './progress';
+import {
+  observeAcceleration,
+  observeFastestStretch,
+  observeLandedPause,
+  observeLongRun,
+  observeMidPhrasePauses,
+  observeRushedOpening,
+  observeSteadyPace,
+} from './timing';
+import type { Observation, ObservationContext, Observer, PatternObservation } from './types';
+import {
+  observeBookend,
+  observeFavouriteWord,
+  observeFinalWords,
+  observeLongestWord,
+  observePointOfView,
+  observeRefrain,
+} from './vocabulary';
+import {
+  observeEmphasisedWord,
+  observeFadingEnding,
+  observeFirmEnding,
+  observePitchLift,
+} from './voice';
+import {
+  observeChainedClauses,
+  observeHedges,
+  observeRepeatedIntensifier,
+  observeRestarts,
+  observeVagueWords,
+} from './wordChoice';
+
+const STRENGTH_OBSERVERS: Observer[] = [
+  observeLandedPause,
+  observeSteadyPace,
+  observeFirmEnding,
+  observeCleanStretch,
+  observeDirectOpening,
+  observePromptEcho,
+  observeClearClosing,
+  observeExample,
+  observeReason,
+  observeContrast,
+  observeImage,
+  observeNumber,
+  observeSignposts,
+  observeQuestion,
+  observeDirectAddress,
+  observeRecentImprovement,
+];
+
+const PATTERN_OBSERVERS: Observer<PatternObservation>[] = [
+  observeSentenceStartFillers,
+  observeFavouriteFiller,
+  observeFillerCluster,
+  observeRushedOpening,
+  observeAcceleration,
+  observeLongRun,
+  observeMidPhrasePauses,
+  observeFadingEnding,
+  observeWarmUpOpening,
+  observeLateStart,
+  observeTrailingClosing,
+  observeHedges,
+  observeRestarts,
+  observeRepeatedIntensifier,
+  observeVagueWords,
+  observeChainedClauses,
+  observeMissingAddress,
+  observeMissingReason,
+];
+
+const SURPRISE_OBSERVERS: Observer[] = [
+  observePitchLift,
+  observeEmphasisedWord,
+  observeFastestStretch,
+  observeFavouriteWord,
+  observeRefrain,
+  observeBookend,
+  observeLongestWord,
+  observePointOfView,
+  observeRecentChange,
+  ...OUTLIER_OBSERVERS,
+  observeFinalWords,
+  observeSpeakingTime,
+];
+
+export interface Candidates {
+  strengths: Observation[];
+  patterns: PatternObservation[];
+  surprises: Observation[];
+}
+
+/** Everything that is true of a take with a transcript. No list is empty. */
+export function collectDeviceObservations(context: ObservationContext): Candidates {
+  const strengths = [
+    ...collectObservations(STRENGTH_OBSERVERS, context),
+    ...observeMetricStrengths(context),
+  ];
+  const patterns = [
+    ...collectObservations(PATTERN_OBSERVERS, context),
+    ...observeMetricPatterns(context),
+  ];
+  return {
+    strengths: strengths.concat(observeFollowedTip(context, strengths) ?? []),
+    patterns: patterns.concat(observeOpenTip(context, patterns) ?? []),
+    surprises: collectObservations(SURPRISE_OBSERVERS, context),
+  };
+}

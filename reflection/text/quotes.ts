@@ -1,0 +1,129 @@
+import { HINDI_AUXILIARIES, HINDI_CONJUNCTIONS } from '@/analysis/text/hindiLexicon';
+import {
+  COORDINATORS,
+  createWordSet,
+  DETERMINERS,
+  INTERJECTIONS,
+  SUBJECT_CONTRACTIONS,
+  SUBJECT_PRONOUNS,
+  SUBORDINATORS,
+} from '@/analysis/text/lexicon';
+import type { Analysis } from '@/analysis/types';
+
+import { findRestarts } from './disfluencies';
+import { isFunctionWord, isKeyword, type WordRange } from './phrases';
+
+/** An exact substring of the transcript in quotation marks, and when it was said. */
+export interface Quote {
+  text: string;
+  momentSec: number;
+}
+
+const MIN_PHRASE_WORD_COUNT = 3;
+const MAX_PHRASE_WORD_COUNT = 9;
+const MAX_PHRASE_LENGTH = 50;
+
+export const CLAUSE_OPENERS = createWordSet(
+  SUBJECT_PRONOUNS,
+  SUBJECT_CONTRACTIONS,
+  COORDINATORS,
+  SUBORDINATORS,
+  HINDI_CONJUNCTIONS,
+);
+const PHRASE_OPENERS = createWordSet(SUBJECT_PRONOUNS, SUBJECT_CONTRACTIONS, DETERMINERS);
+
+export function quoteRange(
+  { transcript, words }: Analysis,
+  { startIndex, endIndex }: WordRange,
+): Quote {
+  const text = transcript?.slice(words[startIndex].startOffset, words[endIndex - 1].endOffset);
+  return { text: `“${text}”`, momentSec: words[startIndex].startSec };
+}
+
+/** Quotes a repeated word or phrase, preferring an occurrence in lower case. */
+export function quoteRepeated(analysis: Analysis, ranges: WordRange[]): Quote {
+  const quotes = ranges.map((range) => quoteRange(analysis, range));
+  return quotes.find(({ text }) => text === text.toLowerCase()) ?? quotes[0];
+}
+
+function fitsPhrase({ words }: Analysis, startIndex: number, endIndex: number): boolean {
+  return (
+    endIndex - startIndex <= MAX_PHRASE_WORD_COUNT &&
+    words[endIndex - 1].endOffset - words[startIndex].startOffset <= MAX_PHRASE_LENGTH
+  );
+}
+
+/** Returns null for a range that is too short, or too disfluent, to read back to its speaker. */
+function quotePhrase(analysis: Analysis, range: WordRange): Quote | null {
+  const words = analysis.words.slice(range.startIndex, range.endIndex);
+  const hasFiller = analysis.fillerMatches.some(
+    ({ startIndex, endIndex }) => startIndex < range.endIndex && endIndex > range.startIndex,
+  );
+  const isReadable =
+    words.length >= MIN_PHRASE_WORD_COUNT &&
+    words.some(isKeyword) &&
+    !hasFiller &&
+    !words.some(({ normalized }) => INTERJECTIONS.has(normalized)) &&
+    findRestarts(words).length === 0;
+  return isReadable ? quoteRange(analysis, range) : null;
+}
+
+/** Whether a quotation that is cut after word `index` ends on a complete phrase. */
+function isPhraseEnd({ words }: Analysis, index: number): boolean {
+  const [word, next] = [words[index], words[index + 1]];
+  if (HINDI_AUXILIARIES.has(word.normalized)) return true;
+  return isKeyword(word) && (!next || word.trailingPunctuation !== '' || isFunctionWord(next));
+}
+
+/** Quotes `marker` and the words after it, up to the end of the clause or of a phrase. */
+export function quoteForward(analysis: Analysis, marker: WordRange): Quote | null {
+  const { words } = analysis;
+  const { startIndex } = marker;
+  let endIndex = startIndex;
+  for (let index = marker.endIndex; index < words.length; index++) {
+    if (!fitsPhrase(analysis, startIndex, index + 1)) break;
+    const previousPunctuation = words[index - 1].trailingPunctuation;
+    const isAfterMarkerComma = index === marker.endIndex && previousPunctuation === ',';
+    if (previousPunctuation !== '' && !isAfterMarkerComma) break;
+    const endsSentence = /[.?।]/.test(words[index].trailingPunctuation);
+    if (endsSentence || isPhraseEnd(analysis, index)) endIndex = index + 1;
+    const startsNewClause = CLAUSE_OPENERS.has(words[index + 1]?.normalized);
+    if (startsNewClause && endIndex === index + 1 && endIndex - startIndex > MIN_PHRASE_WORD_COUNT)
+      break;
+  }
+  return endIndex > startIndex ? quotePhrase(analysis, { startIndex, endIndex }) : null;
+}
+
+/** Quotes the words before `endIndex`, from the start of the clause or of a phrase. */
+export function quoteBackward(analysis: Analysis, endIndex: number): Quote | null {
+  const { words } = analysis;
+  let startIndex = endIndex;
+  for (let index = endIndex - 1; index >= 0 && fitsPhrase(analysis, index, endIndex); index--) {
+    const isClauseStart = index === 0 || words[index - 1].trailingPunctuation !== '';
+    if (isClauseStart || PHRASE_OPENERS.has(words[index].normalized)) startIndex = index;
+    if (isClauseStart) break;
+  }
+  return startIndex < endIndex ? quotePhrase(analysis, { startIndex, endIndex }) : null;
+}
+
+/** The first of `markers` that starts a readable phrase. */
+export function quoteFirstReadable(analysis: Analysis, markers: WordRange[]): Quote | null {
+  for (const marker of markers) {
+    const quote = quoteForward(analysis, marker);
+    if (quote) return quote;
+  }
+  return null;
+}
+
+/** The last phrase of the take, or its last words when they form no readable phrase. */
+export function quoteEnding(analysis: Analysis): Quote {
+  const { words } = analysis;
+  const endIndex = words.length;
+  let startIndex = endIndex - 1;
+  while (
+    endIndex - startIndex < MIN_PHRASE_WORD_COUNT &&
+    words[startIndex - 1]?.trailingPunctuation === ''
+  )
+    startIndex--;
+  return quoteBackward(analysis, endIndex) ?? quoteRange(analysis, { startIndex, endIndex });
+}
