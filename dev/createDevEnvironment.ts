@@ -23,7 +23,7 @@ async function createDeviceServices(settings: DevSettingsStore): Promise<DeviceS
     const { createBrowserServices } = await import('./browser/createBrowserServices');
     return createBrowserServices(settings);
   }
-  const { createPhoneServices } = await import('@/platform/createPhoneServices');
+  const { createPhoneServices } = await import('./phoneServices');
   return createPhoneServices();
 }
 
