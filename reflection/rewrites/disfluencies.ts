@@ -1,0 +1,163 @@
+/** Removes fillers, cut-off words and repeats, and normalises the case of what remains. */
+import { detectFillers } from '@/analysis/text/fillers';
+import { FUNCTION_WORDS } from '@/analysis/text/hindiLexicon';
+import {
+  COORDINATORS,
+  createWordSet,
+  ENGLISH_FUNCTION_WORDS,
+  FINITE_AUXILIARIES,
+  isNumber,
+  PREPOSITIONS,
+} from '@/analysis/text/lexicon';
+import { isSentenceEnd } from '@/analysis/text/tokenize';
+import type { Language, Token } from '@/analysis/types';
+import { findVerb } from '@/reflection/rewrites/english/verbs';
+import type { Word } from '@/reflection/rewrites/types';
+import { getWord, hasComma } from '@/reflection/rewrites/words';
+
+const MAX_REPEAT_WORD_COUNT = 4;
+const LITERAL_I_MEAN_PRECEDERS = createWordSet('what do if that');
+const LITERAL_I_MEAN_FOLLOWERS = createWordSet('to by business what no');
+/** Words whose doubling is grammatical: "had had", "very very", Hindi "apna apna". */
+const DOUBLING_WORDS = createWordSet(
+  'had very many apna apni apne kya kuch saath अपना अपनी अपने क्या कुछ साथ',
+);
+const PHRASE_CONTINUATIONS = createWordSet(PREPOSITIONS, FINITE_AUXILIARIES, COORDINATORS, 'that');
+const PHRASE_ENDINGS = createWordSet('it me him them us there here now too again');
+const COMMON_SENTENCE_STARTS = createWordSet(`
+  people last next first second third today tomorrow yesterday tonight one two three four five
+  however overall later good things life kal aaj`);
+const FULL_FORMS = new Map([
+  ['gonna', 'going to'],
+  ['wanna', 'want to'],
+  ['cuz', 'because'],
+]);
+
+function isParentheticalIMean(tokens: Token[], index: number): boolean {
+  if (getWord(tokens, index) !== 'i' || getWord(tokens, index + 1) !== 'mean') return false;
+  if (LITERAL_I_MEAN_PRECEDERS.has(getWord(tokens, index - 1))) return false;
+  const meanToken = tokens[index + 1];
+  const next = getWord(tokens, index + 2);
+  const isLiteral = LITERAL_I_MEAN_FOLLOWERS.has(next) || next === 'it' || next === 'that';
+  return hasComma(meanToken) || (!isSentenceEnd(meanToken) && !isLiteral);
+}
+
+/** "ex- exist": a hyphenated start of the next word. */
+function isCutOffWord(tokens: Token[], index: number): boolean {
+  const { trailingPunctuation, normalized } = tokens[index];
+  return trailingPunctuation.startsWith('-') && getWord(tokens, index + 1).startsWith(normalized);
+}
+
+function findFillerIndexes(tokens: Token[], language: Language): Set<number> {
+  const indexes = new Set<number>();
+  for (const { startIndex, endIndex } of detectFillers(tokens, language)) {
+    indexes.add(startIndex).add(endIndex - 1);
+  }
+  tokens.forEach((_, index) => {
+    if (isParentheticalIMean(tokens, index)) indexes.add(index).add(index + 1);
+    else if (isCutOffWord(tokens, index)) indexes.add(index);
+  });
+  return indexes;
+}
+
+/** True when a comma between the two words can only have set off a removed filler. */
+function isPhraseInterior(previous: string, next: string): boolean {
+  if (PHRASE_CONTINUATIONS.has(next)) return true;
+  if (PHRASE_ENDINGS.has(previous)) return false;
+  return ENGLISH_FUNCTION_WORDS.has(previous) || findVerb(previous) !== null;
+}
+
+function removeFillers(tokens: Token[], language: Language): Word[] {
+  const fillerIndexes = findFillerIndexes(tokens, language);
+  const words: Word[] = [];
+  let leadInOffset: number | null = null;
+  tokens.forEach((token, index) => {
+    const previous = words.length > 0 ? words[words.length - 1] : null;
+    if (!fillerIndexes.has(index)) {
+      const followsFiller = leadInOffset !== null;
+      if (
+        followsFiller &&
+        previous &&
+        hasComma(previous) &&
+        isPhraseInterior(previous.normalized, token.normalized)
+      ) {
+        previous.trailingPunctuation = '';
+      }
+      words.push({ ...token, leadInOffset: leadInOffset ?? token.startOffset });
+      leadInOffset = null;
+    } else if (isSentenceEnd(token)) {
+      if (previous && !isSentenceEnd(previous)) previous.trailingPunctuation = '.';
+      leadInOffset = null;
+    } else {
+      leadInOffset ??= token.startOffset;
+    }
+  });
+  return words;
+}
+
+/** A single content word or number is repeated on purpose: "dheere dheere", "fifty fifty". */
+function isRepeat(words: Word[], startIndex: number, wordCount: number): boolean {
+  for (let index = startIndex; index < startIndex + wordCount; index++) {
+    const word = words[index];
+    if (word.normalized !== getWord(words, index + wordCount)) return false;
+    if (isSentenceEnd(word) || isNumber(word.normalized)) return false;
+  }
+  const firstWord = words[startIndex].normalized;
+  if (wordCount > 1) return true;
+  if (DOUBLING_WORDS.has(firstWord)) return false;
+  return FUNCTION_WORDS.has(firstWord) || firstWord.includes("'");
+}
+
+function findRepeatWordCount(words: Word[], startIndex: number): number {
+  for (let wordCount = 1; wordCount <= MAX_REPEAT_WORD_COUNT; wordCount++) {
+    if (isRepeat(words, startIndex, wordCount)) return wordCount;
+  }
+  return 0;
+}
+
+/** Keeps the last copy of each repeated phrase. */
+function removeRepeats(words: Word[]): Word[] {
+  const keptWords: Word[] = [];
+  let index = 0;
+  while (index < words.length) {
+    const repeatWordCount = findRepeatWordCount(words, index);
+    if (repeatWordCount === 0) keptWords.push(words[index]);
+    else words[index + repeatWordCount].leadInOffset = words[index].leadInOffset;
+    index += Math.max(1, repeatWordCount);
+  }
+  return keptWords;
+}
+
+/** Returns the spelling that `word` has in the middle of a sentence. */
+function getMedialSpelling(
+  word: Word,
+  lowerCaseWords: Set<string>,
+  isSentenceStart: boolean,
+): string {
+  const { text, normalized } = word;
+  if (/^i('|$)/.test(normalized)) return `I${normalized.slice(1)}`;
+  if (lowerCaseWords.size === 0) return normalized;
+  const isAcronym = text.length > 1 && text === text.toUpperCase();
+  if (isAcronym) return text;
+  if (FUNCTION_WORDS.has(normalized) && (isSentenceStart || normalized !== 'may')) {
+    return FULL_FORMS.get(normalized) ?? normalized;
+  }
+  const isCommonWord = lowerCaseWords.has(normalized) || COMMON_SENTENCE_STARTS.has(normalized);
+  return isSentenceStart && isCommonWord ? normalized : text;
+}
+
+/** Returns the fluent words of `tokens`, each spelled as it would be inside a sentence. */
+export function removeDisfluencies(tokens: Token[], language: Language): Word[] {
+  const lowerCaseWords = new Set(
+    tokens.filter(({ text }) => /^[a-z]/.test(text)).map(({ normalized }) => normalized),
+  );
+  const words = removeRepeats(removeFillers(tokens, language));
+  words.forEach((word, index) => {
+    word.text = getMedialSpelling(
+      word,
+      lowerCaseWords,
+      index === 0 || isSentenceEnd(words[index - 1]),
+    );
+  });
+  return words;
+}

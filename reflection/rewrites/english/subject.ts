@@ -1,0 +1,149 @@
+/** Finds the subject and the finite verb at the start of an English clause. */
+import {
+  ARTICLES,
+  createWordSet,
+  DETERMINERS,
+  FINITE_AUXILIARIES,
+  INDEFINITE_PRONOUNS,
+  isNumber,
+  POSSESSIVES,
+  PREPOSITIONS,
+  PREVERBAL_ADVERBS,
+  SUBJECT_CONTRACTIONS,
+  SUBJECT_PRONOUNS,
+} from '@/analysis/text/lexicon';
+import { findVerb, isPastForm } from '@/reflection/rewrites/english/verbs';
+import type { Word } from '@/reflection/rewrites/types';
+import { getWord, hasComma, isContentWord } from '@/reflection/rewrites/words';
+
+export interface ClauseHead {
+  /** Words before `subjectIndex` are a fronted adverbial, such as "last year". */
+  subjectIndex: number;
+  /** Equals `subjectIndex` when the verb is contracted onto the subject. */
+  verbIndex: number;
+  hasPronounSubject: boolean;
+}
+
+const MAX_SUBJECT_WORD_COUNT = 8;
+const MAX_ADVERBIAL_WORD_COUNT = 6;
+const STANDALONE_SUBJECTS = createWordSet(INDEFINITE_PRONOUNS, 'this that these those there');
+const PREVERBAL_WORDS = createWordSet(PREVERBAL_ADVERBS, 'all both now then kinda sorta');
+const NOUN_PHRASE_LINKS = createWordSet(
+  ARTICLES,
+  POSSESSIVES,
+  'of in for with at on and most other this these',
+);
+const NOUN_MODIFIERS = createWordSet(ARTICLES, POSSESSIVES, PREPOSITIONS, 'and');
+const SINGLE_WORD_ADVERBIALS = createWordSet(
+  PREVERBAL_ADVERBS,
+  `then now today tomorrow yesterday tonight first second third next later maybe perhaps hopefully
+  obviously unfortunately luckily suddenly recently typically normally currently however overall`,
+);
+const ADVERBIAL_STARTS = createWordSet(
+  'in on at for during after before over by with from last next every',
+);
+
+export function isAdverb(word: string): boolean {
+  return PREVERBAL_WORDS.has(word) || (/^.{4,}ly$/.test(word) && findVerb(word) === null);
+}
+
+/** Returns the index of the first word from `startIndex` that is not an adverb. */
+export function skipAdverbs(words: Word[], startIndex: number): number {
+  let index = startIndex;
+  for (;;) {
+    const word = getWord(words, index);
+    if (isAdverb(word)) index += 1;
+    else if (/^(kind|sort)$/.test(word) && getWord(words, index + 1) === 'of') index += 2;
+    else return index;
+  }
+}
+
+function isPluralNoun(word: string): boolean {
+  return /[^su']s$/.test(word) || /^(people|children|men|women|these|those)$/.test(word);
+}
+
+/** Returns whether `word` is a finite verb that agrees with a subject of the given number. */
+function isFiniteVerb(word: string, isSingular: boolean): boolean {
+  if (FINITE_AUXILIARIES.has(word)) return true;
+  const form = findVerb(word)?.form;
+  if (form === undefined) return isPastForm(word);
+  return form === 'past' || form === (isSingular ? 'thirdPerson' : 'base');
+}
+
+function findVerbAfterPronoun(words: Word[], subjectIndex: number): number | null {
+  const subject = getWord(words, subjectIndex);
+  const verbIndex = skipAdverbs(words, subjectIndex + 1);
+  const verb = getWord(words, verbIndex);
+  if (isFiniteVerb(verb, !/^(i|you|we|they|these|those)$/.test(subject))) return verbIndex;
+  // These pronouns are never objects, so the next content word is their verb.
+  const isUnlistedVerb = isContentWord(verb) && findVerb(verb) === null && !verb.endsWith('ing');
+  return /^(i|we|they|he|she)$/.test(subject) && isUnlistedVerb ? verbIndex : null;
+}
+
+function findVerbAfterNounPhrase(words: Word[], subjectIndex: number): number | null {
+  const first = getWord(words, subjectIndex);
+  const isVerb = findVerb(first) !== null && findVerb(first)?.form !== 'gerund';
+  if (!DETERMINERS.has(first) && (!isContentWord(first) || isVerb || isAdverb(first))) return null;
+  for (let index = subjectIndex; index < subjectIndex + MAX_SUBJECT_WORD_COUNT; index++) {
+    const word = getWord(words, index);
+    if (word === '' || words[index].trailingPunctuation !== '') return null;
+    if (index > subjectIndex && !isContentWord(word) && !NOUN_PHRASE_LINKS.has(word)) return null;
+    if (NOUN_MODIFIERS.has(word) || DETERMINERS.has(word) || isNumber(word)) continue;
+    const verbIndex = skipAdverbs(words, index + 1);
+    // In "the test results are", the auxiliary shows that "results" is a noun.
+    const isNounOfCompound = FINITE_AUXILIARIES.has(getWord(words, verbIndex + 1));
+    const verb = getWord(words, verbIndex);
+    if (FINITE_AUXILIARIES.has(verb)) return verbIndex;
+    if (!isNounOfCompound && verb !== 'like' && isFiniteVerb(verb, !isPluralNoun(word)))
+      return verbIndex;
+  }
+  return null;
+}
+
+/** Returns the clause head whose subject starts exactly at `subjectIndex`. */
+export function findSubjectAt(words: Word[], subjectIndex: number): ClauseHead | null {
+  const subject = getWord(words, subjectIndex);
+  if (SUBJECT_CONTRACTIONS.has(subject) || subject === "let's") {
+    const isQuestion = subject.startsWith('wh');
+    return isQuestion ? null : { subjectIndex, verbIndex: subjectIndex, hasPronounSubject: true };
+  }
+  if (SUBJECT_PRONOUNS.has(subject) || STANDALONE_SUBJECTS.has(subject)) {
+    const verbIndex = findVerbAfterPronoun(words, subjectIndex);
+    if (verbIndex !== null) return { subjectIndex, verbIndex, hasPronounSubject: true };
+  }
+  const verbIndex = findVerbAfterNounPhrase(words, subjectIndex);
+  return verbIndex === null ? null : { subjectIndex, verbIndex, hasPronounSubject: false };
+}
+
+/** Returns whether words `startIndex` to `endIndex` are an adverbial such as "in my first job". */
+export function isFrontedAdverbial(words: Word[], startIndex: number, endIndex: number): boolean {
+  const phrase = words.slice(startIndex, endIndex).map(({ normalized }) => normalized);
+  if (phrase.length === 0 || phrase.length > MAX_ADVERBIAL_WORD_COUNT) return false;
+  if (phrase.length === 1) return SINGLE_WORD_ADVERBIALS.has(phrase[0]);
+  const text = phrase.join(' ');
+  if (/^(right now|of course|these days|one day|this \w+|(\S+ ){2,4}ago)$/.test(text)) return true;
+  const isNominal = (word: string): boolean => isContentWord(word) || NOUN_PHRASE_LINKS.has(word);
+  return (
+    ADVERBIAL_STARTS.has(phrase[0]) &&
+    phrase.slice(1).every(isNominal) &&
+    isContentWord(phrase[phrase.length - 1])
+  );
+}
+
+/** Returns the head of a clause that starts at `startIndex`, after any fronted adverbial. */
+export function findClauseHead(words: Word[], startIndex = 0): ClauseHead | null {
+  const first = getWord(words, startIndex);
+  const mayBeAdverbial =
+    SINGLE_WORD_ADVERBIALS.has(first) ||
+    ADVERBIAL_STARTS.has(first) ||
+    isNumber(first) ||
+    /^(right|of|these|this|a)$/.test(first);
+  const lastSubjectIndex = mayBeAdverbial ? startIndex + MAX_ADVERBIAL_WORD_COUNT : startIndex;
+  for (let index = startIndex + 1; index <= lastSubjectIndex; index++) {
+    if (!isFrontedAdverbial(words, startIndex, index)) continue;
+    const head = findSubjectAt(words, index);
+    const isDelimited = hasComma(words[index - 1]) || index === startIndex + 1;
+    if (head && (head.hasPronounSubject || isDelimited)) return head;
+  }
+  return findSubjectAt(words, startIndex);
+}

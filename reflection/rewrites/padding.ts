@@ -1,0 +1,200 @@
+/** Removes words that add length but no information, and hedges that weaken a claim. */
+import {
+  BE_FORMS,
+  createWordSet,
+  FINITE_AUXILIARIES,
+  SUBJECT_CONTRACTIONS,
+  SUBJECT_PRONOUNS,
+} from '@/analysis/text/lexicon';
+import { isCompleteClause } from '@/reflection/rewrites/english/clauseValidation';
+import type { Line, Word } from '@/reflection/rewrites/types';
+import {
+  containsNegation,
+  createPhrases,
+  getWord,
+  isContentWord,
+  matchesPhrase,
+  renderWords,
+} from '@/reflection/rewrites/words';
+
+interface EditRule {
+  phrase: string[];
+  replacement: string;
+  appliesAt: (words: Word[], startIndex: number, endIndex: number) => boolean;
+}
+
+/** A line after edits, with the phrases that were removed or shortened. */
+export interface EditedLine {
+  line: Line;
+  editedPhrases: string[];
+}
+
+const EMPHATIC_JUST_FOLLOWERS = createWordSet(`
+  want wanted wanna think thought feel felt need love really so kind sort kinda don't didn't can't
+  couldn't doesn't seems seemed going gonna`);
+const HEDGE_PRECEDERS = createWordSet(
+  BE_FORMS,
+  FINITE_AUXILIARIES,
+  SUBJECT_PRONOUNS,
+  SUBJECT_CONTRACTIONS,
+  'to just',
+);
+const OPINION_PREFIXES = createPhrases(`
+  i think that, i think, i feel like, i feel that, i believe that, i believe, i guess, i suppose,
+  in my opinion, i would say, i'd say, mujhe lagta hai ki, mujhe lagta hai, mere khayal se,
+  mere hisaab se, मुझे लगता है कि, मुझे लगता है, मेरे ख़याल से, मेरे हिसाब से`);
+const MIN_OPINION_WORD_COUNT = 4;
+
+const isAnywhere = (): boolean => true;
+
+/** "not really" needs its adverb, and "a really old car" would need another article. */
+function isFreeAdverb(words: Word[], startIndex: number): boolean {
+  const precedingWords = words.slice(Math.max(0, startIndex - 2), startIndex);
+  return (
+    !containsNegation(precedingWords) &&
+    !/^(an?|quite|so|very)$/.test(getWord(words, startIndex - 1))
+  );
+}
+
+function isEmphaticJust(words: Word[], startIndex: number, endIndex: number): boolean {
+  return isFreeAdverb(words, startIndex) && EMPHATIC_JUST_FOLLOWERS.has(getWord(words, endIndex));
+}
+
+function isClauseFinal(words: Word[], startIndex: number, endIndex: number): boolean {
+  return endIndex === words.length && startIndex >= MIN_OPINION_WORD_COUNT;
+}
+
+/** Excludes the noun in "this kind of car" and "it is kind of you". */
+function isSoftener(words: Word[], startIndex: number, endIndex: number): boolean {
+  const next = getWord(words, endIndex);
+  return (
+    HEDGE_PRECEDERS.has(getWord(words, startIndex - 1)) &&
+    isFreeAdverb(words, startIndex) &&
+    (isContentWord(next) || /^(an?|the)$/.test(next))
+  );
+}
+
+function isAffirmative(words: Word[], _startIndex: number, endIndex: number): boolean {
+  return !containsNegation(words) && getWord(words, endIndex) !== 'of';
+}
+
+function createRules(
+  phraseList: string,
+  replacement: string,
+  appliesAt: EditRule['appliesAt'],
+): EditRule[] {
+  return createPhrases(phraseList).map((phrase) => ({ phrase, replacement, appliesAt }));
+}
+
+function indexByFirstWord(rules: EditRule[]): Map<string, EditRule[]> {
+  const index = new Map<string, EditRule[]>();
+  for (const rule of rules) index.set(rule.phrase[0], [...(index.get(rule.phrase[0]) ?? []), rule]);
+  return index;
+}
+
+const PADDING_RULES = indexByFirstWord([
+  ...createRules(
+    'really, actually, literally, honestly, obviously, frankly, yaar, यार',
+    '',
+    isFreeAdverb,
+  ),
+  ...createRules('just', '', isEmphaticJust),
+  ...createRules(
+    'and stuff like that, and things like that, and all that, and stuff, and everything, or whatever',
+    '',
+    isClauseFinal,
+  ),
+  ...createRules('in order to', 'to', isAnywhere),
+  ...createRules('due to the fact that, because of the fact that', 'because', isAnywhere),
+  ...createRules('at this point in time, at this moment in time', 'now', isAnywhere),
+  ...createRules('the reason why', 'the reason', isAnywhere),
+  ...createRules('each and every', 'every', isAnywhere),
+  ...createRules('on a daily basis', 'daily', isAnywhere),
+  ...createRules('on a regular basis', 'regularly', isAnywhere),
+  ...createRules('a large number of', 'many', isAnywhere),
+  ...createRules('has a tendency to', 'tends to', isAnywhere),
+  ...createRules('have a tendency to', 'tend to', isAnywhere),
+  ...createRules('am able to, is able to, are able to, has the ability to', 'can', isAffirmative),
+  ...createRules('a little bit', 'a little', isAffirmative),
+]);
+
+const HEDGE_RULES = indexByFirstWord([
+  ...createRules('kind of, sort of, kinda, sorta', '', isSoftener),
+  ...createRules('i think, i guess', '', isClauseFinal),
+  ...createRules("i would like to, i'd like to", 'I want to', isAnywhere),
+  ...createRules("we would like to, we'd like to", 'we want to', isAnywhere),
+]);
+
+function applyRules(
+  words: Word[],
+  rules: Map<string, EditRule[]>,
+  editedPhrases: string[],
+): Word[] {
+  const editedWords: Word[] = [];
+  let index = 0;
+  while (index < words.length) {
+    const startIndex = index;
+    const rule = rules
+      .get(words[startIndex].normalized)
+      ?.find(
+        ({ phrase, appliesAt }) =>
+          matchesPhrase(words, startIndex, phrase) &&
+          appliesAt(words, startIndex, startIndex + phrase.length),
+      );
+    index += rule?.phrase.length ?? 1;
+    if (!rule) {
+      editedWords.push(words[startIndex]);
+      continue;
+    }
+    editedPhrases.push(renderWords(words.slice(startIndex, index)));
+    for (const text of rule.replacement.split(' ').filter(Boolean)) {
+      editedWords.push({
+        ...words[startIndex],
+        text,
+        normalized: text.toLowerCase(),
+        trailingPunctuation: '',
+      });
+    }
+  }
+  return editedWords;
+}
+
+function editClauses(
+  line: Line,
+  editClause: (words: Word[], editedPhrases: string[]) => Word[],
+): EditedLine {
+  const editedPhrases: string[] = [];
+  const mainClause = editClause(line.mainClause, editedPhrases);
+  const link = line.link && { ...line.link, clause: editClause(line.link.clause, editedPhrases) };
+  return { line: { ...line, mainClause, link }, editedPhrases };
+}
+
+/** Splits "I think it works" into its prefix and its claim; null when there is no such prefix. */
+export function splitOpinion(words: Word[]): { prefix: Word[]; claim: Word[] } | null {
+  for (const phrase of OPINION_PREFIXES) {
+    if (!matchesPhrase(words, 0, phrase)) continue;
+    const claim = words.slice(phrase.length);
+    const isEnglish = /^(i|i'd|in)$/.test(phrase[0]);
+    if (claim.length >= MIN_OPINION_WORD_COUNT && (!isEnglish || isCompleteClause(claim))) {
+      return { prefix: words.slice(0, phrase.length), claim };
+    }
+  }
+  return null;
+}
+
+export function removePadding(line: Line): EditedLine {
+  return editClauses(line, (words, editedPhrases) =>
+    applyRules(words, PADDING_RULES, editedPhrases),
+  );
+}
+
+/** Keeps "maybe" and "probably", whose removal would turn a possibility into a fact. */
+export function removeHedges(line: Line): EditedLine {
+  return editClauses(line, (words, editedPhrases) => {
+    const isConditional =
+      words === line.link?.clause && /^(condition|time)$/.test(line.link.relation);
+    const opinion = isConditional ? null : splitOpinion(words);
+    if (opinion) editedPhrases.push(renderWords(opinion.prefix));
+    return applyRules(opinion?.claim ?? words, HEDGE_RULES, editedPhrases);
+  });
+}

@@ -1,0 +1,55 @@
+import type { Token } from '@/analysis/types';
+import type { RewriteVariant } from '@/reflection/types';
+
+/** A word that remains after disfluencies are removed. */
+export interface Word extends Token {
+  /** Offset of the removed fillers and repeats that lead up to the word, or its own offset. */
+  leadInOffset: number;
+}
+
+/** The language and script of a line, which its inserted words must match. */
+export type LineLocale = 'en' | 'hi-Latn' | 'hi-Deva';
+
+/** How a clause relates to its neighbour, as stated by its connector. */
+export type Relation = 'addition' | 'contrast' | 'reason' | 'result' | 'condition' | 'time';
+
+/** Evidence for a clause boundary, from strongest to weakest. */
+export type BoundaryKind = 'sentence' | 'connector' | 'pause' | 'inferred';
+
+/** A run of words between two boundaries. It may be a fragment. */
+export interface Segment {
+  boundaryBefore: BoundaryKind;
+  /** Connectors and interjections before the clause, such as "well and" or "because". */
+  openers: Word[];
+  relation: Relation | null;
+  words: Word[];
+}
+
+/** One clause, or two with the relation between them. */
+export interface Line {
+  locale: LineLocale;
+  originalText: string;
+  /** Fillers, repeats and openers of `originalText` that the clauses omit, as spoken. */
+  disfluencies: string[];
+  mainClause: Word[];
+  link: ClauseLink | null;
+  /** Higher for complete sentences with content; negative for doubtful boundaries. */
+  quality: number;
+}
+
+export interface ClauseLink {
+  relation: Relation;
+  /** The connecting word in normalised form, such as "because". */
+  connector: string;
+  clause: Word[];
+  /** True when `clause` precedes the main clause, as in "If it rains, we stay". */
+  isFronted: boolean;
+}
+
+export interface ScoredVariant extends RewriteVariant {
+  /** Estimated usefulness to the speaker, in 0..10. */
+  value: number;
+}
+
+/** Returns null when the strategy does not apply safely to `line`. */
+export type Strategy = (line: Line) => ScoredVariant | null;
