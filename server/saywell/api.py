@@ -1,10 +1,12 @@
-"""The OpenAPI document and the blueprint class of every signed-in route."""
+"""The OpenAPI document and the blueprint classes of its routes."""
 
 from typing import Any
 
-from flask import Flask
+from flask import Flask, Request, abort
 from flask_smorest import Api, Blueprint
+from marshmallow import Schema
 from pydantic.alias_generators import to_snake
+from webargs.flaskparser import FlaskParser
 
 from saywell.auth.session import authenticate_request
 from saywell.schemas import ErrorSchema
@@ -16,7 +18,20 @@ def rename_path_parameters(_endpoint: str | None, values: dict[str, Any]) -> Non
         values[to_snake(name)] = values.pop(name)
 
 
-class AuthenticatedBlueprint(Blueprint):  # type: ignore[misc]
+class StrictJsonParser(FlaskParser):
+    def load_json(self, req: Request, schema: Schema) -> Any:
+        """Refuse a body that is not readable JSON; webargs would ignore it or fail with 500."""
+        try:
+            return req.get_json()
+        except RecursionError:
+            abort(400)
+
+
+class PublicBlueprint(Blueprint):  # type: ignore[misc]
+    ARGUMENTS_PARSER = StrictJsonParser()
+
+
+class AuthenticatedBlueprint(PublicBlueprint):
     """Answers 401 unless the request carries the session of an existing user."""
 
     def __init__(self, name: str, import_name: str, **options: Any) -> None:

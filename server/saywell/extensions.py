@@ -18,6 +18,8 @@ from saywell.database import db, parse_database_url
 MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
 DATABASE_CONNECT_TIMEOUT_SEC = 5
 DATABASE_POOL_TIMEOUT_SEC = 10
+DATABASE_KEEPALIVE_IDLE_SEC = 10
+DATABASE_SOCKET_TIMEOUT_MS = 20_000
 STATEMENT_TIMEOUT_MS = 15_000
 REDIS_TIMEOUT_SEC = 1
 REDIS_TIMEOUTS = {"socket_timeout": REDIS_TIMEOUT_SEC, "socket_connect_timeout": REDIS_TIMEOUT_SEC}
@@ -42,6 +44,8 @@ def init_extensions(app: Flask, settings: Settings) -> None:
             "pool_timeout": DATABASE_POOL_TIMEOUT_SEC,
             "connect_args": {
                 "connect_timeout": DATABASE_CONNECT_TIMEOUT_SEC,
+                "tcp_user_timeout": DATABASE_SOCKET_TIMEOUT_MS,
+                "keepalives_idle": DATABASE_KEEPALIVE_IDLE_SEC,
                 "options": f"-c timezone=UTC -c statement_timeout={STATEMENT_TIMEOUT_MS}",
             },
         },

@@ -1,15 +1,15 @@
 """Probes for the load balancer and the process supervisor."""
 
-from flask_smorest import Blueprint
 from marshmallow import fields, validate
 from redis import RedisError
 from sqlalchemy import select
 
+from saywell.api import PublicBlueprint
 from saywell.database import db
 from saywell.extensions import get_redis
 from saywell.schemas import BaseSchema
 
-blueprint = Blueprint("health", __name__)
+blueprint = PublicBlueprint("health", __name__)
 
 
 class HealthSchema(BaseSchema):

@@ -3,6 +3,7 @@
 Each run has its own database and each test its own Redis key prefix, so runs can be concurrent.
 """
 
+import socket
 import uuid
 from collections.abc import Iterator
 
@@ -100,3 +101,11 @@ def client(user: User) -> FlaskClient:
 @pytest.fixture
 def anonymous_client(app: Flask) -> FlaskClient:
     return app.test_client()
+
+
+@pytest.fixture
+def closed_port() -> Iterator[int]:
+    """A loopback port that is reserved but not listening, so it refuses connections."""
+    with socket.socket() as closed_socket:
+        closed_socket.bind(("127.0.0.1", 0))
+        yield closed_socket.getsockname()[1]

@@ -7,7 +7,10 @@ from sqlalchemy import delete, update
 from saywell.accounts.models import HistoryDeletion, User, lock_user
 from saywell.auth.models import PendingRevocation
 from saywell.auth.tasks import revoke_apple_tokens
+from saywell.billing.service import anonymise_entitlements
 from saywell.database import db
+from saywell.reflections.service import delete_user_reflections
+from saywell.takes.service import delete_user_takes
 from saywell.tasks import enqueue_after_commit
 from saywell.wallet.events import close_streams_after_commit
 from saywell.wallet.models import TokenLedger
@@ -25,6 +28,7 @@ def delete_account(user_id: uuid.UUID) -> None:
     """Delete the user, which ends their sessions. Only anonymous billing rows stay."""
     user = lock_user(user_id)
     _delete_content(user_id)
+    anonymise_entitlements(user_id)
     db.session.execute(
         update(TokenLedger).where(TokenLedger.user_id == user_id).values(user_id=None, ref_id=None)
     )
@@ -36,4 +40,5 @@ def delete_account(user_id: uuid.UUID) -> None:
 
 
 def _delete_content(user_id: uuid.UUID) -> None:
-    pass
+    delete_user_takes(user_id)
+    delete_user_reflections(user_id)

@@ -5,6 +5,7 @@ from functools import partial
 import requests
 from cachecontrol import CacheControl
 from google.auth import exceptions as google_errors
+from google.auth.jwt import decode_header
 from google.auth.transport.requests import Request
 from google.oauth2.id_token import verify_oauth2_token
 
@@ -25,6 +26,7 @@ class GoogleIdentityProvider:
     def verify_token(self, identity_token: str, nonce: str | None) -> str:
         """`nonce` is unused: the app's Google Sign-In library cannot set one."""
         try:
+            decode_header(identity_token)  # Refuses a malformed token before any key fetch.
             claims = verify_oauth2_token(
                 identity_token,
                 partial(self._request, timeout=PROVIDER_TIMEOUT_SEC),

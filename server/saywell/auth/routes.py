@@ -1,5 +1,4 @@
-from flask_smorest import Blueprint
-
+from saywell.api import PublicBlueprint
 from saywell.auth.schemas import SessionSchema, SignInSchema
 from saywell.auth.service import Provider, sign_in
 from saywell.auth.session import create_session_token
@@ -7,7 +6,7 @@ from saywell.database import db
 from saywell.extensions import limiter
 from saywell.wallet.service import read_wallet
 
-blueprint = Blueprint("auth", __name__)
+blueprint = PublicBlueprint("auth", __name__)
 
 
 @blueprint.route("/auth/session", methods=["POST"])

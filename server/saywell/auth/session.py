@@ -29,7 +29,7 @@ def init_sessions(app: Flask) -> None:
 
 
 def create_session_token(user_id: uuid.UUID) -> str:
-    return create_access_token(str(user_id))
+    return str(create_access_token(str(user_id)))
 
 
 def authenticate_request() -> None:
