@@ -1,9 +1,7 @@
-import { estimateWordSpans } from '@/analysis/alignment/estimatedWords';
-import { matchTimedWords } from '@/analysis/alignment/timedWords';
+import { alignTranscript } from '@/analysis/alignment/alignTranscript';
 import { extractFeatures } from '@/analysis/audio/features';
-import { detectFilledPauses } from '@/analysis/audio/filledPauses';
 import { ANALYSIS_SAMPLE_RATE, FRAMES_PER_SEC, MIN_PAUSE_DURATION_SEC } from '@/analysis/constants';
-import { countFillers, isHesitation } from '@/analysis/fillerCounts';
+import { countFillers } from '@/analysis/fillerCounts';
 import { computePaceSeries } from '@/analysis/pace';
 import { measureProsody, measureWordProsody } from '@/analysis/prosody';
 import { Scheduler } from '@/analysis/scheduler';
@@ -33,25 +31,21 @@ export async function analyzeTake(input: AnalysisInput): Promise<Analysis> {
   const { baseline, ...prosody } = await measureProsody(features, scheduler);
   const speechRuns = mergeSpans(features.sounds, convertToFrames(MIN_PAUSE_DURATION_SEC));
   const pauses = findGaps(speechRuns);
-  const filledPauses = detectFilledPauses(features);
 
   const tokens = transcript ? tokenizeTranscript(transcript.text) : [];
   const hasWords = tokens.length > 0;
   const fillerMatches = detectFillers(tokens, language);
   await scheduler.yieldIfDue();
-  const timedSpans = transcript?.words
-    ? matchTimedWords(tokens, transcript.words, features.frameCount)
-    : null;
-  const wordSpans = timedSpans ?? estimateWordSpans(tokens, features);
+  const { wordSpans, hasWordTimings, filledPauses, untranscribedUmCount } = await alignTranscript(
+    { tokens, fillerMatches, timedWords: transcript?.words ?? null },
+    features,
+    scheduler,
+  );
   const words = await scheduler.map(wordSpans, (span, index) => ({
     ...tokens[index],
     ...convertToTimeSpan(span),
     ...measureWordProsody(features, baseline, span),
   }));
-  const counts = countFillers(
-    fillerMatches,
-    Math.max(0, filledPauses.length - fillerMatches.filter(isHesitation).length),
-  );
 
   const durationSec = samples.length / ANALYSIS_SAMPLE_RATE;
   const speechSec = computeSum(speechRuns.map(countFrames)) / FRAMES_PER_SEC;
@@ -70,16 +64,16 @@ export async function analyzeTake(input: AnalysisInput): Promise<Analysis> {
       pauseCount: pauses.length,
       longestPauseSec: Math.max(0, ...pauses.map(countFrames)) / FRAMES_PER_SEC,
       energyDb: roundTo(features.rmsDb, 1),
-      fillerCount: hasWords ? counts.fillerCount : null,
-      fillers: counts.fillers,
+      fillerCount: hasWords ? fillerMatches.length + untranscribedUmCount : null,
+      fillers: countFillers(fillerMatches, untranscribedUmCount),
     },
     pauses: pauses.map(convertToTimeSpan),
     speechRuns: speechRuns.map(convertToTimeSpan),
     filledPauses: filledPauses.map(convertToTimeSpan),
-    isUmCountEstimated: counts.isUmCountEstimated,
+    isUmCountEstimated: untranscribedUmCount > 0,
     transcript: transcript && hasWords ? transcript.text : null,
     words,
-    hasWordTimings: timedSpans !== null,
+    hasWordTimings,
     fillerMatches,
     paceSeries: computePaceSeries(wordSpans, speechExtent),
     ...prosody,

@@ -2,7 +2,13 @@ import type { AudioFeatures } from '@/analysis/audio/features';
 import { FRAMES_PER_SEC } from '@/analysis/constants';
 import type { Scheduler } from '@/analysis/scheduler';
 import type { FrameSpan } from '@/analysis/spans';
-import { computeMean, computeMedian, computeQuantiles, roundTo } from '@/analysis/statistics';
+import {
+  computeMean,
+  computeMedian,
+  computeQuantiles,
+  convertToSemitones,
+  roundTo,
+} from '@/analysis/statistics';
 import type { Analysis, AnalyzedWord, SeriesPoint } from '@/analysis/types';
 
 const SERIES_STEP_FRAMES = FRAMES_PER_SEC;
@@ -28,10 +34,6 @@ type Prosody = Pick<
 interface SpeechValues {
   levelsDb: number[];
   pitchesHz: number[];
-}
-
-function convertToSemitones(pitchHz: number, referenceHz: number): number {
-  return roundTo(12 * Math.log2(pitchHz / referenceHz), 1);
 }
 
 /** Appends the levels of the speech frames and the pitches of the voiced frames in `span`. */

@@ -45,9 +45,19 @@ export function mergeSpans(spans: FrameSpan[], minGapFrames: number): FrameSpan[
   for (const span of spans) {
     const previous = merged[merged.length - 1];
     if (previous && span.start - previous.end < minGapFrames) previous.end = span.end;
-    else merged.push({ ...span });
+    else merged.push({ start: span.start, end: span.end });
   }
   return merged;
+}
+
+/** Divides a span into `count` equal parts. */
+export function divideSpan({ start, end }: FrameSpan, count: number): FrameSpan[] {
+  const getBoundary = (index: number): number =>
+    Math.round(start + ((end - start) * index) / count);
+  return Array.from({ length: count }, (_, index) => ({
+    start: getBoundary(index),
+    end: getBoundary(index + 1),
+  }));
 }
 
 /** The gaps between ordered `spans`. */

@@ -15,6 +15,10 @@ export function convertPowerToDb(power: number): number {
   return 10 * Math.log10(Math.max(power, POWER_FLOOR));
 }
 
+export function convertToSemitones(pitchHz: number, referenceHz: number): number {
+  return roundTo(12 * Math.log2(pitchHz / referenceHz), 1);
+}
+
 export function computeSum(values: ArrayLike<number>, start = 0, end = values.length): number {
   let sum = 0;
   for (let index = start; index < end; index++) sum += values[index];

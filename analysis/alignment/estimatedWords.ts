@@ -1,55 +1,161 @@
 import type { AudioFeatures } from '@/analysis/audio/features';
-import { countFrames, mergeSpans, type FrameSpan } from '@/analysis/spans';
+import type { Scheduler } from '@/analysis/scheduler';
+import {
+  convertToFrames,
+  countFrames,
+  createFrameMask,
+  divideSpan,
+  findRuns,
+  mergeSpans,
+  type FrameSpan,
+} from '@/analysis/spans';
 import { computeSum } from '@/analysis/statistics';
 import type { Token } from '@/analysis/types';
 
-const MIN_PHRASE_GAP_FRAMES = 25;
-const MAX_SNAP_SYLLABLES = 3;
+const MIN_PHRASE_GAP_FRAMES = convertToFrames(0.25);
+const CERTAIN_BREAK_GAP_FRAMES = convertToFrames(0.7);
+const MIN_PHRASE_FRAMES = convertToFrames(0.15);
+/** Longer phrases are split, so that the pace inside them follows the audio too. */
+const MAX_PHRASE_FRAMES = convertToFrames(6);
+const TYPICAL_SYLLABLE_FRAMES = convertToFrames(0.2);
+/** A word's weight on top of its syllables: short words take longer than their syllables suggest. */
+const WORD_WEIGHT = 0.25;
+/** How many words a phrase boundary may move from its proportional position. */
+const MAX_SHIFT_WORDS = 10;
+const UNPUNCTUATED_BREAK_COST = 3;
+const CLAUSE_OPENERS = new Set(['and', 'but', 'so', 'because', 'aur', 'lekin', 'toh', 'kyunki']);
 
-function countSyllables(word: string): number {
-  const vowelGroups = word.replace(/([^aeiouyl])e[sd]?$/, '$1').match(/[aeiouy]+|\d/g);
-  return vowelGroups?.length ?? Math.ceil(word.length / 3);
+interface Phrase extends FrameSpan {
+  /** Proportional to the number of syllables heard. */
+  weight: number;
+  /** 0..1: how strongly the gap after the phrase suggests punctuation. */
+  breakStrength: number;
 }
 
-/** One span per token, spread over the speech by syllable count with punctuation at the gaps. */
-export function estimateWordSpans(tokens: Token[], features: AudioFeatures): FrameSpan[] {
-  const detectedPhrases = mergeSpans(features.sounds, MIN_PHRASE_GAP_FRAMES);
-  const phrases =
-    detectedPhrases.length > 0 ? detectedPhrases : [{ start: 0, end: features.frameCount }];
-  const offsets = [0];
-  for (const token of tokens)
-    offsets.push(offsets[offsets.length - 1] + 0.5 + countSyllables(token.normalized));
-  const weights = phrases.map(
-    (phrase) =>
-      1 +
-      countFrames(phrase) / 20 +
-      features.syllableFrames.filter((frame) => frame >= phrase.start && frame < phrase.end).length,
+/** The cheapest way found to put the first `tokenCount` tokens in the phrases so far. */
+interface Path {
+  tokenCount: number;
+  cost: number;
+  previous: Path | null;
+}
+
+/** A rough count from the spelling: vowel groups and digits, or the length in other scripts. */
+function countSyllables(word: string): number {
+  const withoutSilentEnding = word.replace(
+    /([aeiouy][^aeiouy]*[^aeiouylcgstd])e[sd]?$|([aeiouy][lcgstd])e$/,
+    '$1$2',
   );
-  const scale = offsets[tokens.length] / computeSum(weights);
-  const spans: FrameSpan[] = [];
-  let target = 0;
-  phrases.forEach((phrase, phraseIndex) => {
-    target += weights[phraseIndex] * scale;
-    const getCost = (index: number): number =>
-      Math.abs(offsets[index] - target) -
-      (tokens[index - 1]?.trailingPunctuation ? MAX_SNAP_SYLLABLES : 0);
-    const first = spans.length;
-    let last = phraseIndex === phrases.length - 1 ? tokens.length : first;
-    for (
-      let index = last;
-      index <= tokens.length && offsets[index] <= target + MAX_SNAP_SYLLABLES;
-      index++
-    ) {
-      if (getCost(index) < getCost(last)) last = index;
-    }
-    const getFrame = (index: number): number =>
-      Math.round(
-        phrase.start +
-          (countFrames(phrase) * (offsets[index] - offsets[first])) /
-            (offsets[last] - offsets[first]),
-      );
-    for (let index = first; index < last; index++)
-      spans.push({ start: getFrame(index), end: getFrame(index + 1) });
+  return withoutSilentEnding.match(/[aeiouy]+|\d/g)?.length ?? Math.ceil(word.length / 3);
+}
+
+/** The stretches of speech that hold the transcript's words; the whole take when there are none. */
+function findPhrases(features: AudioFeatures, excludedSpans: FrameSpan[]): Phrase[] {
+  const { frameCount, sounds, syllableMask } = features;
+  const excludedMask = createFrameMask(excludedSpans, frameCount);
+  const wordSounds = sounds.flatMap((sound) => findRuns(sound, (frame) => !excludedMask[frame]));
+  const detectedSpans = mergeSpans(wordSounds, MIN_PHRASE_GAP_FRAMES).filter(
+    (span) => countFrames(span) >= MIN_PHRASE_FRAMES,
+  );
+  const spans = (
+    detectedSpans.length > 0 ? detectedSpans : [{ start: 0, end: frameCount }]
+  ).flatMap((span) =>
+    divideSpan(span, Math.max(1, Math.ceil(countFrames(span) / MAX_PHRASE_FRAMES))),
+  );
+  return spans.map((span, index) => {
+    const gapFrames = (spans[index + 1]?.start ?? span.end) - span.end;
+    const nucleusCount = computeSum(syllableMask, span.start, span.end);
+    return {
+      ...span,
+      weight: nucleusCount + Math.max(1, countFrames(span)) / TYPICAL_SYLLABLE_FRAMES,
+      breakStrength: Math.min(1, gapFrames / CERTAIN_BREAK_GAP_FRAMES),
+    };
   });
-  return spans;
+}
+
+/** The cost of a gap in the speech before `tokens[index]`. */
+function getBreakCost(tokens: Token[], index: number): number {
+  if (index === 0 || index === tokens.length || tokens[index - 1].trailingPunctuation !== '')
+    return 0;
+  return UNPUNCTUATED_BREAK_COST * (CLAUSE_OPENERS.has(tokens[index].normalized) ? 0.5 : 1);
+}
+
+/** The cost of `weight` syllables in a phrase that suggests `expectedWeight`. */
+function getMismatchCost(weight: number, expectedWeight: number): number {
+  return (weight - expectedWeight) ** 2 / (1 + expectedWeight / 2);
+}
+
+/**
+ * For each phrase, the number of tokens spoken by its end. A Viterbi search matches syllable
+ * counts to the phrases and prefers punctuation at their gaps.
+ */
+async function assignTokens(
+  tokens: Token[],
+  weightOffsets: number[],
+  phrases: Phrase[],
+  scheduler: Scheduler,
+): Promise<number[]> {
+  const scale = weightOffsets[tokens.length] / computeSum(phrases.map(({ weight }) => weight));
+  let paths: Path[] = [{ tokenCount: 0, cost: 0, previous: null }];
+  let expectedOffset = 0;
+  let proportionalCount = 0;
+  for (const [phraseIndex, phrase] of phrases.entries()) {
+    const expectedWeight = phrase.weight * scale;
+    expectedOffset += expectedWeight;
+    while (weightOffsets[proportionalCount + 1] <= expectedOffset) proportionalCount++;
+    const isLast = phraseIndex === phrases.length - 1;
+    const minCount = isLast ? tokens.length : Math.max(0, proportionalCount - MAX_SHIFT_WORDS);
+    const maxCount = isLast
+      ? tokens.length
+      : Math.min(tokens.length, proportionalCount + MAX_SHIFT_WORDS);
+
+    const nextPaths: Path[] = [];
+    for (let tokenCount = minCount; tokenCount <= maxCount; tokenCount++) {
+      const best: Path = { tokenCount, cost: Infinity, previous: null };
+      for (const previous of paths) {
+        if (previous.tokenCount > tokenCount) break;
+        const weight = weightOffsets[tokenCount] - weightOffsets[previous.tokenCount];
+        const cost = previous.cost + getMismatchCost(weight, expectedWeight);
+        if (cost >= best.cost) continue;
+        best.cost = cost;
+        best.previous = previous;
+      }
+      best.cost += phrase.breakStrength * getBreakCost(tokens, tokenCount);
+      nextPaths.push(best);
+    }
+    paths = nextPaths;
+    await scheduler.yieldIfDue();
+  }
+
+  const tokenCounts: number[] = [];
+  for (let path = paths[0]; path.previous; path = path.previous) tokenCounts.push(path.tokenCount);
+  return tokenCounts.reverse();
+}
+
+/** One span per token when the recogniser gives no timings. No word is put on `excludedSpans`. */
+export async function estimateWordSpans(
+  tokens: Token[],
+  features: AudioFeatures,
+  excludedSpans: FrameSpan[],
+  scheduler: Scheduler,
+): Promise<FrameSpan[]> {
+  const weightOffsets = [0];
+  tokens.forEach((token, index) => {
+    weightOffsets.push(weightOffsets[index] + WORD_WEIGHT + countSyllables(token.normalized));
+  });
+  await scheduler.yieldIfDue();
+  const phrases = findPhrases(features, excludedSpans);
+  const tokenCounts = await assignTokens(tokens, weightOffsets, phrases, scheduler);
+
+  return phrases.flatMap((phrase, phraseIndex) => {
+    const offsets = weightOffsets.slice(
+      tokenCounts[phraseIndex - 1] ?? 0,
+      tokenCounts[phraseIndex] + 1,
+    );
+    const framesPerWeight = countFrames(phrase) / (offsets[offsets.length - 1] - offsets[0]);
+    const getFrame = (offset: number): number =>
+      Math.round(phrase.start + (offset - offsets[0]) * framesPerWeight);
+    return offsets
+      .slice(1)
+      .map((offset, index) => ({ start: getFrame(offsets[index]), end: getFrame(offset) }));
+  });
 }

@@ -1,7 +1,9 @@
+import { findHesitationCandidates } from '@/analysis/audio/filledPauses';
+import type { HesitationCandidate } from '@/analysis/audio/hesitationCues';
 import { trackPitch } from '@/analysis/audio/pitch';
 import { prepareSignals } from '@/analysis/audio/signals';
 import { detectSyllableNuclei } from '@/analysis/audio/syllables';
-import { computeLevelsDb, detectSounds } from '@/analysis/audio/voiceActivity';
+import { computeLevelsDb, detectSounds, measureLevelRange } from '@/analysis/audio/voiceActivity';
 import type { Scheduler } from '@/analysis/scheduler';
 import { createFrameMask, type FrameSpan } from '@/analysis/spans';
 
@@ -16,19 +18,38 @@ export interface AudioFeatures {
   soundMask: Uint8Array;
   /** 0 where unvoiced. */
   pitchesHz: Float32Array;
-  syllableFrames: number[];
+  syllableMask: Uint8Array;
+  hesitationCandidates: HesitationCandidate[];
 }
 
 export async function extractFeatures(
   samples: Float32Array,
   scheduler: Scheduler,
 ): Promise<AudioFeatures> {
-  const { frameCount, rmsDb, pitchBand, framePowers } = await prepareSignals(samples, scheduler);
+  const { frameCount, rmsDb, speechBand, pitchBand, framePowers } = await prepareSignals(
+    samples,
+    scheduler,
+  );
   const levelsDb = await computeLevelsDb(framePowers, scheduler);
-  const sounds = detectSounds(levelsDb);
+  const levelRange = measureLevelRange(levelsDb);
+  await scheduler.yieldIfDue();
+  const sounds = detectSounds(levelsDb, levelRange);
   const soundMask = createFrameMask(sounds, frameCount);
   await scheduler.yieldIfDue();
   const pitchesHz = await trackPitch(pitchBand, soundMask, scheduler);
-  const syllableFrames = detectSyllableNuclei(levelsDb, pitchesHz);
-  return { frameCount, rmsDb, levelsDb, sounds, soundMask, pitchesHz, syllableFrames };
+  const syllableMask = detectSyllableNuclei(levelsDb, pitchesHz);
+  const hesitationCandidates = await findHesitationCandidates(
+    { speechBand, levelsDb, pitchesHz, levelRange },
+    scheduler,
+  );
+  return {
+    frameCount,
+    rmsDb,
+    levelsDb,
+    sounds,
+    soundMask,
+    pitchesHz,
+    syllableMask,
+    hesitationCandidates,
+  };
 }

@@ -1,5 +1,6 @@
 import { PITCH_FRAME_LENGTH, PITCH_SAMPLE_RATE } from '@/analysis/audio/signals';
 import type { Scheduler } from '@/analysis/scheduler';
+import { computeMedian } from '@/analysis/statistics';
 
 const MIN_PITCH_HZ = 65;
 const MAX_PITCH_HZ = 450;
@@ -13,6 +14,16 @@ const CHUNK_FRAME_COUNT = 50;
 const MIN_PERIODICITY = 0.6;
 /** Every multiple of the period correlates, so a longer lag must do better by this per octave. */
 const OCTAVE_COST = 0.1;
+const MEDIAN_DISTANCE_COST = 0.1;
+const JUMP_COST = 0.15;
+/** A peak further than this from the speaker's median is a formant or creak, not a pitch. */
+const MAX_OCTAVES_FROM_MEDIAN = 1.1;
+
+interface PitchCandidate {
+  /** log2 of the frequency in Hz. */
+  octave: number;
+  periodicity: number;
+}
 
 /**
  * Normalised cross-correlation of the window at `offset` with the windows `lag` samples later.
@@ -56,10 +67,9 @@ function correlate(signal: Float32Array, offset: number, correlations: Float32Ar
   }
 }
 
-/** The pitch in Hz of the best correlation peak; 0 when no peak is periodic enough. */
-function selectPitch(correlations: Float32Array): number {
-  let bestScore = -Infinity;
-  let bestPitchHz = 0;
+/** The local maxima of `correlations` that are periodic enough, refined by a parabola. */
+function findCandidates(correlations: Float32Array): PitchCandidate[] {
+  const candidates: PitchCandidate[] = [];
   for (let lag = MIN_LAG; lag <= MAX_LAG; lag++) {
     const center = correlations[lag];
     if (center < MIN_PERIODICITY) continue;
@@ -67,30 +77,65 @@ function selectPitch(correlations: Float32Array): number {
     const after = correlations[lag + 1];
     if (!(center > before && center >= after)) continue;
     const shift = (0.5 * (after - before)) / (2 * center - before - after);
-    const score = center + 0.25 * (after - before) * shift - OCTAVE_COST * Math.log2(lag);
-    if (score > bestScore) {
-      bestScore = score;
-      bestPitchHz = PITCH_SAMPLE_RATE / (lag + shift);
-    }
+    candidates.push({
+      octave: Math.log2(PITCH_SAMPLE_RATE / (lag + shift)),
+      periodicity: center + 0.25 * (after - before) * shift,
+    });
   }
-  return bestPitchHz;
+  return candidates;
 }
 
-/** The pitch of each frame in Hz; 0 where the frame is unvoiced or `soundMask` is 0. */
+function selectCandidate(
+  candidates: PitchCandidate[],
+  getCost: (octave: number) => number,
+): PitchCandidate {
+  const getScore = ({ periodicity, octave }: PitchCandidate): number =>
+    periodicity - getCost(octave);
+  return candidates.reduce((best, candidate) =>
+    getScore(candidate) > getScore(best) ? candidate : best,
+  );
+}
+
+/**
+ * The pitch of each frame in Hz; 0 where the frame is unvoiced or `soundMask` is 0. A first pass
+ * finds the speaker's median, and a second prefers candidates near it and near the previous frame.
+ */
 export async function trackPitch(
   pitchBand: Float32Array,
   soundMask: Uint8Array,
   scheduler: Scheduler,
 ): Promise<Float32Array> {
-  const pitchesHz = new Float32Array(soundMask.length);
   const correlations = new Float32Array(MAX_LAG + 1 + LAGS_PER_PASS);
   const lastOffset = pitchBand.length - WINDOW_LENGTH - correlations.length;
+  const voicedFrames: { frame: number; candidates: PitchCandidate[] }[] = [];
+  const roughOctaves: number[] = [];
   await scheduler.runInChunks(soundMask.length, CHUNK_FRAME_COUNT, (start, end) => {
     for (let frame = start; frame < end; frame += FRAME_STEP) {
       const offset = (frame - 1) * PITCH_FRAME_LENGTH;
       if (!soundMask[frame] || offset < 0 || offset > lastOffset) continue;
       correlate(pitchBand, offset, correlations);
-      pitchesHz.fill(selectPitch(correlations), frame, frame + FRAME_STEP);
+      const candidates = findCandidates(correlations);
+      if (candidates.length === 0) continue;
+      voicedFrames.push({ frame, candidates });
+      roughOctaves.push(selectCandidate(candidates, (octave) => -OCTAVE_COST * octave).octave);
+    }
+  });
+
+  const medianOctave = computeMedian(roughOctaves);
+  const pitchesHz = new Float32Array(soundMask.length);
+  await scheduler.runInChunks(voicedFrames.length, CHUNK_FRAME_COUNT, (start, end) => {
+    for (const { frame, candidates } of voicedFrames.slice(start, end)) {
+      const previousOctave =
+        pitchesHz[frame - 1] > 0 ? Math.log2(pitchesHz[frame - 1]) : medianOctave;
+      const { octave } = selectCandidate(
+        candidates,
+        (candidateOctave) =>
+          MEDIAN_DISTANCE_COST * Math.abs(candidateOctave - medianOctave) +
+          JUMP_COST * Math.abs(candidateOctave - previousOctave) -
+          OCTAVE_COST * candidateOctave,
+      );
+      if (Math.abs(octave - medianOctave) > MAX_OCTAVES_FROM_MEDIAN) continue;
+      pitchesHz.fill(2 ** octave, frame, frame + FRAME_STEP);
     }
   });
   return pitchesHz;

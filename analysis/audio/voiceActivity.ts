@@ -1,12 +1,29 @@
 import type { Scheduler } from '@/analysis/scheduler';
-import { countFrames, findRuns, type FrameSpan } from '@/analysis/spans';
+import { countFrames, findRuns, mergeSpans, type FrameSpan } from '@/analysis/spans';
 import { computeMean, computeQuantiles, convertPowerToDb } from '@/analysis/statistics';
 
 const CHUNK_FRAME_COUNT = 2000;
-const MIN_DYNAMIC_RANGE_DB = 6;
-const THRESHOLD_FRACTION = 0.4;
-const MAX_THRESHOLD_DEPTH_DB = 28;
+/** Below this a frame is digital silence, which says nothing about the room's noise. */
+const DIGITAL_SILENCE_DB = -99;
+/** A take whose loud and quiet frames differ by less than this holds only steady noise. */
+const MIN_DYNAMIC_RANGE_DB = 5;
+const MIN_NOISE_MARGIN_DB = 2.5;
+/** The share of the range from floor to peak that noise may fluctuate over. */
+const NOISE_MARGIN_FRACTION = 0.2;
+/** Breaths and room sounds lie further than this below the loud syllables. */
+const SPEECH_DEPTH_DB = 26;
+/** Shorter bursts are clicks or peaks of the noise. */
 const MIN_SOUND_FRAMES = 6;
+/** Noise masks the start and the decay of a word, so sounds are widened by up to this much. */
+const MAX_PADDING_FRAMES = 5;
+const MASKED_DB_PER_PADDING_FRAME = 2;
+
+export interface LevelRange {
+  /** 5th percentile of the frame levels. */
+  floorDb: number;
+  /** 95th percentile of the frame levels. */
+  peakDb: number;
+}
 
 /** The level of each frame in dB, smoothed over three frames. */
 export async function computeLevelsDb(
@@ -24,17 +41,26 @@ export async function computeLevelsDb(
   return levelsDb;
 }
 
-/** The spans that rise above a threshold set between the take's noise floor and speech level. */
-export function detectSounds(levelsDb: Float32Array): FrameSpan[] {
-  const [floorDb, peakDb] = computeQuantiles(levelsDb, [0.05, 0.95]);
-  const rangeDb = peakDb - floorDb;
-  if (rangeDb < MIN_DYNAMIC_RANGE_DB) return [];
-  const thresholdDb = Math.max(
-    floorDb + THRESHOLD_FRACTION * rangeDb,
-    peakDb - MAX_THRESHOLD_DEPTH_DB,
-  );
-  return findRuns(
-    { start: 0, end: levelsDb.length },
-    (frame) => levelsDb[frame] > thresholdDb,
-  ).filter((sound) => countFrames(sound) >= MIN_SOUND_FRAMES);
+export function measureLevelRange(levelsDb: Float32Array): LevelRange {
+  const audibleLevelsDb = levelsDb.filter((levelDb) => levelDb > DIGITAL_SILENCE_DB);
+  const [floorDb, peakDb] = computeQuantiles(audibleLevelsDb, [0.05, 0.95]);
+  return { floorDb, peakDb };
+}
+
+/** The spans that stand clear of the take's noise floor and come near its speech level. */
+export function detectSounds(levelsDb: Float32Array, { floorDb, peakDb }: LevelRange): FrameSpan[] {
+  if (peakDb - floorDb < MIN_DYNAMIC_RANGE_DB) return [];
+  const noiseFreeThresholdDb = peakDb - SPEECH_DEPTH_DB;
+  const noiseMarginDb = Math.max(MIN_NOISE_MARGIN_DB, NOISE_MARGIN_FRACTION * (peakDb - floorDb));
+  const thresholdDb = Math.max(noiseFreeThresholdDb, floorDb + noiseMarginDb);
+  const maskedDb = thresholdDb - noiseFreeThresholdDb;
+  const padding = Math.min(MAX_PADDING_FRAMES, Math.round(maskedDb / MASKED_DB_PER_PADDING_FRAME));
+  const { length } = levelsDb;
+  const sounds = findRuns({ start: 0, end: length }, (frame) => levelsDb[frame] > thresholdDb)
+    .filter((sound) => countFrames(sound) >= MIN_SOUND_FRAMES)
+    .map(({ start, end }) => ({
+      start: Math.max(0, start - padding),
+      end: Math.min(length, end + padding),
+    }));
+  return mergeSpans(sounds, 1);
 }
