@@ -14,7 +14,7 @@ export interface Band {
 
 const BANDS: Record<Exclude<BandedName, 'wpm'>, Band> = {
   openingPaceRatio: { min: -Infinity, target: 1, max: 1.18 },
-  pausesPerMin: { min: 3, target: 7, max: 14 },
+  pausesPerMin: { min: 2, target: 6, max: 14 },
   longestPauseSec: { min: -Infinity, target: 1.5, max: 3 },
   fillersPerMin: { min: -Infinity, target: 0, max: 3 },
   umsPerMin: { min: -Infinity, target: 0, max: 4 },

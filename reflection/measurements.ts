@@ -25,6 +25,8 @@ const OPENING_DURATION_SEC = 15;
 export const ENDING_DURATION_SEC = 8;
 /** A lower rate means that recognition missed most of the speech. */
 const MIN_PLAUSIBLE_WPM = 40;
+/** A wider range comes from a second voice, music or tracking errors. */
+const MAX_PLAUSIBLE_PITCH_RANGE_SEMITONES = 18;
 /** The um detector has false positives, so a lower count or rate is weak evidence. */
 const MIN_UM_COUNT = 6;
 const MIN_UMS_PER_MIN = 5;
@@ -54,6 +56,10 @@ function measureUmsPerMin(analysis: Analysis): number | undefined {
   const umCount = countUms(analysis);
   const umsPerMin = umCount / (analysis.durationSec / 60);
   return umCount >= MIN_UM_COUNT && umsPerMin >= MIN_UMS_PER_MIN ? umsPerMin : undefined;
+}
+
+function measurePitchRange({ pitchRangeSemitones: range }: Analysis): number | undefined {
+  return range !== null && range <= MAX_PLAUSIBLE_PITCH_RANGE_SEMITONES ? range : undefined;
 }
 
 /** Level of the last seconds of speech relative to the speech before them. */
@@ -100,7 +106,7 @@ export function measureTake(analysis: Analysis): Record<string, number> {
     umsPerMin: measureUmsPerMin(analysis),
     energyRangeDb: analysis.energyRangeDb,
     endingLevelDb: measureEndingLevelDb(analysis),
-    pitchRangeSemitones: analysis.pitchRangeSemitones ?? undefined,
+    pitchRangeSemitones: measurePitchRange(analysis),
     ...measureTranscript(analysis),
   };
   return Object.fromEntries(

@@ -29,7 +29,7 @@ function describeFillerDrop(earlier: TakeDigest[], recent: TakeDigest[]): string
     }))
     .filter(({ dropPerMin }) => dropPerMin >= MIN_FILLER_DROP_PER_MIN);
   const largest = findMaxBy(drops, ({ dropPerMin }) => dropPerMin);
-  return largest && `“${largest.filler}” comes up less`;
+  return largest && `you say “${largest.filler}” less often`;
 }
 
 /** Improvements of the recent median for which every recent take is on the improved side. */

@@ -130,11 +130,12 @@ export function observeNumber({ analysis }: ObservationContext): Observation | n
   );
   if (unitIndex < 0) return null;
   let startIndex = unitIndex - 1;
-  while (
-    words[startIndex - 1]?.trailingPunctuation === '' &&
-    isNumber(words[startIndex - 1].normalized)
-  )
-    startIndex--;
+  const continuesNumber = (index: number): boolean =>
+    words[index]?.trailingPunctuation === '' && isNumber(words[index].normalized);
+  while (continuesNumber(startIndex - 1)) startIndex--;
+  const isRange =
+    /^(to|or)$/.test(words[startIndex - 1]?.normalized) && continuesNumber(startIndex - 2);
+  if (isRange) startIndex -= 2;
   const { text, momentSec } = quoteRange(analysis, { startIndex, endIndex: unitIndex + 1 });
   return {
     kind: 'number',

@@ -78,7 +78,10 @@ function softenPattern({
   return {
     kind: `slightly_${kind}`,
     statements: [`if anything, ${tendency}`, `on a close listen, ${tendency}`, tendency],
-    effects: ['though it was still comfortable to hear', 'though not enough to get in your way'],
+    effects: [
+      'though the take was still easy to listen to',
+      'though not enough to get in your way',
+    ],
   };
 }
 

@@ -118,7 +118,7 @@ export function observeSpeakingTime({ analysis }: ObservationContext): Observati
     weight: 0,
     momentSec: null,
     statements: [
-      `with every silence taken out, you spoke for about ${length}`,
+      `with the pauses taken out, you spoke for about ${length}`,
       `your voice filled about ${length} of this take`,
       `one prompt drew about ${length} of speech out of you`,
     ],

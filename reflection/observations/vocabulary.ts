@@ -31,7 +31,7 @@ export function observeFavouriteWord({ analysis }: ObservationContext): Observat
   return {
     kind: 'favourite_word',
     topic: 'vocabulary',
-    weight: computeWeight(indexes.length, MIN_FAVOURITE_COUNT, 9),
+    weight: computeWeight(indexes.length, 4, 9),
     momentSec,
     statements: [
       `one word kept drawing you back: you said ${text} ${times}`,

@@ -19,7 +19,7 @@ const GENERAL_WORDS = createWordSet(`
   know think mean guess want need like make made makes take took going gone come came comes said say
   says tell told look looks feel feels give gave gets getting doing done have having thing things
   stuff kind sort lots little good great right sure part time times back first second third next last
-  terms able seen used using people thank thanks obviously course pretty different however`);
+  terms able seen used using people thank thanks obviously course pretty different however year years`);
 
 export function indexPhrases(phrases: readonly (readonly string[])[]): PhraseIndex {
   const index = new Map<string, (readonly string[])[]>();

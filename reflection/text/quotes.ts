@@ -1,9 +1,12 @@
 import { HINDI_AUXILIARIES, HINDI_CONJUNCTIONS } from '@/analysis/text/hindiLexicon';
 import {
+  ARTICLES,
   COORDINATORS,
   createWordSet,
   DETERMINERS,
   INTERJECTIONS,
+  OBJECT_PRONOUNS,
+  POSSESSIVES,
   SUBJECT_CONTRACTIONS,
   SUBJECT_PRONOUNS,
   SUBORDINATORS,
@@ -23,13 +26,9 @@ const MIN_PHRASE_WORD_COUNT = 3;
 const MAX_PHRASE_WORD_COUNT = 9;
 const MAX_PHRASE_LENGTH = 50;
 
-export const CLAUSE_OPENERS = createWordSet(
-  SUBJECT_PRONOUNS,
-  SUBJECT_CONTRACTIONS,
-  COORDINATORS,
-  SUBORDINATORS,
-  HINDI_CONJUNCTIONS,
-);
+const CONJUNCTIONS = createWordSet(COORDINATORS, SUBORDINATORS, HINDI_CONJUNCTIONS);
+export const CLAUSE_OPENERS = createWordSet(SUBJECT_PRONOUNS, SUBJECT_CONTRACTIONS, CONJUNCTIONS);
+const OBJECT_OPENERS = createWordSet(OBJECT_PRONOUNS, ARTICLES, POSSESSIVES, 'this these all some');
 const PHRASE_OPENERS = createWordSet(SUBJECT_PRONOUNS, SUBJECT_CONTRACTIONS, DETERMINERS);
 
 export function quoteRange(
@@ -72,7 +71,9 @@ function quotePhrase(analysis: Analysis, range: WordRange): Quote | null {
 function isPhraseEnd({ words }: Analysis, index: number): boolean {
   const [word, next] = [words[index], words[index + 1]];
   if (HINDI_AUXILIARIES.has(word.normalized)) return true;
-  return isKeyword(word) && (!next || word.trailingPunctuation !== '' || isFunctionWord(next));
+  if (!isKeyword(word)) return false;
+  if (!next || word.trailingPunctuation !== '') return true;
+  return isFunctionWord(next) && !OBJECT_OPENERS.has(next.normalized);
 }
 
 /** Quotes `marker` and the words after it, up to the end of the clause or of a phrase. */
@@ -85,6 +86,7 @@ export function quoteForward(analysis: Analysis, marker: WordRange): Quote | nul
     const previousPunctuation = words[index - 1].trailingPunctuation;
     const isAfterMarkerComma = index === marker.endIndex && previousPunctuation === ',';
     if (previousPunctuation !== '' && !isAfterMarkerComma) break;
+    if (endIndex > startIndex && CONJUNCTIONS.has(words[index].normalized)) break;
     const endsSentence = /[.?।]/.test(words[index].trailingPunctuation);
     if (endsSentence || isPhraseEnd(analysis, index)) endIndex = index + 1;
     const startsNewClause = CLAUSE_OPENERS.has(words[index + 1]?.normalized);
@@ -94,16 +96,24 @@ export function quoteForward(analysis: Analysis, marker: WordRange): Quote | nul
   return endIndex > startIndex ? quotePhrase(analysis, { startIndex, endIndex }) : null;
 }
 
-/** Quotes the words before `endIndex`, from the start of the clause or of a phrase. */
+/** Quotes the clause that ends at `endIndex` or, when that is too long, its last phrase. */
 export function quoteBackward(analysis: Analysis, endIndex: number): Quote | null {
   const { words } = analysis;
-  let startIndex = endIndex;
+  let phraseQuote: Quote | null = null;
   for (let index = endIndex - 1; index >= 0 && fitsPhrase(analysis, index, endIndex); index--) {
-    const isClauseStart = index === 0 || words[index - 1].trailingPunctuation !== '';
-    if (isClauseStart || PHRASE_OPENERS.has(words[index].normalized)) startIndex = index;
-    if (isClauseStart) break;
+    const previous = words[index - 1];
+    const isClauseStart = !previous || previous.trailingPunctuation !== '';
+    const startsSubject =
+      COORDINATORS.has(previous?.normalized) && SUBJECT_PRONOUNS.has(words[index].normalized);
+    if (isClauseStart || startsSubject) {
+      const startIndex = COORDINATORS.has(words[index].normalized) ? index + 1 : index;
+      return quotePhrase(analysis, { startIndex, endIndex }) ?? phraseQuote;
+    }
+    if (PHRASE_OPENERS.has(words[index].normalized)) {
+      phraseQuote ??= quotePhrase(analysis, { startIndex: index, endIndex });
+    }
   }
-  return startIndex < endIndex ? quotePhrase(analysis, { startIndex, endIndex }) : null;
+  return phraseQuote;
 }
 
 /** The first of `markers` that starts a readable phrase. */

@@ -1,0 +1,46 @@
+import { createAnalysis, createDigest, createRequest, DAY_MS } from '../../__tests__/fixtures';
+import { TIPS } from '../catalog';
+import { getTipGoal, selectTip } from '../selectTip';
+
+const analysis = createAnalysis(null);
+
+/** A request made `dayCount` days after every tip on firm endings was given, index 0 last. */
+function createRequestAfterAllTips(dayCount: number) {
+  const history = TIPS.firm_ending.map((_, index) =>
+    createDigest(analysis, `firm_ending:${index}`),
+  );
+  const createdAt = new Date(Date.parse(history[0].createdAt) + dayCount * DAY_MS).toISOString();
+  return createRequest(analysis, { history, createdAt });
+}
+
+describe('selectTip', () => {
+  it('names the speaker’s own word', () => {
+    const tip = selectTip({ goal: 'fewer_fillers', tipQuote: '“matlab”' }, createRequest(analysis));
+    expect(tip.text).toBe('Let one breath pass where “matlab” would go.');
+  });
+
+  it('skips the tips that need a quotation when there is none', () => {
+    expect(selectTip({ goal: 'fewer_fillers' }, createRequest(analysis)).kind).toBe(
+      'fewer_fillers:1',
+    );
+  });
+
+  it('gives a general tip when every matching tip was given this week', () => {
+    expect(getTipGoal(selectTip({ goal: 'firm_ending' }, createRequestAfterAllTips(6)))).toBe(
+      'general',
+    );
+  });
+
+  it('returns to the oldest matching tip after a week', () => {
+    expect(selectTip({ goal: 'firm_ending' }, createRequestAfterAllTips(8)).kind).toBe(
+      'firm_ending:3',
+    );
+  });
+});
+
+describe('TIPS', () => {
+  it('holds no text twice', () => {
+    const texts = Object.values(TIPS).flat();
+    expect(new Set(texts).size).toBe(texts.length);
+  });
+});
