@@ -6,6 +6,8 @@ import unicodedata
 # `\w` excludes combining marks, which Devanagari uses for its vowels.
 _LETTER = r"[\w\u0300-\u036f\u0900-\u0963\u0966-\u097f]"
 WORD_PATTERN = re.compile(rf"[$₹£€]?{_LETTER}+(?:(?:['’-]|(?<=\d)[.,:](?=\d)){_LETTER}+)*%?")
+# Includes quotation marks, so that a quoted line never contains one.
+SENTENCE_END_PATTERN = re.compile(r"[.?!！।…“”\"«»]")
 
 
 def normalise_word(word: str) -> str:

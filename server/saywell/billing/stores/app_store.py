@@ -43,7 +43,7 @@ class AppStoreVerifier:
     bundle_id: str
     issuer_id: str
     key_id: str
-    private_key: str = field(repr=False)
+    private_key: jwt.Key = field(repr=False)
 
     def fetch_purchase(self, product_id: ProductId, receipt: str) -> StorePurchase:
         if not TRANSACTION_ID_PATTERN.fullmatch(receipt):

@@ -1,3 +1,5 @@
+import jwt
+
 from saywell.billing.stores.app_store import AppStoreVerifier
 from saywell.billing.stores.google_play import GooglePlayVerifier, create_authorized_session
 from saywell.billing.stores.interface import Store, StoreVerifier
@@ -11,7 +13,7 @@ def create_store_verifiers(settings: ProductionSettings) -> dict[Store, StoreVer
     private_key = settings.app_store_private_key
     if issuer_id and key_id and private_key:
         verifiers[Store.APP_STORE] = AppStoreVerifier(
-            settings.apple_bundle_id, issuer_id, key_id, private_key
+            settings.apple_bundle_id, issuer_id, key_id, jwt.Key.load(private_key, "ES256")
         )
     elif issuer_id or key_id or private_key:
         raise SystemExit(

@@ -54,9 +54,12 @@ NUMBER = (
     r"(?:[$₹£€]?\d\S*|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|fifteen"
     r"|(?:twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety)(?:-\S+)?|hundred|thousand)"
 )
-_WHEN = (
-    r"last (?:year|month|week|weekend|summer|winter|night|diwali|\w{3,6}day)",
-    rf"(?:{NUMBER}|a|a few|a couple of|many|some) (?:years?|months?|weeks?|days) (?:ago|back)",
+_PAST_TIME = (
+    r"(?:last (?:year|month|week|weekend|summer|winter|night|diwali|\w{3,6}day)"
+    rf"|(?:{NUMBER}|a|a few|a couple of|many|some) (?:years?|months?|weeks?|days) (?:ago|back))"
+)
+_ANECDOTE_OPENERS = (
+    rf"{_PAST_TIME} (?:i|we|my|our)",
     rf"when i was (?:{NUMBER}|a|in|at|about|young|little)",
     r"ek baar (?:main|maine|mere|meri|hum)|pichh?le (?:saal|mahine|hafte)|saal pehle",
     r"एक बार (?:मैं|मैंने|मेरे|मेरी|हम)|पिछले (?:साल|महीने|हफ्ते|हफ़्ते)|साल पहले",
@@ -97,25 +100,28 @@ CUES_BY_MOVE = {
         compile_cues(
             r"for (?:example|instance)|let's say|^(?:imagine|suppose|say you)|i remember",
             r"maan (?:lo|lijiye)|example ke liye|jaise ki|मान (?:लो|लीजिए)|उदाहरण के लिए|जैसे कि",
-            *_WHEN,
+            *_ANECDOTE_OPENERS,
         ),
         compile_cues(
             r"such as|example|imagine|picture|once|one time|yesterday|ago|when i|like a|think of",
             r"my (?:\S+ )?(?:friend|brother|sister|mother|mom|mum|father|dad|cousin|colleague)",
             r"i (?:was|had|went|saw|tried|used to)|jaise|maine|जैसे|मैंने",
+            _PAST_TIME,
             NUMBER,
         ),
     ),
     Move.ASK: MoveCues(
         compile_cues(
             r"i(?:'m| am) asking|i (?:ask|urge|invite) you|i(?:'d like| want| need) you to|my ask",
-            r"^(?:please|let's|just try|try|join|give (?:it|me|us)|sign up|come|will you|can we)",
+            r"please|can we|^(?:let's|just try|try|join|give (?:it|me|us) a|sign up|will you)",
+            r"i(?:'m| am) looking for",
             r"(?:try|shuru|start) (?:karo|kijiye)|(?:karke|kar ke) dekh(?:o|iye)",
             r"करके (?:देखो|देखिए)|(?:शुरू|ट्राई|कोशिश) (?:करो|कीजिए)",
         ),
         compile_cues(
             r"try|please|ask(?:ing)?|tomorrow|today|tonight|this week(?:end)?|next time|join|let's",
-            r"(?:can|could|would|will) you|you should|all i need|^(?:start|go|take|give|call|book)",
+            r"(?:can|could|would|will) you|you should|all i need",
+            r"start|go|give|call|book|come",
             r"karo|\S+iye|aaj|kal|करो|\S+िए|आज|कल",
         ),
         earliest_position=0.55,
@@ -161,7 +167,7 @@ CUES_BY_MOVE = {
     ),
     Move.PITFALL: MoveCues(
         compile_cues(
-            r"(?:common|biggest|usual|one|the) mistake|be careful|watch out|^(?:don't|never|avoid)",
+            r"(?:common|biggest|usual|one) mistake|be careful|watch out|^(?:don't|never|avoid)",
             r"make sure|the trick is|dhyan rakh(?:o|na|iye)|galti|ध्यान (?:रखो|रखना|रखिए)|गलती",
         ),
         compile_cues(
@@ -183,7 +189,8 @@ CUES_BY_MOVE = {
     Move.OFFER: MoveCues(
         compile_cues(
             r"(?:my|our|the) (?:idea|solution|proposal|plan|fix) is|i(?:'m| am)? propos(?:e|ing)",
-            r"(?:i|we)(?:'ve| have)? (?:built|created|designed)|what if we|i (?:suggest|recommend)",
+            r"we(?:'ve| have)? (?:built|created|designed) an?|what if we|i (?:suggest|recommend)",
+            r"i(?:'m| am) an? (?:\S+ ){0,2}(?:analyst|engineer|developer|designer|teacher|manager)",
             r"what i bring|(?:mera|hamara) (?:idea|plan|solution)|(?:मेरा|हमारा) (?:आइडिया|सुझाव)",
         ),
         compile_cues(
@@ -196,6 +203,7 @@ CUES_BY_MOVE = {
             r"(?:would|will|can|could|it|that|this|you|we)(?:'d|'ll)? saves?",
             r"(?:which|that|this) means (?:you|we)|so (?:that )?you (?:can|never|don't)",
             r"you(?:'ll| will)? (?:get|gain) (?:a|an|more|your)|the benefit",
+            rf"(?:cuts?|reduce[sd]?|increase[sd]?|grew|raise[sd]?) (?:\S+ ){{1,3}}by {NUMBER}",
             r"fa+yda|bach(?:ega|egi|enge)|फायदा|फ़ायदा|बचेगा|बचेंगे",
         ),
         compile_cues(
@@ -205,7 +213,8 @@ CUES_BY_MOVE = {
     ),
     Move.SETTING: MoveCues(
         compile_cues(
-            *_WHEN,
+            _PAST_TIME,
+            *_ANECDOTE_OPENERS,
             r"in (?:19|20)\d\d|it was (?:my first|a \S+ (?:morning|evening|night|day|afternoon))",
             r"(?:in|on|during) my (?:first|second|final|last) (?:year|day|week|job|month)",
             r"jab main|bachpan mein|जब मैं|बचपन में",
@@ -266,8 +275,13 @@ SPEECH_CUES = compile_cues(
     r"(?:he|she|they|my \S+|the \S+) (?:just )?(?:said|shouted|whispered|told me|asked me)",
     r"\S+ ne (?:kaha|bola)|(?:usne|unhone) (?:kaha|bola)|\S+ ने कहा|(?:उसने|उन्होंने) कहा",
 )
+NUMBER_CUES = compile_cues(NUMBER, r"one|half|double|twice|dozen|million|lakh|crore")
 FIGURE_CUES = compile_cues(
-    rf"(?:{NUMBER} )+(?:percent|rupees|dollars|pounds|minutes|hours|days|weeks|months|years"
-    r"|people|times|kilos|kilometres|kilometers|miles|lakh|crore|ghante|minute|din|log)",
+    rf"(?:{NUMBER} )+(?:percent|rupees|dollars|pounds|lakh|crore|million|minutes|hours|seconds"
+    r"|kilos|kilometres|kilometers|miles|ghante|rupaye)",
     r"\d\S*%|[$₹£€]\d\S*",
+)
+CONTRAST_CUES = compile_cues(
+    r"(?:is not|isn't) the same as|not (?:just|only|about) (?:\S+ ){1,5}(?:but|it's|it is)",
+    r"can (?:\S+ ){1,4}but (?:\S+ )(?:can't|cannot)",
 )

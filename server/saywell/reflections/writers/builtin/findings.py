@@ -2,8 +2,11 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from typing import TypeVar
 
 from saywell.reflections.writers.builtin.transcript import Span
+
+Alternative = TypeVar("Alternative")
 
 COUNT_WORDS = {2: "twice", 3: "three times", 4: "four times", 5: "five times", 6: "six times"}
 
@@ -16,6 +19,9 @@ class Finding:
     effect: str
     # The words that `fact` quotes, so that another part does not use them again.
     spans: Sequence[Span] = ()
+
+    def overlaps(self, spans: Sequence[Span]) -> bool:
+        return any(span.overlaps(other) for span in self.spans for other in spans)
 
 
 @dataclass(frozen=True)
@@ -32,7 +38,7 @@ class Wording:
 
     sequence_number: int
 
-    def choose(self, *alternatives: str) -> str:
+    def choose(self, *alternatives: Alternative) -> Alternative:
         return alternatives[self.sequence_number % len(alternatives)]
 
 

@@ -1,34 +1,24 @@
-"""Patterns in the content of a take, each with a tip."""
-
-from collections import Counter
+"""Patterns in the structure of a take, each with a tip."""
 
 from saywell.prompts.pool import PromptKind
-from saywell.reflections.writers.builtin import vocabulary
 from saywell.reflections.writers.builtin.cues import (
-    CHAIN_CUES,
     EXPECTED_MOVES,
-    HEDGE_CUES,
-    PREAMBLE_CUES,
-    TRAILING_CUES,
     Move,
 )
 from saywell.reflections.writers.builtin.findings import (
     Finding,
     Gap,
     Wording,
-    format_count,
     join_items,
 )
-from saywell.reflections.writers.builtin.move_copy import COPY_BY_MOVE, GENRE_BY_KIND
+from saywell.reflections.writers.builtin.habits import find_habit
+from saywell.reflections.writers.builtin.move_copy import COPY_BY_MOVE
 from saywell.reflections.writers.builtin.outline import Outline
-from saywell.reflections.writers.builtin.transcript import Span
+from saywell.reflections.writers.builtin.refinements import find_refinement
 
 MIN_PROMPT_STEM_COUNT = 3
+MIN_DRIFT_WORD_COUNT = 3
 LATE_POSITION = 0.5
-PREAMBLE_WORD_COUNT = 15
-CLOSING_WORD_COUNT = 6
-MIN_HEDGE_COUNT = 3
-MIN_REPETITION_COUNT = 4
 # The move that each move naturally follows.
 ANCHOR_BY_MOVE = {
     Move.REASON: Move.CLAIM,
@@ -41,30 +31,25 @@ ANCHOR_BY_MOVE = {
 
 def find_gap(outline: Outline, wording: Wording) -> Gap | None:
     """Return the pattern that costs a listener most, if the content has one."""
-    finders = (
-        _find_prompt_drift,
-        _find_late_point,
-        _find_missing_move,
-        _find_trailing_ending,
-        _find_hedging,
-        _find_preamble,
-        _find_chaining,
-        _find_vagueness,
-        _find_unmarked_move,
-    )
-    return next(filter(None, (find(outline, wording) for find in finders)), None)
+    if gap := _find_prompt_drift(outline, wording) or _find_late_point(outline, wording):
+        return gap
+    # These weigh about the same, so they take turns for a speaker who has both.
+    gaps = [*filter(None, (find_habit(outline, wording), _find_missing_move(outline, wording)))]
+    if gaps:
+        return wording.choose(*gaps)
+    return _find_unmarked_move(outline, wording) or find_refinement(outline, wording)
 
 
 def _find_prompt_drift(outline: Outline, wording: Wording) -> Gap | None:
     # Shared words are weak evidence: a story, a Hindi answer or a well-built one may use none.
-    recurring = outline.list_recurring_words(min_count=2)[:2]
+    recurring = outline.list_recurring_words(MIN_DRIFT_WORD_COUNT)[:2]
     if (
         outline.prompt_echoes
         or not recurring
         or len(outline.prompt_stems) < MIN_PROMPT_STEM_COUNT
         or len(outline.made_moves) > 1
         or outline.kind is PromptKind.TELL
-        or any(word.text in vocabulary.HINDI_FINAL_VERBS for word in outline.transcript.words)
+        or outline.transcript.is_hindi
     ):
         return None
     subjects = join_items([outline.transcript.quote(spans[0]) for spans in recurring])
@@ -115,7 +100,8 @@ def _find_missing_move(outline: Outline, wording: Wording) -> Gap | None:
     copy = COPY_BY_MOVE[move]
     fact = wording.choose(
         f"I didn't hear {copy.absence}.",
-        f"In this {GENRE_BY_KIND[outline.kind]} I didn't catch {copy.absence}.",
+        f"What I didn't catch was {copy.absence}.",
+        f"I kept listening for {copy.absence}.",
     )
     return _build_move_gap(outline, wording, move, fact)
 
@@ -127,11 +113,11 @@ def _find_unmarked_move(outline: Outline, wording: Wording) -> Gap | None:
     ]
     if not unmarked:
         return None
-    move = unmarked[wording.sequence_number % len(unmarked)]
+    move = wording.choose(*unmarked)
     noun = COPY_BY_MOVE[move].noun
     fact = wording.choose(
         f"The part I found hardest to pick out was {noun}.",
-        f"I listened for {noun}, and no line announced itself as that.",
+        f"I listened for {noun} and wasn't sure which line it was.",
     )
     effect = "It may be there between the lines, but a listener hears the take only once."
     return _build_move_gap(outline, wording, move, fact, effect)
@@ -151,101 +137,3 @@ def _build_move_gap(
         fact += f" The take stops on {outline.transcript.quote(closing_line)}."
         spans.append(closing_line)
     return Gap(Finding(fact, effect or wording.choose(*copy.costs), spans), tip)
-
-
-def _find_trailing_ending(outline: Outline, wording: Wording) -> Gap | None:
-    transcript = outline.transcript
-    closing_start = len(transcript.words) - CLOSING_WORD_COUNT
-    cues = [cue for cue in transcript.find_cues(TRAILING_CUES) if cue.start >= closing_start]
-    if not cues:
-        return None
-    quotation = transcript.quote(cues[-1])
-    return Gap(
-        Finding(
-            wording.choose(
-                f"The ending trails off into {quotation}.",
-                f"You make your points, then wind down with {quotation}.",
-            ),
-            "The last words are the ones that linger, and these carry none of your idea.",
-            cues,
-        ),
-        wording.choose(
-            "Choose your last sentence before you record. Say it, and let the silence finish.",
-            "When you reach your final point, stop there and count two beats in your head.",
-        ),
-    )
-
-
-def _find_hedging(outline: Outline, wording: Wording) -> Gap | None:
-    transcript = outline.transcript
-    cues = transcript.find_cues(HEDGE_CUES)
-    if len(cues) < MIN_HEDGE_COUNT:
-        return None
-    distinct_cues = {tuple(transcript.get_words(cue)): cue for cue in cues}
-    hedges = join_items([transcript.quote(cue) for cue in distinct_cues.values()][:2])
-    return Gap(
-        Finding(
-            f"You soften a point {format_count(len(cues))}, with words like {hedges}.",
-            "One sounds thoughtful. Several make an idea sound less settled than it is.",
-            cues,
-        ),
-        wording.choose(
-            "Pick the one sentence you are surest of, and say it with nothing softening it.",
-            "Allow yourself one maybe, and spend it on the thing you really are unsure of.",
-        ),
-    )
-
-
-def _find_preamble(outline: Outline, wording: Wording) -> Gap | None:
-    cues = outline.transcript.find_cues(PREAMBLE_CUES)
-    if not cues or cues[0].start > PREAMBLE_WORD_COUNT:
-        return None
-    return Gap(
-        Finding(
-            f"You warm up with {outline.transcript.quote(cues[0])} before the answer begins.",
-            "Attention is highest in the first few seconds, and those go to the announcement.",
-            cues[:1],
-        ),
-        wording.choose(
-            "Take a silent breath, then begin with what would have been your second sentence.",
-            "Skip the introduction and open on your most surprising detail.",
-        ),
-    )
-
-
-def _find_chaining(outline: Outline, wording: Wording) -> Gap | None:
-    cues = outline.transcript.find_cues(CHAIN_CUES)
-    if len(cues) < MIN_REPETITION_COUNT:
-        return None
-    return Gap(
-        Finding(
-            f"You link one part to the next with {outline.transcript.quote(cues[0])} "
-            f"{format_count(len(cues))}.",
-            "That gives the order of things without showing how one led to another.",
-            cues,
-        ),
-        wording.choose(
-            "Swap two of those links for but or so, and hear how the parts start to connect.",
-            "End each part with a full stop and a breath in place of a linking word.",
-        ),
-    )
-
-
-def _find_vagueness(outline: Outline, wording: Wording) -> Gap | None:
-    words = [word.text for word in outline.transcript.words]
-    counts = Counter(word for word in words if word in vocabulary.VAGUE_WORDS)
-    if counts.total() < MIN_REPETITION_COUNT:
-        return None
-    spans = [Span(words.index(word), words.index(word) + 1) for word, _ in counts.most_common(2)]
-    return Gap(
-        Finding(
-            f"Stand-in words like {join_items([outline.transcript.quote(span) for span in spans])} "
-            f"come up {format_count(counts.total())}.",
-            "You know what each one means, and the listener has to guess.",
-            spans,
-        ),
-        wording.choose(
-            "Swap just one of them for the real name of what you mean.",
-            "Before you record, list three exact nouns for this subject, and use all three.",
-        ),
-    )

@@ -37,7 +37,7 @@ COPY_BY_MOVE = {
             "A listener who knows your position can tell what every other line is for.",
             "That gives the rest of the take something to support.",
         ),
-        "a line that says outright where you stand",
+        "a line that says outright what you believe",
         (
             "The listener is left to work out your position from the details.",
             "Without it, good points arrive with nothing to attach to.",
@@ -54,10 +54,10 @@ COPY_BY_MOVE = {
             "A reason gives someone who disagrees something to weigh.",
             "Saying why is what turns an opinion into a case.",
         ),
-        "a because, or another line that says why",
+        "a because, or another word that ties a reason to your point",
         (
-            "People who already agree will nod, and the others have nothing to weigh yet.",
-            "The listener hears what you think and has to guess what led you there.",
+            "Facts can do a reason's job, but then the listener has to make the link.",
+            "The listener is left to work out which of your points is the one that decides it.",
         ),
         (
             "Follow your main point with the word because, and give only your strongest reason.",
@@ -105,7 +105,7 @@ COPY_BY_MOVE = {
             "Naming the objection yourself makes your own view easier to trust.",
             "A doubtful listener relaxes once they hear their own thought said aloud.",
         ),
-        "the other side get a turn",
+        "a nod to the other side",
         (
             "A listener who disagrees spends the take waiting for their objection.",
             "The strongest objection stays in the listener's head, unanswered.",
@@ -139,10 +139,10 @@ COPY_BY_MOVE = {
             "With the steps in order, a beginner always knows where they are.",
             "A clear starting point lets someone follow along as you speak.",
         ),
-        "an order to follow, such as first, next and last",
+        "words that set an order, such as first, next and last",
         (
             "A beginner gets all the pieces and has to work out where to start.",
-            "Someone new to this can't tell which part comes first.",
+            "Someone new to this has to decide alone which part comes first.",
         ),
         (
             "Say how many steps there are, three at most, then count them off as you go.",
@@ -226,7 +226,7 @@ COPY_BY_MOVE = {
         ),
         "an opening that puts us in one time and place",
         (
-            "It comes across as a description more than as something that happened.",
+            "The listener follows what happens without knowing where to picture it.",
             "The listener has no scene to picture while you talk.",
         ),
         (
@@ -241,9 +241,9 @@ COPY_BY_MOVE = {
             "The moment when something changes is what keeps people listening.",
             "From there the listener wants to know how it comes out.",
         ),
-        "a moment where something changes",
+        "a but or a suddenly to mark where things change",
         (
-            "Each event gets the same weight, so the listener can't tell which one matters.",
+            "With no signal, the moment that matters can slip by like any other.",
             "Without a turn, a story can sound like a list of what happened.",
         ),
         (

@@ -23,6 +23,7 @@ SUFFIXES = ("ing", "ies", "ed", "es", "ly", "s", "e", "y")
 @dataclass(frozen=True)
 class Outline:
     transcript: Transcript
+    prompt_text: str
     kind: PromptKind
     # The first quotable line of each move that has an explicit cue.
     lines: dict[Move, Span]
@@ -85,6 +86,7 @@ def build_outline(text: str, prompt_text: str, kind: PromptKind) -> Outline:
     occurrences = _index_content_words(transcript)
     return Outline(
         transcript,
+        prompt_text,
         kind,
         lines,
         signalled_moves,

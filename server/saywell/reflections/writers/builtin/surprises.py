@@ -6,6 +6,7 @@ from collections.abc import Iterator
 from saywell.prompts.pool import PromptKind
 from saywell.reflections.writers.builtin import vocabulary
 from saywell.reflections.writers.builtin.cues import (
+    CONTRAST_CUES,
     EXPECTED_MOVES,
     FIGURE_CUES,
     SPEECH_CUES,
@@ -19,6 +20,7 @@ from saywell.reflections.writers.builtin.transcript import Span
 EDGE_FRACTION = 0.18
 MIN_THEME_COUNT = 4
 MIN_PRONOUN_COUNT = 4
+MIN_GROUP_WORD_COUNT = 6
 # What the writer says of a move that the prompt's kind did not call for.
 FACT_AND_EFFECT_BY_EXTRA_MOVE = {
     Move.ANALOGY: (
@@ -27,7 +29,7 @@ FACT_AND_EFFECT_BY_EXTRA_MOVE = {
     ),
     Move.COUNTERPOINT: (
         "You made room for another view",
-        "Nothing in the prompt called for that, and it makes you easier to trust.",
+        "Volunteering that makes you easier to trust.",
     ),
     Move.FEELING: (
         "You let a feeling in",
@@ -42,15 +44,15 @@ def find_surprise(outline: Outline, wording: Wording, used_spans: list[Span]) ->
         _find_extra_moves,
         _find_callbacks,
         _find_reported_speech,
+        _find_contrasts,
         _find_pronoun_shifts,
+        _find_group_voice,
+        _find_questions,
         _find_figures,
         _find_themes,
     )
-    for find in finders:
-        for finding in find(outline, wording):
-            if not any(span.overlaps(used) for span in finding.spans for used in used_spans):
-                return finding
-    return None
+    findings = (finding for find in finders for finding in find(outline, wording))
+    return next((finding for finding in findings if not finding.overlaps(used_spans)), None)
 
 
 def _find_extra_moves(outline: Outline, wording: Wording) -> Iterator[Finding]:
@@ -124,9 +126,51 @@ def _find_pronoun_shifts(outline: Outline, wording: Wording) -> Iterator[Finding
         )
 
 
+def _find_group_voice(outline: Outline, wording: Wording) -> Iterator[Finding]:
+    words = [word.text for word in outline.transcript.words]
+    group_count = sum(word in vocabulary.GROUP_WORDS for word in words)
+    if group_count >= MIN_GROUP_WORD_COUNT and vocabulary.FIRST_PERSON_WORDS.isdisjoint(words):
+        yield Finding(
+            f"You speak for a group {format_count(group_count)}, and never for yourself alone.",
+            wording.choose(
+                "It sounds generous, and it leaves the listener curious about your own part.",
+                "That makes it a shared account, with room for one line that is only yours.",
+            ),
+        )
+
+
+def _find_contrasts(outline: Outline, wording: Wording) -> Iterator[Finding]:
+    for line in outline.transcript.find_lines(CONTRAST_CUES):
+        quotation = outline.transcript.quote(line)
+        yield Finding(
+            wording.choose(
+                f"You set two ideas against each other in one line: {quotation}.",
+                f"There is a neat contrast tucked inside: {quotation}.",
+            ),
+            "Lines built that way are the ones people quote.",
+            [line],
+        )
+
+
+def _find_questions(outline: Outline, wording: Wording) -> Iterator[Finding]:
+    transcript = outline.transcript
+    for line in transcript.list_whole_lines():
+        last_word = transcript.words[line.end - 1]
+        is_tag = "," in transcript.words[line.end - 2].separator  # As in "…, right?".
+        if "?" in last_word.separator and not is_tag:
+            yield Finding(
+                wording.choose(
+                    f"You asked a question with nobody there to answer: {transcript.quote(line)}.",
+                    f"At one point you stopped telling and asked: {transcript.quote(line)}.",
+                ),
+                "A listener answers in their head, and that keeps them with you.",
+                [line],
+            )
+
+
 def _find_figures(outline: Outline, wording: Wording) -> Iterator[Finding]:
-    for cue in outline.transcript.find_cues(FIGURE_CUES):
-        quotation = outline.transcript.quote(cue)
+    for line in outline.transcript.find_lines(FIGURE_CUES):
+        quotation = outline.transcript.quote(line)
         yield Finding(
             wording.choose(
                 f"You put a number on it: {quotation}.",
@@ -136,7 +180,7 @@ def _find_figures(outline: Outline, wording: Wording) -> Iterator[Finding]:
                 "A figure is often the detail that a listener repeats to someone else.",
                 "One number like that makes the lines around it easier to believe.",
             ),
-            [cue],
+            [line],
         )
 
 

@@ -5,30 +5,17 @@ from bisect import bisect_right
 from dataclasses import dataclass
 from itertools import pairwise
 
-from saywell.reflections.words import WORD_PATTERN, normalise_word
 from saywell.reflections.writers.builtin import vocabulary
+from saywell.reflections.writers.builtin.clauses import find_clause_starts, parse_words
 
 MIN_QUOTE_WORD_COUNT = 5
-MAX_QUOTE_WORD_COUNT = 18
+MAX_QUOTE_WORD_COUNT = 20
+# Shorter, since a missed boundary would run a quotation into the next sentence.
+MAX_UNPUNCTUATED_QUOTE_WORD_COUNT = 13
 # A recogniser that punctuates ends a sentence at least this often.
 MAX_WORDS_PER_SENTENCE = 60
-SENTENCE_END_PATTERN = re.compile(r"[.?!।…“”\"«»]")
-ABBREVIATIONS = frozenset({"mr", "mrs", "ms", "dr", "rs", "st", "vs"})
 # Marks the start of a clause in the text that cues are matched against.
 CLAUSE_MARK = "|"
-
-
-@dataclass(frozen=True)
-class Word:
-    text: str
-    start_offset: int
-    end_offset: int
-    # The spacing and punctuation between this word and the next.
-    separator: str
-
-    @property
-    def ends_sentence(self) -> bool:
-        return self.text not in ABBREVIATIONS and bool(SENTENCE_END_PATTERN.search(self.separator))
 
 
 @dataclass(frozen=True)
@@ -48,10 +35,11 @@ class Span:
 class Transcript:
     def __init__(self, text: str) -> None:
         self.text = " ".join(text.split())
-        self.words = _parse_words(self.text)
+        self.words = parse_words(self.text)
         sentence_count = sum(word.ends_sentence for word in self.words[:-1]) + 1
         self.is_punctuated = sentence_count > max(1, len(self.words) / MAX_WORDS_PER_SENTENCE)
-        starts = [index for index in range(len(self.words)) if self._starts_clause(index)]
+        self.is_hindi = any(word.text in vocabulary.HINDI_FINAL_VERBS for word in self.words)
+        starts = find_clause_starts(self.words, self.is_punctuated)
         self.clauses = [Span(start, end) for start, end in pairwise([*starts, len(self.words)])]
         self._cue_text, self._cue_offsets = self._build_cue_text(set(starts))
 
@@ -88,14 +76,28 @@ class Transcript:
                 return line
         return None
 
+    def find_lines(self, pattern: re.Pattern[str]) -> list[Span]:
+        """Return the quotable line around each match of `pattern`."""
+        return [*filter(None, map(self.find_line, self.find_cues(pattern)))]
+
+    def list_whole_lines(self) -> list[Span]:
+        """Return the clauses that are quotable from their first word to their last."""
+        lines = []
+        for clause in self.clauses:
+            line = self.find_line(Span(clause.end - 1, clause.end))
+            if line and line.end == clause.end:
+                lines.append(line)
+        return lines
+
     def find_closing_line(self) -> Span | None:
-        """Return the last clause, if it is quotable as a whole."""
-        line = self.find_line(Span(len(self.words) - 1, len(self.words)))
-        return line if line and line.end == len(self.words) else None
+        return next((line for line in self.list_whole_lines() if line.end == len(self.words)), None)
 
     def _extend_line(self, start: int, cue: Span) -> Span | None:
         """Return the span from `start` to the first natural stop that says more than `cue`."""
-        limit = min(start + MAX_QUOTE_WORD_COUNT, len(self.words))
+        max_length = (
+            MAX_QUOTE_WORD_COUNT if self.is_punctuated else MAX_UNPUNCTUATED_QUOTE_WORD_COUNT
+        )
+        limit = min(start + max_length, len(self.words))
         clause_ends = {clause.end for clause in self.clauses}
         phrase_end = None
         for end in range(start + 1, limit + 1):
@@ -130,38 +132,8 @@ class Transcript:
             "," in self.words[index - 1].separator
             or word in vocabulary.COORDINATORS
             or word in vocabulary.SUBORDINATORS
+            or (word in vocabulary.PREPOSITIONS - {"of", "than"} and not self.is_punctuated)
         )
-
-    def _starts_clause(self, index: int) -> bool:
-        if index == 0 or self.words[index - 1].ends_sentence:
-            return True
-        previous, word = self.words[index - 1], self.words[index].text
-        if previous.text in vocabulary.COORDINATORS | vocabulary.CLAUSE_OPENERS:
-            return False
-        if word in vocabulary.CLAUSE_OPENERS:
-            return previous.text not in vocabulary.INCOMPLETE_ENDINGS and (
-                not self.is_punctuated or word in ("but", "because") or "," in previous.separator
-            )
-        if word in vocabulary.COORDINATORS:
-            return "," in previous.separator or self._is_subject(index + 1)
-        if self.is_punctuated:
-            return False
-        if previous.text in vocabulary.HINDI_FINAL_VERBS:
-            return word not in vocabulary.HINDI_FINAL_VERBS | vocabulary.SUBORDINATORS
-        if f"{word} {self._get_word(index + 1)}" in vocabulary.OPENING_PHRASES:
-            return previous.text not in vocabulary.INCOMPLETE_ENDINGS
-        return self._is_subject(index) and previous.text not in (
-            vocabulary.INCOMPLETE_ENDINGS | vocabulary.CLAUSE_INTRODUCERS
-        )
-
-    def _is_subject(self, index: int) -> bool:
-        word = self._get_word(index)
-        if word in vocabulary.AMBIGUOUS_SUBJECTS:
-            return self._get_word(index + 1) in vocabulary.FINITE_VERBS
-        return word in vocabulary.SUBJECTS or word == "then"
-
-    def _get_word(self, index: int) -> str:
-        return self.words[index].text if index < len(self.words) else ""
 
     def _build_cue_text(self, clause_starts: set[int]) -> tuple[str, list[int]]:
         """Return the searchable text and the offset at which each word starts in it."""
@@ -190,12 +162,3 @@ def compile_cues(*alternatives: str) -> re.Pattern[str]:
         for alternative in alternatives
     ]
     return re.compile(f"(?<= )(?:{'|'.join(expressions)})(?= )")
-
-
-def _parse_words(text: str) -> list[Word]:
-    matches = list(WORD_PATTERN.finditer(text))
-    next_offsets = [match.start() for match in matches[1:]] + [len(text)]
-    return [
-        Word(normalise_word(match[0]), match.start(), match.end(), text[match.end() : next_offset])
-        for match, next_offset in zip(matches, next_offsets, strict=False)
-    ]

@@ -29,13 +29,14 @@ CLAUSE_OPENERS = _parse_word_set(
     "but because although however suddenly finally firstly secondly please imagine "
     "lekin kyunki kyonki kyuki isliye agar toh phir achanak लेकिन क्योंकि इसलिए अगर तो फिर अचानक"
 )
-OPENING_PHRASES = frozenset(
-    {
-        *("for example", "for instance", "last year", "last month", "last week", "one day"),
-        *("some people", "the problem", "the reason", "think of", "think about", "my idea"),
-        *("first you", "then you", "next you", "in short", "since then", "ek din", "ek baar"),
-    }
+_OPENING_PHRASE_LIST = (
+    "then, for example, for instance, last year, last month, last week, one day, when i was, "
+    "some people, the problem, the reason, the biggest, think of, think about, my idea, "
+    "first you, next you, once you, if you, in short, since then, can we, look at, make sure, "
+    "maybe some, maybe the, nobody, yeah, ek din, ek baar"
 )
+OPENING_PHRASES = tuple(f"{phrase} " for phrase in _OPENING_PHRASE_LIST.split(", "))
+DETERMINERS = _parse_word_set("the a an my our your his her their every")
 COORDINATORS = _parse_word_set("and so or aur और")
 # Hindi clauses end on the verb.
 HINDI_FINAL_VERBS = _parse_word_set(
@@ -86,7 +87,7 @@ STOP_WORDS = (
         "tell told ask asked try wanted wanna might may good great better best bad big small new "
         "old right last long around away once yourself myself isn't wasn't aren't wouldn't "
         "couldn't shouldn't haven't you'd what's who's probably obviously pretty quite rather "
-        "able during within days years times today talk "
+        "able during within days years times today talk thank thanks alright "
         "main mai mein hum tum aap woh wo yeh ye ko se par pe bhi nahi nahin kya kuch koi sab "
         "apna apni apne mujhe humein uska uski uske iska iski iske usko kar karna karne karte "
         "karta karti kiya hota hoti hote hua hui ho raha rahi rahe gaya gayi gaye liye wala wali "
@@ -106,6 +107,7 @@ INSTRUCTION_WORDS = _parse_word_set(
 )
 
 VAGUE_WORDS = _parse_word_set("thing things stuff something whatever cheez cheezein चीज़ चीज")
+GROUP_WORDS = _parse_word_set("we we're we've we'd we'll us our hum humne हम हमने")
 FIRST_PERSON_WORDS = _parse_word_set("i i'm i've i'd i'll me my myself maine mujhe मैं मैंने मुझे")
 SECOND_PERSON_WORDS = _parse_word_set(
     "you you're you've you'd you'll your yourself aap aapko aapka aapki tum आप आपको आपका तुम"

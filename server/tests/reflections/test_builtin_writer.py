@@ -1,0 +1,211 @@
+import re
+from dataclasses import astuple
+
+import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from saywell.prompts.pool import PromptKind
+from saywell.reflections.tone import find_violation
+from saywell.reflections.writers.builtin.writer import BuiltinWriter
+from saywell.reflections.writers.interface import Observation, ObservationRole, StyleHint
+from tests.reflections.helpers import ANSWERS, build_take
+
+SPOKEN_TOKENS = sorted({token for a in ANSWERS.values() for token in a["transcript"].split()})
+ODD_TOKENS = [
+    "um,",
+    "uh",
+    "wow!",
+    '"no"',
+    "“yes”",
+    "'cause",
+    "dogs'",
+    "5%",
+    "8/10",
+    "😀",
+    "|",
+    "\n",
+]
+
+
+def write_reflection(name, **overrides):
+    return BuiltinWriter().write_reflection(build_take(name, **overrides))
+
+
+def remove_punctuation(name):
+    return re.sub("[.,?।]", "", ANSWERS[name]["transcript"]).lower()
+
+
+def extend_answer(name, before="", after=""):
+    return f"{before} {ANSWERS[name]['transcript']} {after}"
+
+
+@pytest.mark.parametrize(
+    ("name", "expected"),
+    [
+        ("complete_case", "a position, a reason, an example and an ask"),
+        ("complete_argument", "an example, the other side and a takeaway"),
+        ("complete_pitch", "the need, the offer, the payoff and an ask"),
+        ("complete_story", "a setting, a turn, a feeling and an ending"),
+        ("lesson_without_recap", "first, lower the seat"),
+        ("hinglish_argument", "“mujhe lagta hai har do saal mein job change karna sahi hai”"),
+        ("devanagari_story", "“उस दिन से मैं हर सवाल पूछता हूँ”"),
+    ],
+)
+def test_strength_names_the_structure_of_the_prompt_kind(name, expected):
+    assert expected in write_reflection(name).worked.lower()
+
+
+@pytest.mark.parametrize("name", ["complete_case", "complete_pitch", "complete_story"])
+def test_unpunctuated_transcript_yields_the_same_structure(name):
+    def get_summary(reflection):
+        return re.search(r"easy to follow: [^.]+", reflection.worked)[0]
+
+    unpunctuated = write_reflection(name, transcript=remove_punctuation(name))
+
+    assert get_summary(unpunctuated) == get_summary(write_reflection(name))
+
+
+@pytest.mark.parametrize(
+    ("name", "expected_pattern", "expected_tip"),
+    [
+        ("late_position", "“I believe attitude matters more than skill”", "Say that line first"),
+        ("argument_without_reason", "didn't hear a because", "after “I think it is worth it”"),
+        ("lesson_without_steps", "words that set an order", "how many steps"),
+        ("lesson_without_recap", "a closing line", "last ten seconds"),
+        ("trailing_case", "“that's about it”", "Choose your last sentence"),
+        ("chained_story", "“and then” five times", "Swap two of those links"),
+        ("complete_case", "“Last month I took the sleeper from Pune”", "very first line"),
+    ],
+)
+def test_tip_addresses_the_pattern(name, expected_pattern, expected_tip):
+    reflection = write_reflection(name)
+
+    assert expected_pattern in reflection.pattern
+    assert expected_tip in reflection.try_next
+
+
+@pytest.mark.parametrize(
+    ("before", "expected"),
+    [
+        ("That's a good question.", "“That's a good question”"),
+        ("Maybe, I guess, maybe.", "three times, with words like “maybe” and “I guess”"),
+        ("Things and stuff, things, things.", "“Things” and “stuff” come up four times"),
+    ],
+)
+def test_habit_is_quoted(before, expected):
+    transcript = extend_answer("complete_case", before)
+
+    assert expected in write_reflection("complete_case", transcript=transcript).pattern
+
+
+def test_opening_that_uses_the_prompt_is_credited():
+    assert "“overnight train” in your opening" in write_reflection("complete_case").worked
+
+
+def test_answer_to_a_different_prompt_is_noticed():
+    reflection = write_reflection(
+        "lesson_without_steps", prompt_text="Teach a child to swim underwater."
+    )
+
+    assert "the prompt's own subject goes unnamed" in reflection.pattern
+
+
+def test_hindi_answer_to_an_english_prompt_is_not_called_off_topic():
+    reflection = write_reflection(
+        "devanagari_story", prompt_kind=PromptKind.TEACH, prompt_text="Teach a child school maths."
+    )
+
+    assert "prompt" not in reflection.pattern
+
+
+def test_implied_move_is_not_called_missing():
+    transcript = extend_answer("argument_without_reason", after="That means the cost is small.")
+
+    assert (
+        "because" not in write_reflection("argument_without_reason", transcript=transcript).pattern
+    )
+
+
+def test_line_criticised_as_late_is_not_also_praised():
+    assert "I believe attitude" not in write_reflection("late_position").worked
+
+
+def test_line_with_filled_pauses_is_not_quoted():
+    transcript = ANSWERS["argument_without_reason"]["transcript"].replace(
+        "is worth", "is, uh, worth"
+    )
+
+    assert "uh" not in write_reflection("argument_without_reason", transcript=transcript).worked
+
+
+@pytest.mark.parametrize(
+    ("name", "expected"),
+    [
+        ("complete_case", "another view"),
+        ("lesson_without_recap", "“Think of it like a scooter that you can sit on”"),
+        ("complete_story", "“He shouted that he had put a letter in my bag”"),
+        ("complete_argument", "“But easy is not the same as good”"),
+        ("complete_pitch", "“It takes five minutes to write and two to read”"),
+        ("chained_story", "for a group 12 times"),
+        ("lesson_without_steps", "“money”, and you said it four times"),
+    ],
+)
+def test_surprise_is_a_fact_about_the_content(name, expected):
+    assert expected in write_reflection(name).surprise
+
+
+def test_phrase_at_both_ends_is_a_callback():
+    transcript = extend_answer("argument_without_reason", "Blue marble.", "Blue marble.")
+
+    assert "full circle" in write_reflection("late_position", transcript=transcript).surprise
+
+
+@pytest.mark.parametrize("name", ANSWERS)
+def test_concise_reflection_is_shorter(name):
+    def get_length(style_hint):
+        return len("".join(astuple(write_reflection(name, style_hint=style_hint))))
+
+    assert get_length(StyleHint.CONCISE) < 0.85 * get_length(StyleHint.DEFAULT)
+
+
+@pytest.mark.parametrize(
+    ("note", "is_kept"),
+    [
+        ("You paused after “waterfalls outside the window”.", True),
+        ("You asked with “please book the overnight train”.", False),
+        ("You paused after “words never spoken”.", False),
+        ("Your pace was 9/10.", False),
+    ],
+)
+def test_device_note_is_kept_unless_repeated_or_unsound(note, is_kept):
+    observations = [Observation("pause", ObservationRole.WORKED, note)]
+
+    assert (note in write_reflection("complete_case", observations=observations).worked) is is_kept
+
+
+@settings(max_examples=200, deadline=None, derandomize=True)
+@given(
+    name=st.sampled_from(sorted(ANSWERS)),
+    insertions=st.lists(
+        st.tuples(
+            st.integers(0, 150), st.sampled_from(SPOKEN_TOKENS) | st.sampled_from(ODD_TOKENS)
+        ),
+        max_size=30,
+    ),
+    is_punctuated=st.booleans(),
+    prompt_kind=st.sampled_from(PromptKind),
+    style_hint=st.sampled_from(StyleHint),
+    sequence_number=st.integers(0, 5),
+)
+def test_every_part_obeys_the_tone_rules_and_quotes_exactly(
+    name, insertions, is_punctuated, **options
+):
+    tokens = (ANSWERS[name]["transcript"] if is_punctuated else remove_punctuation(name)).split()
+    for index, token in insertions:
+        tokens.insert(index, token)
+    transcript = " ".join(tokens)
+
+    for part in astuple(write_reflection(name, transcript=transcript, **options)):
+        assert find_violation(part, transcript) is None
+        assert all(quote in " ".join(transcript.split()) for quote in re.findall("“(.*?)”", part))
