@@ -46,8 +46,9 @@ export async function loadSettings(
 
   async function setReflectionMode(reflectionMode: ReflectionMode): Promise<void> {
     if (reflectionMode === 'device') {
-      await saveChanges({ reflectionMode });
+      // In this order, a kill cannot leave the server in cloud mode for the next sign-in to adopt.
       await outbox.enqueue({ type: 'setDeviceMode' });
+      await saveChanges({ reflectionMode });
       return;
     }
     await outbox.runExclusive(async () => {

@@ -69,12 +69,16 @@ export class TakeIndex {
     if ((await this.storage.readRow(path, z.string())) === id) await this.storage.deleteRow(path);
   }
 
-  async setActive({ id, ordinal }: TakeReference, isActive: boolean): Promise<void> {
-    const otherTakes = this.activeTakes.filter((take) => take.id !== id);
-    const wasActive = otherTakes.length < this.activeTakes.length;
-    if (isActive === wasActive) return;
-    const activeTakes = isActive ? [...otherTakes, { id, ordinal }] : otherTakes;
-    await this.writeState({ ...this.state, activeTakes });
+  async markActive({ id, ordinal }: TakeReference): Promise<void> {
+    if (this.activeTakes.some((take) => take.id === id)) return;
+    await this.writeState({ ...this.state, activeTakes: [...this.activeTakes, { id, ordinal }] });
+  }
+
+  /** Never rejects: an entry that a full disk leaves behind only costs a read at launch. */
+  async markInactive({ id }: TakeReference): Promise<void> {
+    const activeTakes = this.activeTakes.filter((take) => take.id !== id);
+    if (activeTakes.length === this.activeTakes.length) return;
+    await this.writeState({ ...this.state, activeTakes }).catch(() => undefined);
   }
 
   private async writeState(state: IndexState): Promise<void> {

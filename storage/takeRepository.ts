@@ -106,7 +106,7 @@ export class TakeRepository {
         keyId: this.storage.keyId,
         prompt: prompt.isCustom ? { ...prompt, text: '' } : prompt,
       };
-      await this.index.setActive(row, true);
+      await this.index.markActive(row);
       try {
         await this.storage.writeFile(getTakeFilePath(id, 'audio'), audio);
         if (prompt.isCustom) {
@@ -133,10 +133,10 @@ export class TakeRepository {
     return this.mutex.runExclusive(async () => {
       const take = this.getWritableTake(takeId);
       const row = { ...take.row, ...(typeof changes === 'function' ? changes(take.row) : changes) };
-      if (hasPendingWork(row)) await this.index.setActive(row, true);
+      if (hasPendingWork(row)) await this.index.markActive(row);
       await this.storage.writeRow(getTakeRowPath(takeId), row);
       this.setLoadedTake({ ...take, row });
-      if (!hasPendingWork(row)) await this.index.setActive(row, false);
+      if (!hasPendingWork(row)) await this.index.markInactive(row);
     });
   }
 
@@ -153,7 +153,7 @@ export class TakeRepository {
       if (!take) return;
       const prepareDeletion = async () => {
         await beforeDeletion(take);
-        await this.index.setActive(take, true);
+        await this.index.markActive(take);
       };
       await prepareDeletion().catch(async () => {
         // On a full disk those writes succeed only after the audio has made room.
@@ -221,7 +221,7 @@ export class TakeRepository {
       }
       if (reference.ordinal > this.index.lastOrdinal) await this.index.addTake(reference);
       if (row && hasPendingWork(row)) await this.loadTakes([reference]);
-      else await this.index.setActive(reference, false);
+      else await this.index.markInactive(reference);
     }
     this.nextPageOrdinal = this.index.lastOrdinal;
   }
@@ -253,7 +253,7 @@ export class TakeRepository {
       await this.storage.deleteFile(getTakeFilePath(reference.id, fileType));
     }
     await this.index.removeTake(reference);
-    await this.index.setActive(reference, false);
+    await this.index.markInactive(reference);
   }
 
   private getWritableTake(takeId: string): StoredTake & { row: TakeRow } {

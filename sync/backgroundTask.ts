@@ -20,9 +20,7 @@ export class BackgroundTask {
     private readonly context: Pick<AccountContext, 'services' | 'signal'>,
     private readonly operation: string,
     private readonly work: () => Promise<number | void>,
-  ) {
-    context.signal.addEventListener('abort', () => clearTimeout(this.timer));
-  }
+  ) {}
 
   /** Resolves after a run that started after this call. Never rejects. */
   requestRun(): Promise<void> {
@@ -36,7 +34,7 @@ export class BackgroundTask {
 
   private async runWork(): Promise<void> {
     this.queuedRun = null;
-    clearTimeout(this.timer);
+    this.cancelTimer();
     if (this.context.signal.aborted) return;
     try {
       const delayMs = await this.work();
@@ -57,5 +55,11 @@ export class BackgroundTask {
   private scheduleRun(delayMs: number): void {
     if (this.context.signal.aborted) return;
     this.timer = setTimeout(() => void this.requestRun(), delayMs);
+    this.context.signal.addEventListener('abort', this.cancelTimer);
   }
+
+  private readonly cancelTimer = (): void => {
+    clearTimeout(this.timer);
+    this.context.signal.removeEventListener('abort', this.cancelTimer);
+  };
 }
