@@ -1,0 +1,26 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { AppText } from './AppText';
+import { ConfirmActions, type ConfirmActionsProps } from './ConfirmActions';
+import { Sheet } from './Sheet';
+
+interface ConfirmSheetProps extends ConfirmActionsProps {
+  title: string;
+  message: string;
+  children?: ReactNode;
+}
+
+export function ConfirmSheet({
+  title,
+  message,
+  children,
+  ...actionProps
+}: ConfirmSheetProps): ReactElement {
+  return (
+    <Sheet title={title} onClose={actionProps.onClose}>
+      <AppText color="textMuted">{message}</AppText>
+      {children}
+      <ConfirmActions {...actionProps} />
+    </Sheet>
+  );
+}
