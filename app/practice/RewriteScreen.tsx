@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+
+import { RewriteCards } from '@/components/rewrite/RewriteCards';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { NavigationHeader } from '@/components/ui/NavigationHeader';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { SkeletonList } from '@/components/ui/SkeletonList';
+import { BalanceChip } from '@/components/wallet/BalanceChip';
+import { OffersSection } from '@/components/wallet/OffersSection';
+import type { StackScreenProps } from '@/hooks/routes';
+import { type RewriteAccess, useRewriteScreen } from '@/hooks/useRewriteScreen';
+import { TOKEN_COSTS } from '@/practice/prices';
+
+const CAPTIONS: Partial<Record<RewriteAccess, string>> = {
+  locked: `Any plan or pack unlocks rewrites, at ${TOKEN_COSTS.rewrite} tokens a take.`,
+  unaffordable: `Rewrites cost ${TOKEN_COSTS.rewrite} tokens, a little more than you have.`,
+  revealed: 'Say each one aloud, and keep the one that sounds like you.',
+};
+
+export function RewriteScreen({ route, navigation }: StackScreenProps<'Rewrite'>): ReactElement {
+  const { access, rewrite, reveal } = useRewriteScreen(route.params.takeId);
+  const showsOffers = access === 'noLine' || access === 'locked' || access === 'unaffordable';
+
+  function returnToReflection(): void {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <Screen
+      header={<NavigationHeader title="Try it like this" isModal accessory={<BalanceChip />} />}
+      footer={
+        access === 'revealable' && (
+          <Button
+            title={`Reveal for ${TOKEN_COSTS.rewrite} tokens`}
+            icon="sparkles"
+            isBusy={reveal.isPending}
+            onPress={reveal.run}
+          />
+        )
+      }
+    >
+      {access === 'loading' && <SkeletonList rowCount={3} />}
+      {access === 'noLine' && (
+        <Notice message="This take has no line that we could rewrite three good ways, so there’s nothing to pay. Another take may have one." />
+      )}
+      {rewrite && <RewriteCards rewrite={rewrite} isRevealed={access === 'revealed'} />}
+      {CAPTIONS[access] && (
+        <AppText variant="secondary" color="textMuted" isCentered>
+          {CAPTIONS[access]}
+        </AppText>
+      )}
+      {showsOffers && <OffersSection onPurchased={returnToReflection} />}
+    </Screen>
+  );
+}

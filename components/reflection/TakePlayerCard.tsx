@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import type { Analysis } from '@/analysis/types';
+import { AudioPlayer } from '@/components/audio/AudioPlayer';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import type { PlaybackController } from '@/hooks/playback/PlaybackController';
+import type { TakeSummary } from '@/practice/types';
+
+import { WaveformLegend, WaveformMarks } from './WaveformMarks';
+
+interface TakePlayerCardProps {
+  take: TakeSummary;
+  analysis: Analysis;
+  controller: PlaybackController;
+}
+
+export function TakePlayerCard({ take, analysis, controller }: TakePlayerCardProps): ReactElement {
+  return (
+    <Card>
+      <AppText variant="secondary" color="textMuted">
+        {take.prompt.text}
+      </AppText>
+      <AudioPlayer
+        controller={controller}
+        source={{
+          id: take.id,
+          name: 'your take',
+          peaks: analysis.waveformPeaks,
+          durationSec: take.durationSec,
+        }}
+        marks={<WaveformMarks analysis={analysis} />}
+        timesAccessory={<WaveformLegend analysis={analysis} />}
+      />
+    </Card>
+  );
+}
