@@ -6,13 +6,13 @@ from dataclasses import dataclass, field
 
 import pytest
 from werkzeug import Request, Response
-from werkzeug.serving import make_server
 
 from dev.app import load_dev_settings
 from saywell.reflections.writers import chat_completions
 from saywell.reflections.writers.builtin.writer import BuiltinWriter
 from saywell.reflections.writers.factory import create_reflection_writer
 from saywell.reflections.writers.interface import ReflectionText, StyleHint, WriterError
+from tests.receiver import run_receiver
 from tests.reflections.helpers import build_take
 
 PARTS = {
@@ -52,13 +52,9 @@ class ModelServer:
 def model():
     model = ModelServer()
     model.can_answer.set()
-    server = make_server("127.0.0.1", 0, Request.application(model.handle_request))
-    model.url = f"http://127.0.0.1:{server.port}"
-    threading.Thread(target=server.serve_forever, args=(0.01,), daemon=True).start()
-    yield model
-    model.can_answer.set()
-    server.shutdown()
-    server.server_close()
+    with run_receiver(model.handle_request) as model.url:
+        yield model
+        model.can_answer.set()
 
 
 def test_built_in_writer_is_the_default():
