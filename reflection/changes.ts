@@ -35,6 +35,8 @@ export interface Change extends Direction {
 }
 
 const MIN_IMPROVABLE_DEVIATION = 0.6;
+/** Keeps a move from one edge of a band to the other from counting as an improvement. */
+const MIN_DEVIATION_GAIN = 0.25;
 
 /** Ums are left out: their detection is too uncertain to compare between takes. */
 const TRACKED_MEASUREMENTS: TrackedMeasurement[] = [
@@ -172,7 +174,7 @@ export function findChanges(
     const beforeDeviation = computeDeviation(name, beforeValue, language);
     const isImprovement =
       beforeDeviation >= MIN_IMPROVABLE_DEVIATION &&
-      computeDeviation(name, afterValue, language) < beforeDeviation;
+      computeDeviation(name, afterValue, language) <= beforeDeviation - MIN_DEVIATION_GAIN;
     return { name, topic, scaledDelta, isImprovement, ...(scaledDelta > 0 ? increase : decrease) };
   });
   return changes.sort(

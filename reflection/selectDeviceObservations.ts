@@ -1,11 +1,17 @@
 import { collectDeviceObservations } from './observations/deviceObservations';
-import type { Observation, ObservationContext, Selection } from './observations/types';
+import type {
+  Observation,
+  ObservationContext,
+  PatternObservation,
+  Selection,
+} from './observations/types';
 import { findMaxBy } from './statistics';
-import { findFreshTip } from './tips/selectTip';
+import { findFreshTip, getTipGoal } from './tips/selectTip';
 import type { ReflectionRequest } from './types';
 
-/** Penalty for a kind that the previous take used. It decays with each older take. */
-const REPEAT_PENALTY = 0.35;
+/** Penalties for a kind, and a tip goal, that the previous take used. Older uses decay. */
+const KIND_PENALTY = 0.35;
+const GOAL_PENALTY = 0.2;
 const REPEAT_DECAY = 0.7;
 /** Penalty for a pattern whose own tips were all given in the past week. */
 const STALE_TIP_PENALTY = 0.3;
@@ -29,23 +35,38 @@ function areDistinct(first: Observation, second: Observation): boolean {
   return Math.abs(first.momentSec - second.momentSec) >= MIN_MOMENT_GAP_SEC;
 }
 
+/** Sums the decayed uses of `key` in `usedKeys` (newest first); the newest use counts 1. */
+function computeRecentUse(usedKeys: (string | null)[], key: string): number {
+  return usedKeys.reduce(
+    (sum, usedKey, index) => (usedKey === key ? sum + REPEAT_DECAY ** index : sum),
+    0,
+  );
+}
+
 function rankObservations<Result extends Observation>(
   observations: Result[],
   role: keyof Selection,
   { history, styleHint }: ReflectionRequest,
 ): Ranked<Result>[] {
-  const penalties = new Map<string, number>();
-  history.forEach(({ reflection }, index) => {
-    const { kind } = reflection[role];
-    penalties.set(kind, (penalties.get(kind) ?? 0) + REPEAT_PENALTY * REPEAT_DECAY ** index);
+  const usedKinds = history.map(({ reflection }) => reflection[role].kind);
+  return observations.map((observation) => {
+    const penalty = KIND_PENALTY * computeRecentUse(usedKinds, observation.kind);
+    const bonus = hasQuote(observation) ? QUOTE_BONUS[styleHint] : 0;
+    return { observation, priority: observation.weight - penalty + bonus };
   });
-  return observations.map((observation) => ({
-    observation,
-    priority:
-      observation.weight -
-      (penalties.get(observation.kind) ?? 0) +
-      (hasQuote(observation) ? QUOTE_BONUS[styleHint] : 0),
-  }));
+}
+
+/** Several kinds share one goal, so a penalty by goal keeps one habit from taking every turn. */
+function rankPatterns(
+  patterns: PatternObservation[],
+  request: ReflectionRequest,
+): Ranked<PatternObservation>[] {
+  const usedGoals = request.history.map(({ reflection }) => getTipGoal(reflection.tryNext));
+  return rankObservations(patterns, 'pattern', request).map(({ observation, priority }) => {
+    const goalPenalty = GOAL_PENALTY * computeRecentUse(usedGoals, observation.goal);
+    const tipPenalty = findFreshTip(observation, request) ? 0 : STALE_TIP_PENALTY;
+    return { observation, priority: priority - goalPenalty - tipPenalty };
+  });
 }
 
 /**
@@ -58,12 +79,7 @@ export function selectDeviceObservations(
 ): Selection {
   const candidates = collectDeviceObservations(context);
   const strengths = rankObservations(candidates.strengths, 'worked', request);
-  const patterns = rankObservations(candidates.patterns, 'pattern', request).map(
-    ({ observation, priority }) => ({
-      observation,
-      priority: findFreshTip(observation, request) ? priority : priority - STALE_TIP_PENALTY,
-    }),
-  );
+  const patterns = rankPatterns(candidates.patterns, request);
   const surprises = rankObservations(candidates.surprises, 'surprise', request);
 
   const pairs = strengths

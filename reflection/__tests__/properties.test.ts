@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { analyzeTake } from '@/analysis/analyzeTake';
 import { ANALYSIS_SAMPLE_RATE } from '@/analysis/constants';

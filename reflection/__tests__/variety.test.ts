@@ -48,3 +48,11 @@ it('finds a different strength in the same take on consecutive days', () => {
   const takes = simulateTakes(createRequest(analysis), 4, DAY_MS);
   expect(new Set(takes.map(({ reflection }) => reflection.worked.kind)).size).toBe(4);
 });
+
+it('does not let frequent fillers crowd out a fast pace', () => {
+  const fillerAnalysis = createAnalysis(`${'So, it is, you know, late. '.repeat(8)} ${SPEECH}`, {
+    wpm: 200,
+  });
+  const takes = simulateTakes(createRequest(fillerAnalysis), 5, DAY_MS);
+  expect(takes.map(({ reflection }) => reflection.pattern.kind)).toContain('fast_pace');
+});

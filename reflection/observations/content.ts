@@ -1,21 +1,7 @@
-import {
-  createWordSet,
-  FINITE_AUXILIARIES,
-  isNumber,
-  QUESTION_WORDS,
-} from '@/analysis/text/lexicon';
-import type { Analysis } from '@/analysis/types';
+import { createWordSet, FINITE_AUXILIARIES, isNumber } from '@/analysis/text/lexicon';
 
-import { formatTimes } from '../format';
-import {
-  findPhrases,
-  getRangeKey,
-  isSentenceStart,
-  parsePhrases,
-  type WordRange,
-} from '../text/phrases';
+import { findPhrases, getRangeKey, isSentenceStart, parsePhrases } from '../text/phrases';
 import { quoteFirstReadable, quoteRange } from '../text/quotes';
-import { computeWeight } from './collect';
 import type { Observation, ObservationContext, PatternObservation } from './types';
 
 const EXAMPLE_MARKERS = parsePhrases(`for example, for instance, an example, a great example,
@@ -27,23 +13,17 @@ const CONTRAST_MARKERS = parsePhrases(`on the other hand, instead of, rather tha
   whereas, however, you might think, some people say, jabki, जबकि`);
 const IMAGE_MARKERS = parsePhrases(`imagine, picture this, think of it, it's like a, it is like a,
   it was like a, maan lo, maan lijiye, socho, मान लो, सोचो`);
-const QUESTION_MARKERS = parsePhrases(`have you ever, did you know, what if, what would you,
-  when did you last, why not, kya aapne, kya tumne, क्या आपने`);
 const SIGNPOSTS = parsePhrases(`first of all, firstly, secondly, thirdly, lastly, the first is,
   the second is, the third is, first thing, second thing, third thing, first reason, second reason,
   third reason, first step, next step, last step, sabse pehle, pehli baat, doosri baat, dusri baat,
   सबसे पहले, पहली बात, दूसरी बात`);
 /** These are signposts only at the start of a sentence: not in "the first half". */
 const ORDINALS = parsePhrases('first, second, third, next, finally');
-const LISTENER_WORDS = parsePhrases(`you, your, you'll, you're, you've, you'd, aap, aapko, aapka,
-  tum, tumhe, tumhara, आप, आपको, तुम`);
 const UNITS = createWordSet(`seconds minutes hours days weeks months years percent times people
   rupees dollars kilometres kilometers miles cups steps din saal ghante mahine rupaye दिन साल घंटे`);
 
-const MIN_ADDRESS_COUNT = 5;
-const MAX_QUESTION_WORD_COUNT = 10;
 /** An absence says little about a shorter answer. */
-const MIN_WORD_COUNT_FOR_ABSENCE = 80;
+export const MIN_WORD_COUNT_FOR_ABSENCE = 80;
 
 export function observeExample({ analysis }: ObservationContext): Observation | null {
   const quote = quoteFirstReadable(analysis, findPhrases(analysis.words, EXAMPLE_MARKERS));
@@ -177,99 +157,6 @@ export function observeSignposts({ analysis }: ObservationContext): Observation 
   };
 }
 
-/** A short sentence that opens as a question and ends in a question mark; not a tag like "right?". */
-function findPunctuatedQuestion({ words }: Analysis): WordRange | null {
-  let startIndex = 0;
-  for (let index = 0; index < words.length; index++) {
-    if (isSentenceStart(words, index)) startIndex = index;
-    if (!words[index].trailingPunctuation.includes('?')) continue;
-    const wordCount = index + 1 - startIndex;
-    const opener = words[startIndex].normalized;
-    const opensQuestion = QUESTION_WORDS.has(opener) || FINITE_AUXILIARIES.has(opener);
-    if (opensQuestion && wordCount >= 3 && wordCount <= MAX_QUESTION_WORD_COUNT)
-      return { startIndex, endIndex: index + 1 };
-  }
-  return null;
-}
-
-export function observeQuestion({ analysis }: ObservationContext): Observation | null {
-  const range = findPunctuatedQuestion(analysis);
-  const quote = range
-    ? quoteRange(analysis, range)
-    : quoteFirstReadable(analysis, findPhrases(analysis.words, QUESTION_MARKERS));
-  if (!quote) return null;
-  return {
-    kind: 'question',
-    topic: 'audience',
-    weight: 0.76,
-    momentSec: quote.momentSec,
-    statements: [`you asked ${quote.text}`, `you raised a question with ${quote.text}`],
-    effects: [
-      'which gets a listener thinking along with you',
-      'and a question makes people lean in',
-    ],
-  };
-}
-
-/** Second-person words outside "you know" and "thank you". */
-function findListenerWords({ words }: Analysis): WordRange[] {
-  return findPhrases(words, LISTENER_WORDS).filter(
-    ({ startIndex }) =>
-      words[startIndex + 1]?.normalized !== 'know' && words[startIndex - 1]?.normalized !== 'thank',
-  );
-}
-
-export function observeDirectAddress({ analysis }: ObservationContext): Observation | null {
-  const uses = findListenerWords(analysis);
-  if (uses.length < MIN_ADDRESS_COUNT) return null;
-  // An object, as in "for you to decide", does not start a phrase that reads well alone.
-  const phraseStarts = uses.filter(({ startIndex }) => {
-    const [word, next] = analysis.words.slice(startIndex, startIndex + 2);
-    return (
-      word.normalized !== 'you' ||
-      isSentenceStart(analysis.words, startIndex) ||
-      FINITE_AUXILIARIES.has(next?.normalized)
-    );
-  });
-  const quote = quoteFirstReadable(analysis, phraseStarts);
-  if (!quote) return null;
-  return {
-    kind: 'direct_address',
-    topic: 'audience',
-    weight: computeWeight(uses.length, MIN_ADDRESS_COUNT, 20),
-    momentSec: quote.momentSec,
-    statements: [
-      `you put your listener in the picture with lines like ${quote.text}`,
-      `you brought your listener in ${formatTimes(uses.length)}, as in ${quote.text}`,
-    ],
-    effects: ['which makes it a conversation', 'so it felt meant for them'],
-  };
-}
-
-export function observeMissingAddress({
-  analysis,
-  prompt,
-}: ObservationContext): PatternObservation | null {
-  if (prompt?.kind !== 'persuade' || analysis.words.length < MIN_WORD_COUNT_FOR_ABSENCE)
-    return null;
-  if (findListenerWords(analysis).length > 0) return null;
-  return {
-    kind: 'missing_address',
-    topic: 'audience',
-    goal: 'direct_address',
-    weight: 0.6,
-    momentSec: null,
-    statements: [
-      'you made your case without speaking to your listener directly',
-      'we didn’t hear you address the person you were persuading',
-    ],
-    effects: [
-      'so they have to work out what’s in it for them',
-      'and people move more readily when it’s about them',
-    ],
-  };
-}
-
 export function observeMissingReason({
   analysis,
   prompt,
@@ -293,6 +180,34 @@ export function observeMissingReason({
     effects: [
       'so a listener has to make the connection',
       'and that one word makes an argument easier to follow',
+    ],
+  };
+}
+
+/** A story is an example in itself, so it is exempt. */
+export function observeMissingExample({
+  analysis: { words },
+  prompt,
+}: ObservationContext): PatternObservation | null {
+  if (prompt?.kind === 'tell' || words.length < MIN_WORD_COUNT_FOR_ABSENCE) return null;
+  const hasDetail =
+    words.some(
+      ({ normalized }) => isNumber(normalized) || /^(examples?|such|jaise|जैसे)$/.test(normalized),
+    ) || [EXAMPLE_MARKERS, IMAGE_MARKERS].some((markers) => findPhrases(words, markers).length > 0);
+  if (hasDetail) return null;
+  return {
+    kind: 'missing_example',
+    topic: 'detail',
+    goal: 'concrete_example',
+    weight: 0.4,
+    momentSec: null,
+    statements: [
+      'we didn’t hear you give a figure or introduce an example',
+      'no number or named example came up',
+    ],
+    effects: [
+      'and one would give a listener something to hold',
+      'so there is room for one vivid detail',
     ],
   };
 }

@@ -1,13 +1,12 @@
+import { observeDirectAddress, observeMissingAddress, observeQuestion } from './audience';
 import { collectObservations } from './collect';
 import {
   observeContrast,
-  observeDirectAddress,
   observeExample,
   observeImage,
-  observeMissingAddress,
+  observeMissingExample,
   observeMissingReason,
   observeNumber,
-  observeQuestion,
   observeReason,
   observeSignposts,
 } from './content';
@@ -60,6 +59,7 @@ import {
 import {
   observeChainedClauses,
   observeHedges,
+  observeLongSentence,
   observeRepeatedIntensifier,
   observeRestarts,
   observeVagueWords,
@@ -103,6 +103,8 @@ const PATTERN_OBSERVERS: Observer<PatternObservation>[] = [
   observeChainedClauses,
   observeMissingAddress,
   observeMissingReason,
+  observeMissingExample,
+  observeLongSentence,
 ];
 
 const SURPRISE_OBSERVERS: Observer[] = [

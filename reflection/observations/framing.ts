@@ -21,7 +21,7 @@ const WARM_UP_WORDS = createWordSet(INTERJECTIONS, 'so and but right');
 const GREETINGS = parsePhrases(
   'hi, hello, hey, thank you, thanks, good morning, good evening, namaste',
 );
-const CLOSING_MARKERS = parsePhrases(`that's why, that is why, which is why, in short, in the end,
+const CLOSING_MARKERS = parsePhrases(`that's why, that is why, in short, in the end,
   to sum up, all in all, the point is, the lesson, i learned, i learnt, ever since, next time,
   isliye, इसलिए`);
 const TRAILING_PHRASES = parsePhrases(`so yeah, and yeah, but yeah, that's it, that's all,

@@ -5,13 +5,14 @@ import { formatCount, formatTimes } from '../format';
 import { findLargestGroup, findMaxBy } from '../statistics';
 import { findHedges, findRestarts } from '../text/disfluencies';
 import {
+  createWordRange,
   findPhrases,
   getRangeKey,
   isSentenceStart,
   parsePhrases,
   type WordRange,
 } from '../text/phrases';
-import { quoteRange, quoteRepeated } from '../text/quotes';
+import { quoteForward, quoteRange, quoteRepeated } from '../text/quotes';
 import { computeWeight } from './collect';
 import type { ObservationContext, PatternObservation } from './types';
 
@@ -20,6 +21,9 @@ const MIN_RESTART_COUNT = 3;
 const MIN_INTENSIFIER_COUNT = 4;
 const MIN_VAGUE_COUNT = 4;
 const MIN_CHAINED_COUNT = 4;
+const MIN_SENTENCE_COUNT = 5;
+const MIN_LONG_SENTENCE_WORD_COUNT = 38;
+const MIN_LONG_SENTENCE_COMMA_COUNT = 3;
 
 const INTENSIFIERS = parsePhrases(`really, very, actually, just, literally, obviously, honestly,
   definitely, totally, absolutely, certainly, of course, bahut, bohot, बहुत`);
@@ -152,5 +156,43 @@ export function observeChainedClauses({ analysis }: ObservationContext): Pattern
       'so separate points can sound like one long one',
       'where a full stop would let each one land',
     ],
+  };
+}
+
+/** Applies only to a transcript that is punctuated throughout. */
+export function observeLongSentence({ analysis }: ObservationContext): PatternObservation | null {
+  const { words } = analysis;
+  const startIndexes = words
+    .map((_, index) => index)
+    .filter((index) => isSentenceStart(words, index));
+  const sentences = startIndexes.map((startIndex, index) => ({
+    startIndex,
+    wordCount: (startIndexes[index + 1] ?? words.length) - startIndex,
+  }));
+  const longest = findMaxBy(sentences, ({ wordCount }) => wordCount);
+  if (
+    !longest ||
+    sentences.length < MIN_SENTENCE_COUNT ||
+    longest.wordCount < MIN_LONG_SENTENCE_WORD_COUNT
+  )
+    return null;
+  // Without commas, the recogniser has more likely missed a full stop.
+  const commaCount = words
+    .slice(longest.startIndex, longest.startIndex + longest.wordCount)
+    .filter((word) => word.trailingPunctuation === ',').length;
+  if (commaCount < MIN_LONG_SENTENCE_COMMA_COUNT) return null;
+  const quote = quoteForward(analysis, createWordRange(longest.startIndex));
+  if (!quote) return null;
+  return {
+    kind: 'long_sentence',
+    topic: 'structure',
+    goal: 'shorter_sentences',
+    weight: 0.45,
+    momentSec: quote.momentSec,
+    statements: [
+      `the sentence starting ${quote.text} ran to ${longest.wordCount} words`,
+      `one sentence, from ${quote.text}, went on for ${longest.wordCount} words`,
+    ],
+    effects: ['which is a lot to hold in mind', 'and it could easily be two'],
   };
 }

@@ -1,13 +1,11 @@
 import { createAnalysis, createContext, createTextContext } from '../../__tests__/fixtures';
 import {
   observeContrast,
-  observeDirectAddress,
   observeExample,
   observeImage,
-  observeMissingAddress,
+  observeMissingExample,
   observeMissingReason,
   observeNumber,
-  observeQuestion,
   observeReason,
   observeSignposts,
 } from '../content';
@@ -95,50 +93,26 @@ describe('observeSignposts', () => {
   });
 });
 
-describe('observeQuestion', () => {
-  it('quotes a question', () => {
-    const context = createTextContext('Listen. When did you last rest? I forget.');
-    expect(observeQuestion(context)?.statements[0]).toContain('“When did you last rest”');
-  });
-
-  it('finds a question without punctuation', () => {
-    const context = createTextContext('have you ever missed a train and i mean really missed it');
-    expect(observeQuestion(context)?.statements[0]).toContain('“have you ever missed a train”');
-  });
-
-  it('ignores a tag question', () => {
-    const context = createTextContext('It is cheap, right?');
-    expect(observeQuestion(context)).toBeNull();
-  });
-});
-
-describe('observeDirectAddress', () => {
-  it('quotes a line that addresses the listener', () => {
-    const context = createTextContext(
-      'You will sleep better. You rest, you read, you cook and you walk.',
-    );
-    expect(observeDirectAddress(context)?.statements[0]).toContain('“You will sleep better”');
-  });
-
-  it('ignores "you know"', () => {
-    const context = createTextContext('It is, you know, cheap. '.repeat(6));
-    expect(observeDirectAddress(context)).toBeNull();
-  });
-});
-
-describe('observeMissingAddress', () => {
-  it('notices persuasion that addresses nobody', () => {
+describe('observeMissingExample', () => {
+  it('notices an answer without a figure or an example', () => {
     const context = createContext(createAnalysis(IMPERSONAL_SPEECH), {
-      prompt: { text: 'Pick a side.', kind: 'persuade' },
+      prompt: { text: 'Pick a side.', kind: 'teach' },
     });
-    expect(observeMissingAddress(context)).toMatchObject({ goal: 'direct_address' });
+    expect(observeMissingExample(context)).toMatchObject({ goal: 'concrete_example' });
+  });
+
+  it('accepts a single figure', () => {
+    const context = createContext(createAnalysis(`${IMPERSONAL_SPEECH} It saves 40 minutes.`), {
+      prompt: { text: 'Pick a side.', kind: 'teach' },
+    });
+    expect(observeMissingExample(context)).toBeNull();
   });
 
   it('does not apply to a story', () => {
     const context = createContext(createAnalysis(IMPERSONAL_SPEECH), {
       prompt: { text: 'Pick a side.', kind: 'tell' },
     });
-    expect(observeMissingAddress(context)).toBeNull();
+    expect(observeMissingExample(context)).toBeNull();
   });
 });
 

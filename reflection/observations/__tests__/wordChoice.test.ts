@@ -2,10 +2,13 @@ import { createTextContext } from '../../__tests__/fixtures';
 import {
   observeChainedClauses,
   observeHedges,
+  observeLongSentence,
   observeRepeatedIntensifier,
   observeRestarts,
   observeVagueWords,
 } from '../wordChoice';
+
+const LONG_SENTENCE = `We walked to the station${', and past the shops'.repeat(9)}`;
 
 describe('observeHedges', () => {
   it('counts hedges and quotes the most frequent', () => {
@@ -55,6 +58,22 @@ describe('observeVagueWords', () => {
   it('counts general words', () => {
     const context = createTextContext('We sell things, buy things, fix stuff and learn something.');
     expect(observeVagueWords(context)?.statements[0]).toContain('“things” came up four times');
+  });
+});
+
+describe('observeLongSentence', () => {
+  it('quotes the start of a long sentence', () => {
+    const context = createTextContext(`${'It rained. '.repeat(4)} ${LONG_SENTENCE}`);
+    expect(observeLongSentence(context)?.statements[0]).toContain(
+      '“We walked to the station” ran to 41 words',
+    );
+  });
+
+  it('does not apply where the recogniser left out punctuation', () => {
+    const context = createTextContext(
+      `${'It rained. '.repeat(4)} ${LONG_SENTENCE.replaceAll(',', '')}`,
+    );
+    expect(observeLongSentence(context)).toBeNull();
   });
 });
 
