@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime
 from typing import Any
 
-from sqlalchemy import DateTime, Uuid, bindparam, exists, select, tuple_
+from sqlalchemy import DateTime, Integer, Text, Uuid, bindparam, exists, select, tuple_
 
 from saywell.community.cursor import FeedPosition, decode_cursor, encode_cursor
 from saywell.community.models import IS_IN_FEED, Block, PublicTake, Report
@@ -14,7 +14,9 @@ from saywell.takes.models import Take
 
 FIRST_POSITION = FeedPosition(datetime.max.replace(tzinfo=UTC), uuid.UUID(int=0))
 
-# One backward range scan of ix_public_takes_feed, however deep the page is.
+# One backward range scan of ix_public_takes_feed, however deep the page is. The subquery around
+# prompt_id and the literal LIMIT make the estimated cost independent of the parameters, so that
+# PostgreSQL reuses its cached plan instead of planning each request for a popular prompt anew.
 FEED_PAGE_QUERY = (
     select(
         PublicTake.id,
@@ -26,7 +28,7 @@ FEED_PAGE_QUERY = (
     )
     .where(
         IS_IN_FEED,
-        PublicTake.prompt_id == bindparam("prompt_id"),
+        PublicTake.prompt_id == select(bindparam("prompt_id", type_=Text())).scalar_subquery(),
         tuple_(PublicTake.published_at, PublicTake.id)
         < tuple_(
             bindparam("published_at", type_=DateTime(timezone=True)),
@@ -40,7 +42,7 @@ FEED_PAGE_QUERY = (
         ),
     )
     .order_by(PublicTake.published_at.desc(), PublicTake.id.desc())
-    .limit(bindparam("row_count"))
+    .limit(bindparam("row_count", type_=Integer(), literal_execute=True))
 )
 
 
