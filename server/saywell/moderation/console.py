@@ -16,7 +16,7 @@ from saywell.database import db
 from saywell.extensions import limiter
 from saywell.moderation import queues, service, staff
 from saywell.moderation.commands import moderators_cli
-from saywell.moderation.forms import DecisionForm, SignInForm
+from saywell.moderation.forms import SignInForm
 from saywell.moderation.models import ActionKind
 from saywell.prompts.pool import PROMPTS_BY_ID
 from saywell.takes.playback import build_audio_response
@@ -179,16 +179,16 @@ def get_take_audio(public_take_id: uuid.UUID) -> Response:
 
 @blueprint.post("/takes/<uuid:public_take_id>/decision")
 def decide_take(public_take_id: uuid.UUID) -> Response:
-    form = DecisionForm(request.form)
-    if not form.validate():
+    decision = request.form.get("decision", type=service.Decision)
+    if decision is None:
         raise BadRequest
-    action = service.decide_take(g.moderator, public_take_id, service.Decision(form.decision.data))
+    action = service.decide_take(g.moderator, public_take_id, decision)
     db.session.commit()
     if action is None:
         flash("That take has already been deleted or removed.", "accent")
     else:
         flash(f"{action.anon_handle} {CONFIRMATIONS[action.kind]}", "success")
-    is_from_hidden_list = form.origin.data == "console.show_hidden_takes"
+    is_from_hidden_list = request.form.get("origin") == "console.show_hidden_takes"
     return redirect(
         url_for(".show_hidden_takes" if is_from_hidden_list else ".show_reported_takes")
     )

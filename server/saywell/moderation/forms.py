@@ -1,9 +1,7 @@
-"""The console's forms. CSRF tokens are checked for the whole blueprint, before any view."""
+"""The sign-in form. The console checks CSRF tokens for its whole blueprint, before any view."""
 
-from wtforms import EmailField, Form, HiddenField, PasswordField, SelectField
+from wtforms import EmailField, Form, PasswordField
 from wtforms.validators import DataRequired, Regexp
-
-from saywell.moderation.service import Decision
 
 
 class SignInForm(Form):
@@ -20,8 +18,3 @@ class SignInForm(Form):
         validators=[DataRequired("Enter your password.")],
         render_kw={"autocomplete": "current-password"},
     )
-
-
-class DecisionForm(Form):
-    decision = SelectField(choices=[decision.value for decision in Decision])
-    origin = HiddenField()

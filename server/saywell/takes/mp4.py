@@ -9,7 +9,7 @@ import struct
 from collections import Counter
 from collections.abc import Iterator
 from dataclasses import dataclass
-from typing import IO
+from typing import BinaryIO
 
 from tinytag import TinyTag, TinyTagException
 
@@ -54,7 +54,7 @@ class Box:
     is_needed_for_playback: bool
 
 
-def strip_metadata(audio_file: IO[bytes]) -> None:
+def strip_metadata(audio_file: BinaryIO) -> None:
     """Erase tags, locations, creation times and handler names from `audio_file`."""
     for box in _list_boxes(audio_file):
         if not box.is_needed_for_playback:
@@ -69,7 +69,7 @@ def strip_metadata(audio_file: IO[bytes]) -> None:
             _require_self_contained(audio_file, box)
 
 
-def read_aac_duration_sec(audio_file: IO[bytes]) -> float:
+def read_aac_duration_sec(audio_file: BinaryIO) -> float:
     audio_file.seek(0)
     try:
         tag = TinyTag.get(filename="take.m4a", file_obj=audio_file, tags=False)
@@ -80,7 +80,7 @@ def read_aac_duration_sec(audio_file: IO[bytes]) -> float:
     return tag.duration
 
 
-def _list_boxes(audio_file: IO[bytes]) -> list[Box]:
+def _list_boxes(audio_file: BinaryIO) -> list[Box]:
     boxes: list[Box] = []
     for box in _walk_boxes(audio_file, ROOT_TYPE, 0, audio_file.seek(0, os.SEEK_END)):
         boxes.append(box)
@@ -93,7 +93,7 @@ def _list_boxes(audio_file: IO[bytes]) -> list[Box]:
     return boxes
 
 
-def _walk_boxes(audio_file: IO[bytes], parent_type: bytes, start: int, end: int) -> Iterator[Box]:
+def _walk_boxes(audio_file: BinaryIO, parent_type: bytes, start: int, end: int) -> Iterator[Box]:
     while start < end:
         box = _read_box(audio_file, parent_type, start, end)
         yield box
@@ -102,7 +102,7 @@ def _walk_boxes(audio_file: IO[bytes], parent_type: bytes, start: int, end: int)
         start = box.end
 
 
-def _read_box(audio_file: IO[bytes], parent_type: bytes, start: int, parent_end: int) -> Box:
+def _read_box(audio_file: BinaryIO, parent_type: bytes, start: int, parent_end: int) -> Box:
     audio_file.seek(start)
     header = audio_file.read(EXTENDED_HEADER_SIZE_BYTES)
     size, box_type, header_size = int.from_bytes(header[:4]), header[4:8], HEADER_SIZE_BYTES
@@ -114,7 +114,7 @@ def _read_box(audio_file: IO[bytes], parent_type: bytes, start: int, parent_end:
     return Box(box_type, start, start + header_size, start + size, is_needed_for_playback)
 
 
-def _erase_timestamps(audio_file: IO[bytes], box: Box) -> None:
+def _erase_timestamps(audio_file: BinaryIO, box: Box) -> None:
     """Zero the creation and modification times: 32 bits each in version 0, 64 in version 1."""
     audio_file.seek(box.payload_start)
     timestamps_size = 16 if audio_file.read(1) == b"\x01" else 8
@@ -122,13 +122,13 @@ def _erase_timestamps(audio_file: IO[bytes], box: Box) -> None:
     _write_zeros(audio_file, start, min(start + timestamps_size, box.end))
 
 
-def _require_self_contained(audio_file: IO[bytes], box: Box) -> None:
+def _require_self_contained(audio_file: BinaryIO, box: Box) -> None:
     audio_file.seek(box.payload_start)
     if audio_file.read(len(SELF_CONTAINED_DATA_REFERENCE)) != SELF_CONTAINED_DATA_REFERENCE:
         raise InvalidAudioError("the dref box refers to samples outside the file")
 
 
-def _write_zeros(audio_file: IO[bytes], start: int, end: int) -> None:
+def _write_zeros(audio_file: BinaryIO, start: int, end: int) -> None:
     audio_file.seek(start)
     for offset in range(start, end, CHUNK_SIZE_BYTES):
         audio_file.write(bytes(min(CHUNK_SIZE_BYTES, end - offset)))

@@ -24,7 +24,7 @@ class WaveformPeaks(fields.List[int]):
             validate=validate.Length(equal=WAVEFORM_PEAK_COUNT),
         )
 
-    def _serialize(self, value: Any, attr: str | None, obj: Any, **kwargs: Any) -> list[int | None]:
+    def _serialize(self, value: Any, attr: str | None, obj: Any, **kwargs: Any) -> list[int]:
         # A feed page holds over a thousand peaks; List would dump each through its inner field.
         return list(value)
 

@@ -5,7 +5,7 @@ import shutil
 import tempfile
 import uuid
 from datetime import timedelta
-from typing import IO
+from typing import IO, BinaryIO
 
 from saywell.adapters import get_adapters
 from saywell.database import db, get_utc_now
@@ -58,7 +58,7 @@ def upload_audio(user_id: uuid.UUID, take_id: uuid.UUID, body: IO[bytes]) -> Non
     db.session.commit()
 
 
-def _prepare_audio(audio_file: IO[bytes]) -> int:
+def _prepare_audio(audio_file: BinaryIO) -> int:
     """Validate and strip `audio_file`, and return its duration in whole seconds."""
     try:
         mp4.strip_metadata(audio_file)
@@ -71,7 +71,7 @@ def _prepare_audio(audio_file: IO[bytes]) -> int:
     return round(clamped_duration_sec)
 
 
-def _store_provisionally(audio_file: IO[bytes]) -> str:
+def _store_provisionally(audio_file: BinaryIO) -> str:
     """Store under a fresh key whose deletion is already recorded, so a crash leaves no orphan."""
     audio_key = f"takes/{uuid.uuid4().hex}.m4a"
     due_at = get_utc_now() + ABANDONED_UPLOAD_LIFETIME

@@ -1,34 +1,30 @@
 """One contract for the three stores, and what is specific to S3."""
 
 import io
-import socket
 
-import boto3
 import pytest
-from moto import mock_aws
 
 from dev.audio_store import DirectoryAudioStore, InMemoryAudioStore
 from saywell.takes.audio_store import CHUNK_SIZE_BYTES, AudioNotFoundError, AudioStoreError
 from saywell.takes.s3_audio_store import S3AudioStore
+from tests.takes.bucket import Bucket
 
-BUCKET = "saywell-test"
-REGION = "us-east-1"
 KEY = "takes/example.m4a"
 CONTENT = bytes(range(256)) * 1024
 
 
-@pytest.fixture(autouse=True)
-def aws_environment(monkeypatch):
-    monkeypatch.setenv("AWS_ACCESS_KEY_ID", "test")
-    monkeypatch.setenv("AWS_SECRET_ACCESS_KEY", "test")
-    monkeypatch.setenv("AWS_EC2_METADATA_DISABLED", "true")
+@pytest.fixture
+def bucket(monkeypatch):
+    bucket = Bucket()
+    for name, value in bucket.environment.items():
+        monkeypatch.setenv(name, value)
+    yield bucket
+    bucket.stop()
 
 
 @pytest.fixture
-def s3_store():
-    with mock_aws():
-        boto3.client("s3", region_name=REGION).create_bucket(Bucket=BUCKET)
-        yield S3AudioStore(BUCKET, region=REGION)
+def s3_store(bucket):
+    return S3AudioStore(bucket.name, bucket.url)
 
 
 @pytest.fixture
@@ -69,21 +65,18 @@ def test_chunks_are_bounded(store):
     assert max(map(len, store.read_audio(KEY, 0, len(CONTENT)))) == CHUNK_SIZE_BYTES
 
 
-def test_s3_object_is_encrypted_at_rest(s3_store):
+def test_s3_object_is_encrypted_at_rest(s3_store, bucket):
     s3_store.put_audio(KEY, io.BytesIO(CONTENT))
-    head = boto3.client("s3", region_name=REGION).head_object(Bucket=BUCKET, Key=KEY)
+    head = bucket.client.head_object(Bucket=bucket.name, Key=KEY)
     assert head["ServerSideEncryption"] == "AES256"
 
 
-@pytest.mark.usefixtures("s3_store")
-def test_missing_bucket_is_an_outage_not_a_missing_object():
+def test_missing_bucket_is_an_outage_not_a_missing_object(bucket):
     with pytest.raises(AudioStoreError, match="NoSuchBucket"):
-        S3AudioStore("missing-bucket", region=REGION).read_audio(KEY, 0, 1)
+        S3AudioStore("missing-bucket", bucket.url).read_audio(KEY, 0, 1)
 
 
-def test_refused_connection_is_an_outage():
-    with socket.socket() as closed_socket:
-        closed_socket.bind(("127.0.0.1", 0))
-        store = S3AudioStore(BUCKET, f"http://127.0.0.1:{closed_socket.getsockname()[1]}", REGION)
-        with pytest.raises(AudioStoreError):
-            store.delete_audio(KEY)
+def test_refused_connection_is_an_outage(s3_store, bucket):
+    bucket.stop()
+    with pytest.raises(AudioStoreError):
+        s3_store.delete_audio(KEY)

@@ -6,11 +6,13 @@ import time_machine
 from sqlalchemy import func, select
 
 from saywell.database import db, get_utc_now
+from saywell.reflections.models import CloudReflection
 from saywell.takes.audio_store import AudioStoreError
 from saywell.takes.models import AudioDeletion
 from saywell.takes.tasks import expire_unpublished_audio, purge_deleted_audio
 from saywell.takes.uploads import ABANDONED_UPLOAD_LIFETIME, UNPUBLISHED_AUDIO_LIFETIME
 from tests.community.requests import create_listener, list_feed_ids, share_take
+from tests.moderation.factories import create_cloud_reflection
 from tests.takes.requests import post_take, put_audio, upload_take
 
 
@@ -75,6 +77,11 @@ def test_deleting_one_take_spares_the_others(client):
     deleted_share, kept_share = share_take(client), share_take(client)
     client.delete(f"/takes/{deleted_share['takeId']}")
     assert list_feed_ids(client) == [kept_share["id"]]
+
+
+def test_deleting_a_take_deletes_its_cloud_reflection(client, user):
+    client.delete(f"/takes/{create_cloud_reflection(user).take_id}")
+    assert db.session.scalars(select(CloudReflection)).all() == []
 
 
 def test_deleting_an_unknown_take_succeeds(client):

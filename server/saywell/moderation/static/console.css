@@ -99,9 +99,11 @@ main.column { padding-block: 32px; }
 .confirmation {
   margin: auto; width: min(24rem, 100% - 32px); padding: 24px;
   border: 1px solid var(--border); border-radius: 24px;
-  background: var(--surface); color: var(--text);
+  background: var(--surface); color: var(--text); pointer-events: auto;
 }
 .confirmation::backdrop { background: #00000080; }
+/* A popover is not modal: without this, a click on its backdrop reaches the button underneath. */
+body:has(:popover-open) { pointer-events: none; }
 
 .player { display: flex; align-items: center; gap: 12px; }
 .player button { flex: none; width: 48px; height: 48px; padding: 0; border-radius: 50%; }
@@ -136,3 +138,12 @@ main.column { padding-block: 32px; }
   background: var(--surface); color: var(--text);
 }
 .field-error { color: var(--danger); font-size: 0.875rem; }
+
+@media (max-width: 30rem) {
+  h1 { font-size: 1.625rem; }
+  .card { padding-inline: 16px; }
+  .card-actions .button { padding-inline: 12px; font-size: 0.875rem; }
+  .masthead nav { justify-content: space-between; gap: 0 8px; }
+  .masthead nav a { gap: 4px; font-size: 0.8125rem; }
+  .masthead nav .chip { padding-inline: 7px; }
+}

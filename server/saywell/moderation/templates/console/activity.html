@@ -20,10 +20,10 @@
         <li>
           <div class="row">
             <h2>{{ action.anon_handle or "Cloud reflection" }}</h2>
-            <span class="chip {{ tone }}">{{ label }}</span>
-            {{ render_time(action.created_at) }}
+            <span class="chip end {{ tone }}">{{ label }}</span>
           </div>
           <p class="muted">{{ action.moderator.email if action.moderator else "Automatic, after three reports" }}</p>
+          {{ render_time(action.created_at) }}
         </li>
       {% endfor %}
     </ol>
