@@ -1,6 +1,6 @@
 import { type AudioPlayer, createAudioPlayer } from 'expo-audio';
 
-import { setAudioMode } from '../recorder/audioMode';
+import { applyAudioMode } from '../recorder/audioMode';
 import type { Playback, PlaybackStatus, Player } from './Player';
 
 const STATUS_INTERVAL_MS = 100;
@@ -72,7 +72,7 @@ function createPlayback(player: AudioPlayer, onStatus: (status: PlaybackStatus) 
 
 export const expoPlayer: Player = {
   async loadAudio(uri, onStatus) {
-    await setAudioMode({ allowsRecording: false });
+    await applyAudioMode();
     const player = createAudioPlayer({ uri }, { updateInterval: STATUS_INTERVAL_MS });
     try {
       await waitUntilLoaded(player);

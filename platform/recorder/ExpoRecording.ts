@@ -2,7 +2,7 @@ import type { AudioRecorder } from 'expo-audio';
 import { AppState, type NativeEventSubscription } from 'react-native';
 
 import type { FileStore } from '../files/FileStore';
-import { setAudioMode } from './audioMode';
+import { releaseRecordingMode } from './audioMode';
 import type { Recording, RecordingStatus } from './Recorder';
 
 /** Metering at or below this level is drawn as silence. */
@@ -102,15 +102,15 @@ export class ExpoRecording implements Recording {
   }
 
   private async stopRecorder(): Promise<string> {
-    this.pollRecorder();
-    this.isPaused = true;
     this.subscriptions.forEach((subscription) => subscription.remove());
     try {
+      this.pollRecorder();
+      this.isPaused = true;
       await this.recorder.stop();
       this.uri ??= this.recorder.uri;
     } finally {
       this.recorder.release();
-      await setAudioMode({ allowsRecording: false });
+      await releaseRecordingMode();
     }
     if (!this.uri) throw new Error('AudioRecorder.uri is empty after stop');
     return this.uri;

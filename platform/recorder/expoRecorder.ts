@@ -10,7 +10,7 @@ import {
 import { Linking, Platform } from 'react-native';
 
 import type { FileStore } from '../files/FileStore';
-import { setAudioMode } from './audioMode';
+import { acquireRecordingMode, releaseRecordingMode } from './audioMode';
 import { ExpoRecording } from './ExpoRecording';
 import type { MicrophonePermission, Recorder } from './Recorder';
 
@@ -36,6 +36,7 @@ function convertPermission({ granted, status }: PermissionResponse): MicrophoneP
 
 export function createExpoRecorder(
   files: FileStore,
+  // eslint-disable-next-line import/namespace -- the rule reads the package's web build
   RecorderClass: AudioRecorderClass = AudioModule.AudioRecorder,
 ): Recorder {
   return {
@@ -44,16 +45,16 @@ export function createExpoRecorder(
     openSystemSettings: () => Linking.openSettings(),
 
     async startRecording() {
-      await setAudioMode({ allowsRecording: true });
       let recorder: AudioRecorder | undefined;
       try {
+        await acquireRecordingMode();
         recorder = new RecorderClass(getRecordingOptions());
         await recorder.prepareToRecordAsync();
         recorder.record();
         return new ExpoRecording(recorder, files);
       } catch (error) {
         recorder?.release();
-        await setAudioMode({ allowsRecording: false });
+        await releaseRecordingMode();
         throw error;
       }
     },

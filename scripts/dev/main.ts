@@ -8,6 +8,8 @@ import concurrently from 'concurrently';
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
 const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
+/** Loopback by default, because the dev API accepts any test login. */
+const API_HOST = process.env.DEV_API_HOST ?? '127.0.0.1';
 const API_PORT = process.env.EXPO_PUBLIC_DEV_API_PORT ?? '5050';
 const EXPO_PORT = process.env.EXPO_PORT ?? '8081';
 
@@ -29,7 +31,11 @@ function startProcesses(): void {
   const python = JSON.stringify(PYTHON_PATH);
   const { result } = concurrently(
     [
-      { name: 'api', command: `${python} -m dev serve --port ${API_PORT}`, cwd: SERVER_DIRECTORY },
+      {
+        name: 'api',
+        command: `${python} -m dev serve --host ${API_HOST} --port ${API_PORT}`,
+        cwd: SERVER_DIRECTORY,
+      },
       { name: 'worker', command: `${python} -m dev worker`, cwd: SERVER_DIRECTORY },
       {
         name: 'app',
