@@ -7,6 +7,7 @@ import type { Recording, RecordingStatus } from './Recorder';
 
 /** Metering at or below this level is drawn as silence. */
 const METERING_FLOOR_DB = -55;
+export const PAUSE_CHECK_INTERVAL_MS = 100;
 
 function convertMeteringToLevel(meteringDb = METERING_FLOOR_DB): number {
   const level = 1 - meteringDb / METERING_FLOOR_DB;
@@ -17,7 +18,7 @@ function convertMeteringToLevel(meteringDb = METERING_FLOOR_DB): number {
  * One recording on a started expo-audio recorder.
  *
  * expo-audio resumes every paused recorder when the app returns to the foreground or a call ends.
- * `isPaused` holds the intended state, and `enforcePause` reverts such a resume.
+ * It emits no event for that, so `isPaused` holds the intended state and a timer enforces it.
  */
 export class ExpoRecording implements Recording {
   private isPaused = false;
@@ -25,6 +26,7 @@ export class ExpoRecording implements Recording {
   private durationSec = 0;
   private finishedUri: Promise<string> | null = null;
   private uri: string | null;
+  private readonly pauseTimer = setInterval(() => this.enforcePause(), PAUSE_CHECK_INTERVAL_MS);
   private readonly subscriptions: Pick<NativeEventSubscription, 'remove'>[];
 
   constructor(
@@ -102,6 +104,7 @@ export class ExpoRecording implements Recording {
   }
 
   private async stopRecorder(): Promise<string> {
+    clearInterval(this.pauseTimer);
     this.subscriptions.forEach((subscription) => subscription.remove());
     try {
       this.pollRecorder();

@@ -6,6 +6,7 @@ import { expoFileStore } from '../../files/expoFileStore';
 import { emitAppState } from '../../lifecycle/__tests__/emitAppState';
 import { applyAudioMode } from '../audioMode';
 import { type AudioRecorderClass, createExpoRecorder } from '../expoRecorder';
+import { PAUSE_CHECK_INTERVAL_MS } from '../ExpoRecording';
 import type { Recording } from '../Recorder';
 import { FakeAudioRecorder } from './FakeAudioRecorder';
 
@@ -14,6 +15,7 @@ jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(async () => {}),
   getRecordingPermissionsAsync: jest.fn(),
 }));
+jest.useFakeTimers();
 
 const recorder = createExpoRecorder(
   expoFileStore,
@@ -107,6 +109,15 @@ describe('a started recording', () => {
     native.record();
 
     expect(recording.getStatus().isRecording).toBe(false);
+    expect(native.isRecording).toBe(false);
+  });
+
+  test('turns the microphone off after such a resume while nothing polls the status', () => {
+    recording.pause();
+    native.record();
+
+    jest.advanceTimersByTime(PAUSE_CHECK_INTERVAL_MS);
+
     expect(native.isRecording).toBe(false);
   });
 
