@@ -3,19 +3,29 @@ import { tokenizeTranscript } from '@/analysis/text/tokenize';
 import type { Language } from '@/analysis/types';
 import { findLines } from '@/reflection/rewrites/lines';
 import { removePadding } from '@/reflection/rewrites/padding';
-import { addressListener, addSignpost, ownOpinion } from '@/reflection/rewrites/strategies/framing';
-import { splitSentence } from '@/reflection/rewrites/strategies/pacing';
+import {
+  addressListener,
+  addSignpost,
+  closeWithQuestion,
+  ownOpinion,
+} from '@/reflection/rewrites/strategies/framing';
+import { pauseBeforeEnding } from '@/reflection/rewrites/strategies/finalPause';
+import { repeatSubject, splitSentence } from '@/reflection/rewrites/strategies/splitting';
 import {
   askAboutAction,
   askAboutCondition,
   askAboutTopic,
-  askForOpinion,
+  askForResult,
+  askHow,
   askWhy,
-  askYesOrNo,
-} from '@/reflection/rewrites/strategies/questions';
+} from '@/reflection/rewrites/strategies/openQuestions';
+import { askYesOrNo } from '@/reflection/rewrites/strategies/polarQuestion';
 import {
+  focusOnObject,
+  putMeansFirst,
   putPointFirst,
   putReasonFirst,
+  putSettingLast,
   putTimeFirst,
   subordinateConcession,
   swapCondition,
@@ -33,12 +43,26 @@ interface Candidate {
 /** A set takes at most one variant from each family, so its three rewrites differ in kind. */
 const STRATEGY_FAMILIES: Strategy[][] = [
   [makeDirect, makeTighter],
-  [putReasonFirst, putPointFirst, swapCondition, putTimeFirst, subordinateConcession],
-  [splitSentence],
-  [askWhy, askAboutCondition, askAboutTopic, askAboutAction, askForOpinion, askYesOrNo],
+  [
+    putReasonFirst,
+    focusOnObject,
+    putMeansFirst,
+    putPointFirst,
+    swapCondition,
+    putSettingLast,
+    putTimeFirst,
+    subordinateConcession,
+  ],
+  [splitSentence, repeatSubject, pauseBeforeEnding],
+  [askWhy, askAboutCondition, askAboutTopic, askAboutAction, askForResult, askHow, askYesOrNo],
   [ownOpinion, addSignpost, addressListener],
+  [closeWithQuestion],
 ];
 const VARIANT_COUNT = 3;
+/** Lines are rewritten in batches of this size, and a later batch only when none gives a set. */
+const BATCH_LINE_COUNT = 8;
+/** Two linked clauses allow the most useful rewrites. */
+const LINK_BONUS = 6;
 
 function selectBestVariants(variants: (ScoredVariant | null)[], count: number): ScoredVariant[] {
   const applicable = variants.filter((variant) => variant !== null);
@@ -75,16 +99,37 @@ function isValid({ originalLine, variants }: Candidate): boolean {
   return variants.every(({ text }) => getInvariants(text) === expectedInvariants);
 }
 
+function estimateScore({ quality, link, disfluencies }: Line): number {
+  const linkBonus = link ? LINK_BONUS : 0;
+  return (
+    quality +
+    (link?.relation === 'addition' ? linkBonus / 2 : linkBonus) +
+    Math.min(disfluencies.length, 3)
+  );
+}
+
+function findBestCandidate(lines: Line[]): Candidate | null {
+  const rankedLines = [...lines].sort(
+    (first, second) => estimateScore(second) - estimateScore(first),
+  );
+  for (let index = 0; index < rankedLines.length; index += BATCH_LINE_COUNT) {
+    const best = rankedLines
+      .slice(index, index + BATCH_LINE_COUNT)
+      .map(createCandidate)
+      .sort((first, second) => second.score - first.score)
+      .find(isValid);
+    if (best) return best;
+  }
+  return null;
+}
+
 function toRewriteVariant({ label, text, why }: ScoredVariant): RewriteVariant {
   return { label, text, why };
 }
 
 /** Returns a line of `transcript` with three rewrites, or null when no line has three. */
 export function createRewrite(transcript: string, language: Language): Rewrite | null {
-  const best = findLines(transcript, language)
-    .map(createCandidate)
-    .sort((first, second) => second.score - first.score)
-    .find(isValid);
+  const best = findBestCandidate(findLines(transcript, language));
   if (!best) return null;
   const [first, second, third] = best.variants.map(toRewriteVariant);
   return { originalLine: best.originalLine, variants: [first, second, third] };

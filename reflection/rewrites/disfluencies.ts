@@ -20,13 +20,15 @@ const LITERAL_I_MEAN_PRECEDERS = createWordSet('what do if that');
 const LITERAL_I_MEAN_FOLLOWERS = createWordSet('to by business what no');
 /** Words whose doubling is grammatical: "had had", "very very", Hindi "apna apna". */
 const DOUBLING_WORDS = createWordSet(
-  'had very many apna apni apne kya kuch saath अपना अपनी अपने क्या कुछ साथ',
+  'had that very many apna apni apne kya kuch saath अपना अपनी अपने क्या कुछ साथ',
 );
 const PHRASE_CONTINUATIONS = createWordSet(PREPOSITIONS, FINITE_AUXILIARIES, COORDINATORS, 'that');
 const PHRASE_ENDINGS = createWordSet('it me him them us there here now too again');
 const COMMON_SENTENCE_STARTS = createWordSet(`
   people last next first second third today tomorrow yesterday tonight one two three four five
-  however overall later good things life kal aaj`);
+  however overall later good things life time money kids children public social kal aaj`);
+const COMMON_NOUN_PATTERN = /^.{3,}(ing|ies|ers|ents|ions?|ness|ment|ity|ally|tly|ely)$/;
+const APPROXIMATOR = { text: 'about', normalized: 'about', trailingPunctuation: '' };
 const FULL_FORMS = new Map([
   ['gonna', 'going to'],
   ['wanna', 'want to'],
@@ -48,6 +50,14 @@ function isCutOffWord(tokens: Token[], index: number): boolean {
   return trailingPunctuation.startsWith('-') && getWord(tokens, index + 1).startsWith(normalized);
 }
 
+/** In "like ten minutes", the filler means "about". */
+function isApproximation(tokens: Token[], index: number): boolean {
+  if (getWord(tokens, index) !== 'like' || /^(about|around)$/.test(getWord(tokens, index - 1)))
+    return false;
+  const numberIndex = getWord(tokens, index + 1) === 'a' ? index + 2 : index + 1;
+  return isNumber(getWord(tokens, numberIndex));
+}
+
 function findFillerIndexes(tokens: Token[], language: Language): Set<number> {
   const indexes = new Set<number>();
   for (const { startIndex, endIndex } of detectFillers(tokens, language)) {
@@ -67,14 +77,18 @@ function isPhraseInterior(previous: string, next: string): boolean {
   return ENGLISH_FUNCTION_WORDS.has(previous) || findVerb(previous) !== null;
 }
 
+function createWord(token: Token, tokenIndex: number, leadInIndex: number | null): Word {
+  return { ...token, tokenIndex, leadInIndex: leadInIndex ?? tokenIndex };
+}
+
 function removeFillers(tokens: Token[], language: Language): Word[] {
   const fillerIndexes = findFillerIndexes(tokens, language);
   const words: Word[] = [];
-  let leadInOffset: number | null = null;
+  let leadInIndex: number | null = null;
   tokens.forEach((token, index) => {
     const previous = words.length > 0 ? words[words.length - 1] : null;
     if (!fillerIndexes.has(index)) {
-      const followsFiller = leadInOffset !== null;
+      const followsFiller = leadInIndex !== null;
       if (
         followsFiller &&
         previous &&
@@ -83,13 +97,25 @@ function removeFillers(tokens: Token[], language: Language): Word[] {
       ) {
         previous.trailingPunctuation = '';
       }
-      words.push({ ...token, leadInOffset: leadInOffset ?? token.startOffset });
-      leadInOffset = null;
+      words.push(createWord(token, index, leadInIndex));
+      leadInIndex = null;
+    } else if (isApproximation(tokens, index)) {
+      words.push(createWord({ ...token, ...APPROXIMATOR }, index, leadInIndex));
+      if (previous && hasComma(previous)) previous.trailingPunctuation = '';
+      leadInIndex = null;
     } else if (isSentenceEnd(token)) {
       if (previous && !isSentenceEnd(previous)) previous.trailingPunctuation = '.';
-      leadInOffset = null;
+      leadInIndex = null;
     } else {
-      leadInOffset ??= token.startOffset;
+      // A dash after a filler marks a restart, which the next stage must still see.
+      if (
+        previous &&
+        /[–—-]/.test(token.trailingPunctuation) &&
+        !isCutOffWord(tokens, index) &&
+        !isSentenceEnd(previous)
+      )
+        previous.trailingPunctuation = '—';
+      leadInIndex ??= index;
     }
   });
   return words;
@@ -104,7 +130,7 @@ function isRepeat(words: Word[], startIndex: number, wordCount: number): boolean
   }
   const firstWord = words[startIndex].normalized;
   if (wordCount > 1) return true;
-  if (DOUBLING_WORDS.has(firstWord)) return false;
+  if (DOUBLING_WORDS.has(firstWord)) return firstWord === 'that' && hasComma(words[startIndex]);
   return FUNCTION_WORDS.has(firstWord) || firstWord.includes("'");
 }
 
@@ -122,7 +148,7 @@ function removeRepeats(words: Word[]): Word[] {
   while (index < words.length) {
     const repeatWordCount = findRepeatWordCount(words, index);
     if (repeatWordCount === 0) keptWords.push(words[index]);
-    else words[index + repeatWordCount].leadInOffset = words[index].leadInOffset;
+    else words[index + repeatWordCount].leadInIndex = words[index].leadInIndex;
     index += Math.max(1, repeatWordCount);
   }
   return keptWords;
@@ -142,7 +168,11 @@ function getMedialSpelling(
   if (FUNCTION_WORDS.has(normalized) && (isSentenceStart || normalized !== 'may')) {
     return FULL_FORMS.get(normalized) ?? normalized;
   }
-  const isCommonWord = lowerCaseWords.has(normalized) || COMMON_SENTENCE_STARTS.has(normalized);
+  const isCommonWord =
+    lowerCaseWords.has(normalized) ||
+    COMMON_SENTENCE_STARTS.has(normalized) ||
+    COMMON_NOUN_PATTERN.test(normalized) ||
+    findVerb(normalized) !== null;
   return isSentenceStart && isCommonWord ? normalized : text;
 }
 
@@ -158,6 +188,8 @@ export function removeDisfluencies(tokens: Token[], language: Language): Word[] 
       lowerCaseWords,
       index === 0 || isSentenceEnd(words[index - 1]),
     );
+    // These acronyms must not match the pronouns.
+    if (word.text === 'IT' || word.text === 'US') word.normalized = word.text;
   });
   return words;
 }

@@ -1,4 +1,5 @@
 /** Builds the candidate lines of a transcript from its complete clauses. */
+import { splitOpinion } from '@/reflection/rewrites/padding';
 import { createWordSet } from '@/analysis/text/lexicon';
 import { tokenizeTranscript } from '@/analysis/text/tokenize';
 import type { Language, Token } from '@/analysis/types';
@@ -7,7 +8,12 @@ import { ENGLISH_GRAMMAR } from '@/reflection/rewrites/english/grammar';
 import { HINDI_GRAMMAR } from '@/reflection/rewrites/hindi/grammar';
 import { type Grammar, segmentWords } from '@/reflection/rewrites/segmentation';
 import type { BoundaryKind, ClauseLink, Line, Segment, Word } from '@/reflection/rewrites/types';
-import { containsWord, hasComma, isContentWord } from '@/reflection/rewrites/words';
+import {
+  followsDisfluency,
+  getLastWord,
+  hasComma,
+  isContentWord,
+} from '@/reflection/rewrites/words';
 
 interface Source {
   transcript: string;
@@ -18,6 +24,7 @@ interface Source {
 const MIN_WORD_COUNT = 5;
 const MAX_WORD_COUNT = 32;
 const COMFORTABLE_WORD_COUNT = 20;
+const SAFE_CLAUSE_WORD_COUNT = 10;
 const MIN_CONTENT_WORD_COUNT = 2;
 const MAX_REWARDED_CONTENT_WORD_COUNT = 6;
 const START_QUALITY: Record<BoundaryKind, number> = {
@@ -29,15 +36,16 @@ const START_QUALITY: Record<BoundaryKind, number> = {
 const END_QUALITY: Record<BoundaryKind, number> = {
   sentence: 3,
   connector: 0,
-  pause: -3,
-  inferred: -7,
+  pause: -5,
+  inferred: -9,
 };
 /** Symbols that carry meaning but belong to no token, so a rewrite would lose them. */
 const UNTOKENIZED_SYMBOL_PATTERN = /[#*+/<=>@[\]_^~°×÷¥]|\s[&%$£€₹]\s|\s[-−.]\d/;
-const CORRELATIVES = createWordSet('toh तो');
+const CORRELATIVES = createWordSet('toh tho तो');
 
 function isSubordinate(segment: Segment | undefined): boolean {
-  return segment?.relation === 'condition' || segment?.relation === 'time';
+  const relation = segment?.connector?.relation;
+  return relation === 'condition' || relation === 'time';
 }
 
 function isUsable(segment: Segment, grammar: Grammar): boolean {
@@ -51,24 +59,15 @@ function isUsable(segment: Segment, grammar: Grammar): boolean {
   return isStatement && grammar.isCompleteClause(words);
 }
 
-function getConnector({ openers }: Segment, grammar: Grammar): string {
-  return (
-    openers.filter(({ normalized }) => grammar.connectors.has(normalized)).pop()?.normalized ?? ''
-  );
-}
-
 /** Returns the link between two adjacent segments, or null when they do not form one sentence. */
-function linkSegments(first: Segment, second: Segment, grammar: Grammar): ClauseLink | null {
-  if (second.boundaryBefore === 'sentence') return null;
+function linkSegments(first: Segment, second: Segment): ClauseLink | null {
   const isFronted = isSubordinate(first);
-  const dependent = isFronted ? first : second;
-  if (dependent.relation === null) return null;
-  if (isFronted && second.relation !== null && !containsWord(second.openers, CORRELATIVES))
-    return null;
+  const { connector, words } = isFronted ? first : second;
+  if (second.boundaryBefore === 'sentence' || !connector) return null;
+  if (isFronted && second.connector && !CORRELATIVES.has(second.connector.word)) return null;
   // In "A, and if B, C", the condition belongs to C.
-  if (!isFronted && second.openers.length > 1 && second.relation !== 'result') return null;
-  const connector = getConnector(dependent, grammar);
-  return { relation: dependent.relation, connector, clause: dependent.words, isFronted };
+  if (!isFronted && second.openers.length > 1 && connector.relation !== 'result') return null;
+  return { relation: connector.relation, connector: connector.word, clause: words, isFronted };
 }
 
 /** Groups the tokens that `keptWords` omit into phrases, such as "you know" or a repeated "we". */
@@ -91,6 +90,24 @@ function rateContent(words: Word[]): number | null {
   return Math.min(contentWordCount, MAX_REWARDED_CONTENT_WORD_COUNT) - excessWordCount * 0.7;
 }
 
+/** Inner clauses, and length without punctuation, are where a missed boundary can hide. */
+function estimateRisk(parts: Segment[], grammar: Grammar, tokens: Token[]): number {
+  const isPunctuated = tokens.some(({ trailingPunctuation }) => /[,.।]/.test(trailingPunctuation));
+  // Where punctuation exists, a clause without any before it is usually a relative clause.
+  const startRisk = isPunctuated && parts[0].boundaryBefore === 'inferred' ? 4 : 0;
+  return parts.reduce((risk, { words }) => {
+    const claim = splitOpinion(words)?.claim ?? words;
+    const unverifiedWordCount = isPunctuated
+      ? 0
+      : Math.max(0, claim.length - SAFE_CLAUSE_WORD_COUNT);
+    return (
+      risk +
+      grammar.countEmbeddedClauses(claim) * (isPunctuated ? 1 : 3) +
+      unverifiedWordCount * 0.7
+    );
+  }, startRisk);
+}
+
 function createLine(
   source: Source,
   parts: Segment[],
@@ -100,17 +117,18 @@ function createLine(
   const words = parts.flatMap((segment) => segment.words);
   const contentQuality = rateContent(words);
   if (contentQuality === null) return null;
-  const startOffset = (parts[0].openers[0] ?? words[0]).leadInOffset;
-  const { endOffset } = words[words.length - 1];
+  const [firstWord, lastWord] = [parts[0].openers[0] ?? words[0], words[words.length - 1]];
+  const { startOffset } = source.tokens[firstWord.leadInIndex];
+  const { endOffset } = lastWord;
   const hasFullStop = /[.!।]/.test(source.transcript.charAt(endOffset));
   const originalText = source.transcript.slice(startOffset, endOffset + (hasFullStop ? 1 : 0));
   if (UNTOKENIZED_SYMBOL_PATTERN.test(originalText)) return null;
-  const tokens = source.tokens.filter(
-    (token) => token.startOffset >= startOffset && token.endOffset <= endOffset,
-  );
+  const tokens = source.tokens.slice(firstWord.leadInIndex, lastWord.tokenIndex + 1);
   const mainClause = parts[link?.isFronted ? 1 : 0].words;
   // The last words of an unpunctuated take may be cut off by the end of the recording.
   const endBoundary = following?.boundaryBefore ?? (hasFullStop ? 'sentence' : 'pause');
+  // Before another clause, a final "that" is more likely a conjunction than a pronoun.
+  if (getLastWord(words) === 'that' && /^(pause|inferred)$/.test(endBoundary)) return null;
   return {
     locale: source.grammar.getLocale(mainClause),
     originalText,
@@ -121,7 +139,11 @@ function createLine(
     ),
     mainClause,
     link,
-    quality: contentQuality + START_QUALITY[parts[0].boundaryBefore] + END_QUALITY[endBoundary],
+    quality:
+      contentQuality +
+      START_QUALITY[parts[0].boundaryBefore] +
+      END_QUALITY[endBoundary] -
+      estimateRisk(parts, source.grammar, tokens),
   };
 }
 
@@ -134,6 +156,26 @@ function restrictsPrevious(segment: Segment | undefined): boolean {
   );
 }
 
+function followsHesitation({ openers }: Segment): boolean {
+  return openers.some(followsDisfluency);
+}
+
+/** Returns the longest usable ending of a segment that cannot be quoted whole. */
+function findInnerClause({ words, connector }: Segment, grammar: Grammar): Segment | null {
+  for (let index = 0; index <= words.length - MIN_WORD_COUNT; index++) {
+    const isStart =
+      index === 0 ? connector?.relation === 'reason' : grammar.startsClause(words, index);
+    const clause: Segment = {
+      boundaryBefore: 'inferred',
+      openers: [],
+      connector: null,
+      words: words.slice(index),
+    };
+    if (isStart && isUsable(clause, grammar)) return clause;
+  }
+  return null;
+}
+
 function findLinesAt(
   source: Source,
   segments: Segment[],
@@ -144,18 +186,26 @@ function findLinesAt(
   const isInsideSentence = first.boundaryBefore !== 'sentence';
   const completesPrevious =
     isInsideSentence && isSubordinate(segments[index - 1]) && first.boundaryBefore !== 'connector';
-  if (!usability[index] || completesPrevious || first.relation === 'reason') return [];
+  if (!usability[index] || first.connector?.relation === 'reason') {
+    const innerClause =
+      isSubordinate(first) || restrictsPrevious(second)
+        ? null
+        : findInnerClause(first, source.grammar);
+    return [innerClause && createLine(source, [innerClause], null, second)];
+  }
+  if (completesPrevious) return [];
   const lines: (Line | null)[] = [];
   if (!isSubordinate(first) && !restrictsPrevious(second)) {
     lines.push(createLine(source, [first], null, second));
   }
-  const link = second && usability[index + 1] ? linkSegments(first, second, source.grammar) : null;
+  const link = second && usability[index + 1] ? linkSegments(first, second) : null;
   // Unpunctuated, "A if B C" does not show whether the condition belongs to A or to C.
   const isAttachmentAmbiguous = link?.isFronted
     ? restrictsPrevious(first) && usability[index - 1] && second?.boundaryBefore !== 'pause'
-    : isSubordinate(second) &&
-      third !== undefined &&
-      /^(pause|inferred)$/.test(third.boundaryBefore);
+    : second !== undefined &&
+      isSubordinate(second) &&
+      followsHesitation(second) &&
+      /^(pause|inferred)$/.test(third?.boundaryBefore ?? '');
   if (second && link && !isAttachmentAmbiguous && !restrictsPrevious(third)) {
     lines.push(createLine(source, [first, second], link, third));
   }

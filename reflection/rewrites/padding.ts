@@ -1,8 +1,11 @@
 /** Removes words that add length but no information, and hedges that weaken a claim. */
+import { findClauseHead } from '@/reflection/rewrites/english/subject';
+import { findVerb } from '@/reflection/rewrites/english/verbs';
 import {
   BE_FORMS,
   createWordSet,
   FINITE_AUXILIARIES,
+  isNumber,
   SUBJECT_CONTRACTIONS,
   SUBJECT_PRONOUNS,
 } from '@/analysis/text/lexicon';
@@ -37,20 +40,30 @@ const HEDGE_PRECEDERS = createWordSet(
   FINITE_AUXILIARIES,
   SUBJECT_PRONOUNS,
   SUBJECT_CONTRACTIONS,
-  'to just',
+  'to just and',
 );
 const OPINION_PREFIXES = createPhrases(`
   i think that, i think, i feel like, i feel that, i believe that, i believe, i guess, i suppose,
-  in my opinion, i would say, i'd say, mujhe lagta hai ki, mujhe lagta hai, mere khayal se,
+  in my opinion, i would say, i'd say, mujhe lagta hai ki, mujhe lagta hai ke, mujhe lagta hai,
+  mujhe lagta he ki, mujhe lagta he ke, mera manna hai ki, main sochta hoon ki, main sochti hoon ki,
+  main kehna chahta hoon ki, main kehna chahti hoon ki, मेरा मानना है कि, मैं सोचता हूँ कि,
+  मैं सोचती हूँ कि, मैं कहना चाहता हूँ कि, मैं कहना चाहती हूँ कि, mere khayal se,
   mere hisaab se, मुझे लगता है कि, मुझे लगता है, मेरे ख़याल से, मेरे हिसाब से`);
 const MIN_OPINION_WORD_COUNT = 4;
+/** A number among this many final words is what the speaker is unsure of. */
+const ESTIMATE_WORD_COUNT = 4;
 
 const isAnywhere = (): boolean => true;
 
 /** "not really" needs its adverb, and "a really old car" would need another article. */
 function isFreeAdverb(words: Word[], startIndex: number): boolean {
   const precedingWords = words.slice(Math.max(0, startIndex - 2), startIndex);
+  // In "really tired, really cold", the adverbs separate the items.
+  const isListMarker = [-2, 2].some(
+    (distance) => getWord(words, startIndex + distance) === getWord(words, startIndex),
+  );
   return (
+    !isListMarker &&
     !containsNegation(precedingWords) &&
     !/^(an?|quite|so|very)$/.test(getWord(words, startIndex - 1))
   );
@@ -99,6 +112,7 @@ const PADDING_RULES = indexByFirstWord([
     isFreeAdverb,
   ),
   ...createRules('just', '', isEmphaticJust),
+  ...createRules('kind of, sort of, kinda, sorta', '', isSoftener),
   ...createRules(
     'and stuff like that, and things like that, and all that, and stuff, and everything, or whatever',
     '',
@@ -119,8 +133,6 @@ const PADDING_RULES = indexByFirstWord([
 ]);
 
 const HEDGE_RULES = indexByFirstWord([
-  ...createRules('kind of, sort of, kinda, sorta', '', isSoftener),
-  ...createRules('i think, i guess', '', isClauseFinal),
   ...createRules("i would like to, i'd like to", 'I want to', isAnywhere),
   ...createRules("we would like to, we'd like to", 'we want to', isAnywhere),
 ]);
@@ -182,6 +194,14 @@ export function splitOpinion(words: Word[]): { prefix: Word[]; claim: Word[] } |
   return null;
 }
 
+/** In "I think it was in May", the hedge marks an uncertain memory and so carries meaning. */
+export function isRecollection(claim: Word[]): boolean {
+  const verb = getWord(claim, findClauseHead(claim)?.verbIndex ?? claim.length - 1);
+  const isPast =
+    /^(was|were|had|did|tha|thi|था|थी)(n't)?$/.test(verb) || findVerb(verb)?.form === 'past';
+  return isPast || claim.slice(-ESTIMATE_WORD_COUNT).some(({ normalized }) => isNumber(normalized));
+}
+
 export function removePadding(line: Line): EditedLine {
   return editClauses(line, (words, editedPhrases) =>
     applyRules(words, PADDING_RULES, editedPhrases),
@@ -194,7 +214,9 @@ export function removeHedges(line: Line): EditedLine {
     const isConditional =
       words === line.link?.clause && /^(condition|time)$/.test(line.link.relation);
     const opinion = isConditional ? null : splitOpinion(words);
-    if (opinion) editedPhrases.push(renderWords(opinion.prefix));
-    return applyRules(opinion?.claim ?? words, HEDGE_RULES, editedPhrases);
+    if (!opinion || isRecollection(opinion.claim))
+      return applyRules(words, HEDGE_RULES, editedPhrases);
+    editedPhrases.push(renderWords(opinion.prefix));
+    return applyRules(opinion.claim, HEDGE_RULES, editedPhrases);
   });
 }

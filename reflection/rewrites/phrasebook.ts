@@ -13,9 +13,14 @@ interface Phrasebook {
   /** Opens a sentence that states a reason. */
   reasonOpener: string;
   why: string;
+  resultQuestion: string;
+  yes: string;
+  /** Answers a yes-or-no question with an opinion. */
+  opinionAnswer: string;
   keyPoint: string;
   opinion: string;
   invitation: string;
+  closingQuestion: string;
 }
 
 export const PHRASEBOOKS: Record<LineLocale, Phrasebook> = {
@@ -27,9 +32,13 @@ export const PHRASEBOOKS: Record<LineLocale, Phrasebook> = {
     correlative: '',
     reasonOpener: "that's because",
     why: 'why',
+    resultQuestion: 'the result?',
+    yes: 'yes',
+    opinionAnswer: 'I think so',
     keyPoint: "here's what matters",
     opinion: "here's my view",
     invitation: 'think about this',
+    closingQuestion: 'what do you make of that?',
   },
   'hi-Latn': {
     fullStop: '.',
@@ -39,9 +48,13 @@ export const PHRASEBOOKS: Record<LineLocale, Phrasebook> = {
     correlative: 'toh ',
     reasonOpener: 'wajah yeh hai ki',
     why: 'kyun',
+    resultQuestion: 'nateeja?',
+    yes: 'bilkul',
+    opinionAnswer: 'mujhe yahi lagta hai',
     keyPoint: 'asli baat yeh hai',
     opinion: 'meri raay yeh hai',
     invitation: 'zara sochiye',
+    closingQuestion: 'aap kya sochte hain?',
   },
   'hi-Deva': {
     fullStop: '।',
@@ -51,9 +64,13 @@ export const PHRASEBOOKS: Record<LineLocale, Phrasebook> = {
     correlative: 'तो ',
     reasonOpener: 'वजह यह है कि',
     why: 'क्यों',
+    resultQuestion: 'नतीजा?',
+    yes: 'बिल्कुल',
+    opinionAnswer: 'मुझे यही लगता है',
     keyPoint: 'असली बात यह है',
     opinion: 'मेरी राय यह है',
     invitation: 'ज़रा सोचिए',
+    closingQuestion: 'आप क्या सोचते हैं?',
   },
 };
 

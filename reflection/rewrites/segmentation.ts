@@ -9,12 +9,16 @@ import type {
 
 /** What segmentation needs to know about one language. */
 export interface Grammar {
-  connectors: ReadonlyMap<string, Relation>;
+  /** Returns the relation that the word at `index` states when it opens a clause. */
+  findRelation(words: Word[], index: number): Relation | null;
   /** Returns whether the word at `index` is a discourse word that may precede a clause. */
   isOpener(words: Word[], index: number): boolean;
   /** Returns the boundary before `index` in the clause that starts at `clauseStartIndex`. */
   findBoundary(words: Word[], index: number, clauseStartIndex: number): BoundaryKind | null;
+  /** Returns whether a statement that holds on its own starts at `index` inside a segment. */
+  startsClause(words: Word[], index: number): boolean;
   isCompleteClause(words: Word[]): boolean;
+  countEmbeddedClauses(words: Word[]): number;
   getLocale(words: Word[]): LineLocale;
 }
 
@@ -28,21 +32,22 @@ function splitSentences(words: Word[]): Word[][] {
 }
 
 function segmentSentence(words: Word[], grammar: Grammar): Segment[] {
-  let segment: Segment = { boundaryBefore: 'sentence', openers: [], relation: null, words: [] };
+  let segment: Segment = { boundaryBefore: 'sentence', openers: [], connector: null, words: [] };
   const segments = [segment];
   words.forEach((word, index) => {
     const clauseStartIndex = index - segment.words.length;
     const boundary =
       segment.words.length > 0 ? grammar.findBoundary(words, index, clauseStartIndex) : null;
     if (boundary) {
-      segment = { boundaryBefore: boundary, openers: [], relation: null, words: [] };
+      segment = { boundaryBefore: boundary, openers: [], connector: null, words: [] };
       segments.push(segment);
     }
-    const relation = grammar.connectors.get(word.normalized);
-    if (segment.words.length === 0 && (relation || grammar.isOpener(words, index))) {
+    const isBeforeClause = segment.words.length === 0;
+    const relation = isBeforeClause ? grammar.findRelation(words, index) : null;
+    if (relation || (isBeforeClause && grammar.isOpener(words, index))) {
       segment.openers.push(word);
       // In "and so" and "but if", the last connector states the relation.
-      segment.relation = relation ?? segment.relation;
+      if (relation) segment.connector = { word: word.normalized, relation };
     } else {
       segment.words.push(word);
     }

@@ -3,8 +3,10 @@ import type { RewriteVariant } from '@/reflection/types';
 
 /** A word that remains after disfluencies are removed. */
 export interface Word extends Token {
-  /** Offset of the removed fillers and repeats that lead up to the word, or its own offset. */
-  leadInOffset: number;
+  /** Index among the transcript's tokens. */
+  tokenIndex: number;
+  /** Token index of the removed fillers and repeats that lead up to the word, or its own. */
+  leadInIndex: number;
 }
 
 /** The language and script of a line, which its inserted words must match. */
@@ -21,7 +23,7 @@ export interface Segment {
   boundaryBefore: BoundaryKind;
   /** Connectors and interjections before the clause, such as "well and" or "because". */
   openers: Word[];
-  relation: Relation | null;
+  connector: { word: string; relation: Relation } | null;
   words: Word[];
 }
 
@@ -47,7 +49,7 @@ export interface ClauseLink {
 }
 
 export interface ScoredVariant extends RewriteVariant {
-  /** Estimated usefulness to the speaker, in 0..10. */
+  /** Estimated usefulness to the speaker: 9 for the best rewrites, 0 or less for a last resort. */
   value: number;
 }
 

@@ -1,4 +1,5 @@
 /** Queries and rendering for sequences of words. */
+import type { Word } from '@/reflection/rewrites/types';
 import { FUNCTION_WORDS } from '@/analysis/text/hindiLexicon';
 import { isNegation } from '@/analysis/text/lexicon';
 import type { Token } from '@/analysis/types';
@@ -14,6 +15,10 @@ export function getLastWord(words: Token[]): string {
 
 export function hasComma(word: Token | undefined): boolean {
   return word?.trailingPunctuation === ',';
+}
+
+export function followsDisfluency({ leadInIndex, tokenIndex }: Word): boolean {
+  return leadInIndex < tokenIndex;
 }
 
 export function containsWord(words: Token[], wordSet: ReadonlySet<string>): boolean {

@@ -2,6 +2,7 @@
 import { HINDI_FUNCTION_WORDS } from '@/analysis/text/hindiLexicon';
 import {
   ARTICLES,
+  BE_CONTRACTIONS,
   BE_FORMS,
   COORDINATORS,
   createWordSet,
@@ -18,18 +19,14 @@ import {
   QUESTION_WORDS,
   SUBJECT_CONTRACTIONS,
   SUBJECT_PRONOUNS,
-  SUBORDINATORS,
 } from '@/analysis/text/lexicon';
-import {
-  findClauseHead,
-  findSubjectAt,
-  isAdverb,
-  skipAdverbs,
-} from '@/reflection/rewrites/english/subject';
+import { countEmbeddedClauses } from '@/reflection/rewrites/english/embeddedClauses';
+import { findClauseHead, skipAdverbs } from '@/reflection/rewrites/english/subject';
 import {
   findVerb,
   INTRANSITIVE_VERBS,
   isPastForm,
+  NOUN_LIKE_VERBS,
   takesClause,
 } from '@/reflection/rewrites/english/verbs';
 import type { Word } from '@/reflection/rewrites/types';
@@ -46,15 +43,6 @@ const CLAUSE_FINAL_WORDS = createWordSet(
 );
 const PRENOMINAL_ADJECTIVE_PATTERN =
   /^(big|small|little|good|great|bad|new|old|nice|long|short|real|whole|same|only|first|last|next|best|main|different|certain|high|low|\w+(ous|ful|ical|able|est))$/;
-const REQUIRED_CLAUSE_MARKERS = createWordSet(
-  QUESTION_WORDS,
-  'because if unless although whether whereas while',
-);
-const OPTIONAL_CLAUSE_MARKERS = createWordSet(
-  SUBORDINATORS,
-  INDEFINITE_PRONOUNS,
-  'that than as like before after sure glad thing things way reason all whatever',
-);
 const NOUN_MARKERS = createWordSet(ARTICLES, 'my your our their its');
 const INVALID_AFTER_NOUN_MARKER = createWordSet(
   NOUN_MARKERS,
@@ -73,10 +61,12 @@ const INVALID_AFTER_PREPOSITION = createWordSet(
   SUBJECT_CONTRACTIONS,
   'i we he she they to in',
 );
-const FINITE_ONLY_VERBS = createWordSet(`
-  went came took gave saw knew grew became began seems makes gives takes gets goes comes says
-  feels helps means keeps wants happens`);
-const COMMA_FOLLOWERS = createWordSet('especially particularly including even not');
+const ADJECTIVE_LIKE_VERBS = createWordSet(
+  'like close open clean complete live mean put hurt let hit read rain love help',
+);
+const COMMA_FOLLOWERS = createWordSet(
+  'especially particularly including even not with without who where',
+);
 
 function isForeignWord(word: string): boolean {
   return HINDI_FUNCTION_WORDS.has(word) && !HINDI_HOMOGRAPHS.has(word);
@@ -85,17 +75,23 @@ function isForeignWord(word: string): boolean {
 function isStrayInterjection(words: Word[], index: number): boolean {
   const word = getWord(words, index);
   if (word === 'well' || word === 'okay')
-    return !/^(as|very|really|pretty|is|was|it's|are|did|went)$/.test(getWord(words, index - 1));
+    return !/^(as|very|really|pretty|is|was|it's|are|did|went|it|that|works|worked|do)$/.test(
+      getWord(words, index - 1),
+    );
   const isDiscourseYouKnow = word === 'you' && getWord(words, index + 1) === 'know';
   return INTERJECTIONS.has(word) || isDiscourseYouKnow || word === 'cause' || word === 'yknow';
 }
 
 /** Detects the join of a restart, such as "the a", "of we" or "is was". */
 function isInvalidPair(word: string, next: string): boolean {
-  if (word === next) return word !== 'very' && word !== 'had';
+  if (word === next) return !/^(very|had|that)$/.test(word);
   if (NOUN_MARKERS.has(word)) return INVALID_AFTER_NOUN_MARKER.has(next);
   if (STRICT_PREPOSITIONS.has(word)) return INVALID_AFTER_PREPOSITION.has(next);
   if (COORDINATORS.has(word)) return COORDINATORS.has(next);
+  if (next === 'let' || next === "let's") return takesClause(word);
+  if (/^(i|he|she)$/.test(word)) return next === 'are';
+  if (word === 'any') return STRICT_PREPOSITIONS.has(next) && next !== 'of';
+  if (/^(these|those|this)$/.test(word)) return /^(all|the|these|those|this)$/.test(next);
   const isVerb = FINITE_AUXILIARIES.has(word) || SUBJECT_CONTRACTIONS.has(word);
   const isRestart =
     FINITE_BE_FORMS.has(next) ||
@@ -105,9 +101,35 @@ function isInvalidPair(word: string, next: string): boolean {
   return (isVerb || word === 'to') && isRestart;
 }
 
+/** "are go", "would like go": a bare verb where none can stand. */
+function precedesStrayVerb(words: Word[], index: number): boolean {
+  const word = getWord(words, index);
+  if (!FINITE_BE_FORMS.has(word) && !BE_CONTRACTIONS.has(word) && word !== 'like') return false;
+  const verb = findVerb(getWord(words, skipAdverbs(words, index + 1)));
+  return (
+    verb?.form === 'base' && !NOUN_LIKE_VERBS.has(verb.base) && !ADJECTIVE_LIKE_VERBS.has(verb.base)
+  );
+}
+
+/** "a mission the progress": a second noun phrase with no word that joins it to the first. */
+function precedesStrayNounPhrase(words: Word[], index: number): boolean {
+  const word = getWord(words, index);
+  const isNoun =
+    isContentWord(word) &&
+    [1, 2].some((distance) => DETERMINERS.has(getWord(words, index - distance))) &&
+    !hasComma(words[index]) &&
+    !findVerb(word) &&
+    !isPastForm(word);
+  const isIndirectObject = /^(give|tell|show|send|offer|teach|make|buy)$/.test(
+    findVerb(getWord(words, index - 2))?.base ?? '',
+  );
+  return isNoun && !isIndirectObject && /^(the|my|our)$/.test(getWord(words, index + 1));
+}
+
 /** A comma is expected only after a fronted adverbial, in a list, or before "especially". */
 function isExpectedComma(words: Word[], index: number): boolean {
-  if (!isContentWord(getWord(words, index))) return false;
+  const word = getWord(words, index);
+  if (!isContentWord(word) || PRENOMINAL_ADJECTIVE_PATTERN.test(word)) return false;
   if (COMMA_FOLLOWERS.has(getWord(words, index + 1))) return true;
   const item = words.slice(index + 1, index + 2 + MAX_LIST_ITEM_WORD_COUNT);
   const conjunctionIndex = item.findIndex(({ normalized }) => /^(and|or)$/.test(normalized));
@@ -136,68 +158,8 @@ function hasCompleteEnding(words: Word[]): boolean {
   const isPassive = BE_FORMS.has(previous) && isPastForm(last);
   const isCompoundNoun =
     isContentWord(previous) && /^(base|thirdPerson)$/.test(verb.form) && !takesClause(last);
-  return isPassive || isCompoundNoun;
-}
-
-/** Returns the index of the finite verb of a clause that begins, or is first visible, at `index`. */
-function findLaterFiniteVerb(words: Word[], index: number): number | null {
-  const word = getWord(words, index);
-  if (SUBJECT_PRONOUNS.has(word) || SUBJECT_CONTRACTIONS.has(word) || word === "let's") {
-    const head = findSubjectAt(words, index);
-    const isObject =
-      /^(you|it)$/.test(word) &&
-      findVerb(getWord(words, head?.verbIndex ?? -1))?.form === 'base' &&
-      /^(let|make|help)$/.test(findVerb(getWord(words, index - 1))?.base ?? '');
-    if (head) return isObject ? null : head.verbIndex;
-    return /^(you|it)$/.test(word) ? null : index;
-  }
-  if (FINITE_ONLY_VERBS.has(word)) return index;
-  if (!FINITE_AUXILIARIES.has(word)) return null;
-  let previousIndex = index - 1;
-  while (isAdverb(getWord(words, previousIndex)) || getWord(words, previousIndex) === 'not')
-    previousIndex--;
-  const previous = getWord(words, previousIndex);
-  const continuesVerbGroup =
-    /^(to|gonna|wanna|gotta)$/.test(previous) ||
-    FINITE_AUXILIARIES.has(previous) ||
-    SUBJECT_CONTRACTIONS.has(previous);
-  return continuesVerbGroup && /^(have|had|do)$/.test(word) ? null : index;
-}
-
-/**
- * Counts the finite verbs after `verbIndex`. Returns null when one has no word that introduces it
- * (a run-on) or when a word such as "which" has no verb (an abandoned clause).
- */
-export function countEmbeddedClauses(words: Word[], verbIndex: number): number | null {
-  let clauseCount = 0;
-  let isClauseAllowed = takesClause(getWord(words, verbIndex));
-  let isClauseRequired = false;
-  for (let index = verbIndex + 1; index < words.length; index++) {
-    const word = getWord(words, index);
-    const laterVerbIndex = findLaterFiniteVerb(words, index);
-    if (laterVerbIndex !== null) {
-      const sharesSubject = /^(and|but|or)$/.test(getWord(words, index - 1));
-      if (!isClauseAllowed && !sharesSubject) return null;
-      clauseCount++;
-      index = laterVerbIndex;
-      isClauseAllowed = takesClause(getWord(words, index));
-      isClauseRequired = false;
-    } else if (REQUIRED_CLAUSE_MARKERS.has(word)) {
-      if (isClauseRequired) return null;
-      const nextIndex = skipAdverbs(words, index + 1);
-      const next = getWord(words, nextIndex);
-      const isResolved =
-        next === 'to' || next === 'of' || findVerb(next) !== null || isPastForm(next);
-      isClauseRequired = !isResolved;
-      isClauseAllowed = !isResolved || FINITE_ONLY_VERBS.has(next);
-    } else if (takesClause(word) || OPTIONAL_CLAUSE_MARKERS.has(word)) {
-      const next = getWord(words, index + 1);
-      isClauseAllowed ||=
-        findSubjectAt(words, index + 1) !== null ||
-        (word === 'that' && findLaterFiniteVerb(words, index + 1) !== null && next !== '');
-    }
-  }
-  return isClauseRequired ? null : clauseCount;
+  const isVerbalNoun = verb.form === 'gerund' && PREPOSITIONS.has(previous) && !takesClause(last);
+  return isPassive || isCompoundNoun || isVerbalNoun;
 }
 
 export function isCompleteClause(words: Word[]): boolean {
@@ -207,8 +169,19 @@ export function isCompleteClause(words: Word[]): boolean {
     if (isForeignWord(word.normalized) || isStrayInterjection(words, index)) return true;
     if (index === words.length - 1) return false;
     if (isInvalidPair(word.normalized, getWord(words, index + 1))) return true;
+    if (
+      precedesStrayVerb(words, index) ||
+      (index > head.verbIndex && precedesStrayNounPhrase(words, index))
+    )
+      return true;
     return hasComma(word) && index !== head.subjectIndex - 1 && !isExpectedComma(words, index);
   });
   if (hasDefect) return false;
-  return (countEmbeddedClauses(words, head.verbIndex) ?? Infinity) <= MAX_EMBEDDED_CLAUSE_COUNT;
+  const embeddedClauseCount = countEmbeddedClauses(words, head.verbIndex);
+  if (embeddedClauseCount === null || embeddedClauseCount > MAX_EMBEDDED_CLAUSE_COUNT) return false;
+  // "I think the new plan" was abandoned before its verb.
+  const needsClause =
+    /^(think|thought|guess|suppose|hope)$/.test(getWord(words, head.verbIndex)) &&
+    !/^(about|of|for|to)$/.test(getWord(words, head.verbIndex + 1));
+  return embeddedClauseCount > 0 || !needsClause;
 }

@@ -10,13 +10,26 @@ import {
   INTERJECTIONS,
   PREPOSITIONS,
   QUESTION_WORDS,
-  SUBORDINATORS,
+  SUBJECT_CONTRACTIONS,
+  SUBJECT_PRONOUNS,
 } from '@/analysis/text/lexicon';
 import { findClauseHead, findSubjectAt } from '@/reflection/rewrites/english/subject';
-import { findVerb, takesClause } from '@/reflection/rewrites/english/verbs';
+import { findVerb, isPastForm, takesClause } from '@/reflection/rewrites/english/verbs';
 import { type Grammar } from '@/reflection/rewrites/segmentation';
 import type { BoundaryKind, Relation, Word } from '@/reflection/rewrites/types';
-import { getWord, hasComma } from '@/reflection/rewrites/words';
+import {
+  containsNegation,
+  containsWord,
+  followsDisfluency,
+  getWord,
+  hasComma,
+  isContentWord,
+} from '@/reflection/rewrites/words';
+import {
+  countEmbeddedClauses,
+  isNounUse,
+  OPTIONAL_CLAUSE_MARKERS,
+} from '@/reflection/rewrites/english/embeddedClauses';
 import { isCompleteClause } from '@/reflection/rewrites/english/clauseValidation';
 
 const CONNECTORS = new Map<string, Relation>([
@@ -29,31 +42,51 @@ const CONNECTORS = new Map<string, Relation>([
   ['when', 'time'],
   ['whenever', 'time'],
 ]);
-const OPENERS = createWordSet(INTERJECTIONS, 'anyways sure');
+/** These are prepositions or nouns too, so they connect only before a pronoun subject. */
+const TIME_CONNECTORS = createWordSet('before after while once');
+const DEGREE_SO_FOLLOWERS = createWordSet('much many few far long');
+const OPENERS = createWordSet(INTERJECTIONS, 'anyways');
+const SUBJECT_STARTS = createWordSet(
+  SUBJECT_PRONOUNS,
+  SUBJECT_CONTRACTIONS,
+  INDEFINITE_PRONOUNS,
+  DETERMINERS,
+  "there let's",
+);
 /** Words after which a subject continues the clause: "that we", "the way we", "is we". */
 const CLAUSE_INTRODUCERS = createWordSet(
+  OPTIONAL_CLAUSE_MARKERS,
   QUESTION_WORDS,
-  SUBORDINATORS,
   COORDINATORS,
   FINITE_AUXILIARIES,
   BE_CONTRACTIONS,
-  INDEFINITE_PRONOUNS,
-  'that than as like before after sure glad thing things way reason all whatever',
 );
 /** Words that bind a following "because", "if" or "when": "only if", "that is because". */
 const SUBORDINATOR_MODIFIERS = createWordSet(
   BE_FORMS,
   BE_CONTRACTIONS,
   PREPOSITIONS,
-  'even only just not especially particularly mostly mainly partly simply probably maybe that what or',
+  'even only just not especially particularly mostly mainly partly simply probably maybe that what or a right long soon day days week weeks year years hour hours minutes',
 );
+const GOVERNING_WORD_COUNT = 4;
+const GOVERNING_WORDS = createWordSet(QUESTION_WORDS, 'if unless whether wish said');
 const QUESTION_TAKING_VERBS = createWordSet(
   'know see wonder ask remember check tell decide hate love',
 );
 
 function isOpener(words: Word[], index: number): boolean {
   const word = getWord(words, index);
-  return OPENERS.has(word) || (/^(right|now)$/.test(word) && hasComma(words[index]));
+  return OPENERS.has(word) || (/^(right|now|sure)$/.test(word) && hasComma(words[index]));
+}
+
+function findRelation(words: Word[], index: number): Relation | null {
+  const [word, next] = [getWord(words, index), getWord(words, index + 1)];
+  if (TIME_CONNECTORS.has(word)) {
+    return SUBJECT_PRONOUNS.has(next.split("'")[0]) && findSubjectAt(words, index + 1)
+      ? 'time'
+      : null;
+  }
+  return word === 'so' && DEGREE_SO_FOLLOWERS.has(next) ? null : (CONNECTORS.get(word) ?? null);
 }
 
 function startsLinkedClause(words: Word[], index: number): boolean {
@@ -66,13 +99,28 @@ function startsLinkedClause(words: Word[], index: number): boolean {
     if (isComplement || SUBORDINATOR_MODIFIERS.has(previous)) return false;
   }
   const next = getWord(words, index + 1);
+  if (next === 'so' && /^(on|forth)$/.test(getWord(words, index + 2))) return false;
   if (CONNECTORS.has(next) || OPENERS.has(next)) return true;
   const head = findClauseHead(words, index + 1);
   if (!head) return false;
   // "and" and "so" also join nouns and modify adjectives, so a bare noun is too little evidence.
   const needsClearSubject = connector === 'and' || connector === 'so';
   if (head.hasPronounSubject || !needsClearSubject) return true;
-  return (DETERMINERS.has(next) || isSetOff) && !/^(much|many|few)$/.test(next);
+  return DETERMINERS.has(next) || isSetOff;
+}
+
+function endsPhrase(word: string): boolean {
+  if (/^(now|here|there|it|too|again)$/.test(word)) return true;
+  return isContentWord(word) && !findVerb(word) && !isPastForm(word) && !word.endsWith('ing');
+}
+
+/** True when the word before `index` makes a clause that starts there part of the current one. */
+function isEmbeddedAt(words: Word[], index: number): boolean {
+  const [beforePrevious, previous] = [getWord(words, index - 2), getWord(words, index - 1)];
+  if (previous === 'know' && beforePrevious === "don't") return false;
+  if (takesClause(previous)) return true;
+  if (hasComma(words[index - 1]) || isNounUse(words, index - 1)) return false;
+  return CLAUSE_INTRODUCERS.has(previous) || beforePrevious === 'how';
 }
 
 function findUnlinkedBoundary(words: Word[], index: number): BoundaryKind | null {
@@ -80,7 +128,8 @@ function findUnlinkedBoundary(words: Word[], index: number): BoundaryKind | null
   const previous = getWord(words, index - 1);
   const isSetOff = hasComma(words[index - 1]);
   if (isSetOff && word === 'which') return 'pause';
-  if (takesClause(previous) || (CLAUSE_INTRODUCERS.has(previous) && !isSetOff)) return null;
+  if (/^(yeah|oh|anyway|anyways|alright|uh-huh)$/.test(word)) return 'pause';
+  if (!SUBJECT_STARTS.has(word) || isEmbeddedAt(words, index)) return null;
   const isTrailingHedge =
     word === 'i' &&
     takesClause(getWord(words, index + 1)) &&
@@ -90,7 +139,10 @@ function findUnlinkedBoundary(words: Word[], index: number): BoundaryKind | null
   const head = isTrailingHedge || mayBeObject ? null : findSubjectAt(words, index);
   if (!head) return null;
   if (isSetOff) return head.hasPronounSubject || DETERMINERS.has(word) ? 'pause' : null;
-  if (!head.hasPronounSubject || word === 'that' || INDEFINITE_PRONOUNS.has(word)) return null;
+  if (word === 'that' || INDEFINITE_PRONOUNS.has(word)) return null;
+  // A noun phrase starts a new clause only after a noun, where it cannot be an object.
+  if (!head.hasPronounSubject && !(endsPhrase(previous) && /^(the|my|our|your|their)$/.test(word)))
+    return null;
   // In "it lets you see", "you" is an object.
   if (
     /^(you|it)$/.test(word) &&
@@ -98,11 +150,11 @@ function findUnlinkedBoundary(words: Word[], index: number): BoundaryKind | null
     !FINITE_AUXILIARIES.has(getWord(words, head.verbIndex))
   )
     return null;
-  return words[index].leadInOffset < words[index].startOffset ? 'pause' : 'inferred';
+  return followsDisfluency(words[index]) ? 'pause' : 'inferred';
 }
 
 function findBoundary(words: Word[], index: number, clauseStartIndex: number): BoundaryKind | null {
-  const isConnector = CONNECTORS.has(getWord(words, index));
+  const isConnector = findRelation(words, index) !== null;
   const boundary = isConnector
     ? startsLinkedClause(words, index)
       ? 'connector'
@@ -113,10 +165,27 @@ function findBoundary(words: Word[], index: number, clauseStartIndex: number): B
   return isInsideHead ? null : boundary;
 }
 
+/** False when the words before `index` govern a clause that starts there, as "if" and "not" do. */
+function canDetachAt(words: Word[], index: number): boolean {
+  const previous = getWord(words, index - 1);
+  const context = words.slice(Math.max(0, index - GOVERNING_WORD_COUNT), index);
+  if (containsNegation(context) || containsWord(context, GOVERNING_WORDS)) return false;
+  const isSubject =
+    /^(i|we|he|she|they)$/.test(getWord(words, index)) || getWord(words, index).includes("'");
+  return (
+    isSubject &&
+    (/^(think|guess|is|and|but|because|so)$/.test(previous) || hasComma(words[index - 1]))
+  );
+}
+
 export const ENGLISH_GRAMMAR: Grammar = {
-  connectors: CONNECTORS,
+  findRelation,
   isOpener,
   findBoundary,
   isCompleteClause,
+  startsClause: (words, index) =>
+    findSubjectAt(words, index)?.hasPronounSubject === true && canDetachAt(words, index),
+  countEmbeddedClauses: (words) =>
+    countEmbeddedClauses(words, findClauseHead(words)?.verbIndex ?? 0) ?? 0,
   getLocale: () => 'en',
 };

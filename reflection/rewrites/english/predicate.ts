@@ -8,6 +8,7 @@ import { getWord, renderWords } from '@/reflection/rewrites/words';
 export interface Predication {
   subject: string;
   hasPronounSubject: boolean;
+  verbIndex: number;
   /** The uncontracted auxiliary, or the form of "do" that a question would need. */
   auxiliary: string;
   /** The base form of the main verb when the clause has no auxiliary of its own. */
@@ -16,6 +17,15 @@ export interface Predication {
   complement: Word[];
 }
 
+/** A clause whose auxiliary is negated. */
+export interface Denial extends Pick<Predication, 'subject' | 'auxiliary' | 'complement'> {
+  negatedAuxiliary: string;
+}
+
+const IRREGULAR_NEGATIVES = new Map([
+  ["can't", 'can'],
+  ["won't", 'will'],
+]);
 const CONTRACTED_AUXILIARIES = new Map([
   ['m', 'am'],
   ['re', 'are'],
@@ -66,7 +76,7 @@ export function parsePredication(words: Word[]): Predication | null {
     const isAmbiguous =
       /^(let|here)$/.test(subject) || next === 'got' || (suffix === 's' && isBeforeParticiple);
     return auxiliary && !isAmbiguous
-      ? { subject, hasPronounSubject, auxiliary, lexicalVerb: null, complement }
+      ? { subject, hasPronounSubject, verbIndex, auxiliary, lexicalVerb: null, complement }
       : null;
   }
   const hasPreverbalAdverb = hasPronounSubject
@@ -76,5 +86,26 @@ export function parsePredication(words: Word[]): Predication | null {
     ? null
     : parseVerbGroup(getWord(words, verbIndex), isBeforeParticiple);
   const subject = renderWords(words.slice(0, verbIndex));
-  return verbGroup && { subject, hasPronounSubject, complement, ...verbGroup };
+  return verbGroup && { subject, hasPronounSubject, verbIndex, complement, ...verbGroup };
+}
+
+/** Parses "we don't X", "it's not X" and "it is not X" with a one-word subject. */
+export function parseDenial(words: Word[]): Denial | null {
+  const second = getWord(words, 1);
+  if (second.endsWith("n't") && second !== "ain't") {
+    const auxiliary = IRREGULAR_NEGATIVES.get(second) ?? second.slice(0, -"n't".length);
+    return {
+      subject: words[0].text,
+      auxiliary,
+      negatedAuxiliary: second,
+      complement: words.slice(2),
+    };
+  }
+  const predication = parsePredication(
+    words.filter((_, index) => index > 2 || getWord(words, index) !== 'not'),
+  );
+  const notIndex = predication ? predication.verbIndex + 1 : 0;
+  if (!predication || predication.lexicalVerb || getWord(words, notIndex) !== 'not') return null;
+  const { subject, auxiliary, complement } = predication;
+  return { subject, auxiliary, negatedAuxiliary: `${auxiliary} not`, complement };
 }

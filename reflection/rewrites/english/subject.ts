@@ -6,13 +6,14 @@ import {
   FINITE_AUXILIARIES,
   INDEFINITE_PRONOUNS,
   isNumber,
+  OBJECT_PRONOUNS,
   POSSESSIVES,
   PREPOSITIONS,
   PREVERBAL_ADVERBS,
   SUBJECT_CONTRACTIONS,
   SUBJECT_PRONOUNS,
 } from '@/analysis/text/lexicon';
-import { findVerb, isPastForm } from '@/reflection/rewrites/english/verbs';
+import { findVerb, isPastForm, NOUN_LIKE_VERBS } from '@/reflection/rewrites/english/verbs';
 import type { Word } from '@/reflection/rewrites/types';
 import { getWord, hasComma, isContentWord } from '@/reflection/rewrites/words';
 
@@ -31,8 +32,10 @@ const PREVERBAL_WORDS = createWordSet(PREVERBAL_ADVERBS, 'all both now then kind
 const NOUN_PHRASE_LINKS = createWordSet(
   ARTICLES,
   POSSESSIVES,
-  'of in for with at on and most other this these',
+  'of in for with at on and most other this these here',
 );
+const OBJECT_STARTS = createWordSet(ARTICLES, 'most many our your me us them');
+const DEGREE_WORDS = createWordSet('better best well more less faster hard harder too very');
 const NOUN_MODIFIERS = createWordSet(ARTICLES, POSSESSIVES, PREPOSITIONS, 'and');
 const SINGLE_WORD_ADVERBIALS = createWordSet(
   PREVERBAL_ADVERBS,
@@ -40,7 +43,7 @@ const SINGLE_WORD_ADVERBIALS = createWordSet(
   obviously unfortunately luckily suddenly recently typically normally currently however overall`,
 );
 const ADVERBIAL_STARTS = createWordSet(
-  'in on at for during after before over by with from last next every',
+  'in on at for during after before over by with from despite last next every',
 );
 
 export function isAdverb(word: string): boolean {
@@ -80,22 +83,46 @@ function findVerbAfterPronoun(words: Word[], subjectIndex: number): number | nul
   return /^(i|we|they|he|she)$/.test(subject) && isUnlistedVerb ? verbIndex : null;
 }
 
+/** An unlisted -s form between a singular noun and an object: "the rider possesses the will". */
+function isUnlistedThirdPersonVerb(words: Word[], verbIndex: number, noun: string): boolean {
+  const verb = getWord(words, verbIndex);
+  const hasVerbShape = isContentWord(verb) && isPluralNoun(verb) && !isPluralNoun(noun);
+  const precedesObject = OBJECT_STARTS.has(getWord(words, verbIndex + 1));
+  return hasVerbShape && precedesObject && findSubjectAt(words, verbIndex + 1) === null;
+}
+
+/** Many verb forms are also nouns ("meal plans"), so the words around them must confirm a verb. */
+function isVerbAfterNoun(words: Word[], verbIndex: number, noun: string): boolean {
+  const [word, next] = [getWord(words, verbIndex), getWord(words, verbIndex + 1)];
+  if (FINITE_AUXILIARIES.has(word)) return true;
+  const verb = findVerb(word);
+  if (!verb && isUnlistedThirdPersonVerb(words, verbIndex, noun)) return true;
+  if (word === 'like' || !isFiniteVerb(word, !isPluralNoun(noun))) return false;
+  if (FINITE_AUXILIARIES.has(next) || /^(of|by|and)$/.test(next)) return false;
+  const hasComplement =
+    DETERMINERS.has(next) || OBJECT_PRONOUNS.has(next) || isNumber(next) || DEGREE_WORDS.has(next);
+  return (
+    hasComplement || (verb !== null && (verb.form === 'past' || !NOUN_LIKE_VERBS.has(verb.base)))
+  );
+}
+
 function findVerbAfterNounPhrase(words: Word[], subjectIndex: number): number | null {
   const first = getWord(words, subjectIndex);
-  const isVerb = findVerb(first) !== null && findVerb(first)?.form !== 'gerund';
+  const second = getWord(words, subjectIndex + 1);
+  // In "sleep is" and "practice makes", the second word shows that the first is a noun.
+  const isNoun =
+    findVerb(first)?.form === 'gerund' ||
+    /^(is|are|was|can|will|should|makes|takes|helps|matters)$/.test(second);
+  const isVerb = findVerb(first) !== null && !isNoun;
   if (!DETERMINERS.has(first) && (!isContentWord(first) || isVerb || isAdverb(first))) return null;
   for (let index = subjectIndex; index < subjectIndex + MAX_SUBJECT_WORD_COUNT; index++) {
     const word = getWord(words, index);
     if (word === '' || words[index].trailingPunctuation !== '') return null;
     if (index > subjectIndex && !isContentWord(word) && !NOUN_PHRASE_LINKS.has(word)) return null;
-    if (NOUN_MODIFIERS.has(word) || DETERMINERS.has(word) || isNumber(word)) continue;
+    if (NOUN_MODIFIERS.has(word) || DETERMINERS.has(word) || isNumber(word) || isAdverb(word))
+      continue;
     const verbIndex = skipAdverbs(words, index + 1);
-    // In "the test results are", the auxiliary shows that "results" is a noun.
-    const isNounOfCompound = FINITE_AUXILIARIES.has(getWord(words, verbIndex + 1));
-    const verb = getWord(words, verbIndex);
-    if (FINITE_AUXILIARIES.has(verb)) return verbIndex;
-    if (!isNounOfCompound && verb !== 'like' && isFiniteVerb(verb, !isPluralNoun(word)))
-      return verbIndex;
+    if (isVerbAfterNoun(words, verbIndex, word)) return verbIndex;
   }
   return null;
 }
@@ -103,6 +130,8 @@ function findVerbAfterNounPhrase(words: Word[], subjectIndex: number): number | 
 /** Returns the clause head whose subject starts exactly at `subjectIndex`. */
 export function findSubjectAt(words: Word[], subjectIndex: number): ClauseHead | null {
   const subject = getWord(words, subjectIndex);
+  // In "that the plan works", "that" is a conjunction.
+  if (subject === 'that' && DETERMINERS.has(getWord(words, subjectIndex + 1))) return null;
   if (SUBJECT_CONTRACTIONS.has(subject) || subject === "let's") {
     const isQuestion = subject.startsWith('wh');
     return isQuestion ? null : { subjectIndex, verbIndex: subjectIndex, hasPronounSubject: true };

@@ -57,9 +57,16 @@ export const STATIVE_VERBS = createWordSet(
 /** Verbs that can end a clause without an object. */
 export const INTRANSITIVE_VERBS = createWordSet(`
   agree answer arrive begin call care change come cook cry die disagree drink drive eat end fail
-  fall finish fly focus graduate grow happen help improve laugh learn leave listen live matter move
+  fall finish fly focus go graduate grow happen help improve laugh learn leave listen live matter move
   order play practice practise rain read recycle run sing sleep speak start stay stop struggle study
   swim talk travel wait walk win work worry write`);
+
+/** Verbs whose base and -s forms are common nouns too. */
+export const NOUN_LIKE_VERBS = createWordSet(`
+  answer break call care cause change check cost cover cut deal design doubt drink drive drop end
+  face fall figure focus guess hope increase launch measure move need offer order pass plan play
+  practice present promise report return ride run set share ship show start stop struggle study
+  support switch talk test train travel treat turn use visit walk waste watch win wish work`);
 
 function addSuffix(base: string, suffix: 'ed' | 'ing'): string {
   if (DOUBLED_CONSONANT_VERBS.has(base)) return base + base.slice(-1) + suffix;
@@ -100,4 +107,9 @@ export function isPastForm(word: string): boolean {
 
 export function takesClause(word: string): boolean {
   return CLAUSE_TAKING_VERBS.has(findVerb(word)?.base ?? '');
+}
+
+export function isActionVerb(word: string, form: VerbForm): boolean {
+  const verb = findVerb(word);
+  return verb?.form === form && !STATIVE_VERBS.has(verb.base);
 }

@@ -1,27 +1,62 @@
 /** Conditions under which clauses can be moved or separated without a change of meaning. */
-import { createWordSet } from '@/analysis/text/lexicon';
-import { countEmbeddedClauses } from '@/reflection/rewrites/english/clauseValidation';
-import { findClauseHead } from '@/reflection/rewrites/english/subject';
-import { COMPLEMENTIZERS } from '@/reflection/rewrites/hindi/grammar';
+import { parsePredication, type Predication } from '@/reflection/rewrites/english/predicate';
+import { createWordSet, PREPOSITIONS } from '@/analysis/text/lexicon';
+import { ENGLISH_GRAMMAR } from '@/reflection/rewrites/english/grammar';
+import { HINDI_GRAMMAR } from '@/reflection/rewrites/hindi/grammar';
 import { splitOpinion } from '@/reflection/rewrites/padding';
 import type { ClauseLink, Line, Word } from '@/reflection/rewrites/types';
-import { containsNegation, containsWord, getWord } from '@/reflection/rewrites/words';
+import {
+  containsNegation,
+  containsWord,
+  getWord,
+  hasComma,
+  matchesPhrase,
+  renderWords,
+} from '@/reflection/rewrites/words';
 
-const BACK_REFERENCES = createWordSet(`
-  he she it they him her them his its their that those there then otherwise also too one
-  he's she's it's they're that's they've they'll they'd it'll it'd he'd she'd he'll she'll
-  woh wo vo usne use usko uska uski uske unka unki unke unhe usse usme wahan isse isme iska
-  वह वो उसने उसे उसका उसकी उसके उनका उन्हें उससे उसमें वहाँ इससे इसमें इसका`);
+const PRONOUN_REFERENCES = createWordSet(`
+  he she it they him her them his its their
+  woh wo vo usne use usko uska uski uske unka unki unke unhe usse usme isse isme iska
+  वह वो उसने उसे उसका उसकी उसके उनका उन्हें उससे उसमें इससे इसमें इसका`);
+const DISCOURSE_REFERENCES = createWordSet(
+  'that those there then otherwise also too one ones either wahan वहाँ',
+);
 const PURPOSE_MARKERS = createWordSet("can could would won't wouldn't don't doesn't let's");
+const DOUBT_PREFIX = ['i', "don't", 'think'];
+const FOCUS_PARTICLES = createWordSet('only even mostly mainly sirf सिर्फ़ सिर्फ');
+const NEGATED_STATE_PATTERN = /(can't|couldn't|n't (think|like|want|know|have|need))\b/;
 const MIN_CLAUSE_WORD_COUNT = 3;
 
-/** True when `clause` has a pronoun whose referent may lie in `earlierClause`. */
-export function refersBack(clause: Word[], earlierClause: Word[]): boolean {
-  const earlierSubject = getWord(earlierClause, 0).split("'")[0];
-  return clause.some(
-    ({ normalized }) =>
-      BACK_REFERENCES.has(normalized) && normalized.split("'")[0] !== earlierSubject,
-  );
+function getStem({ normalized }: Word): string {
+  return normalized.split("'")[0];
+}
+
+/**
+ * True when `clause` has a word whose referent may lie in `earlierClause`. An English subordinate
+ * clause may precede the referent of its pronouns: "Because it was cheap, I bought the car".
+ */
+export function refersBack(
+  clause: Word[],
+  earlierClause: Word[],
+  allowsPronouns: boolean,
+): boolean {
+  const sharedStems = new Set(earlierClause.map(getStem));
+  return clause.map(getStem).some((stem, index) => {
+    const isConjunction =
+      stem === 'that' &&
+      index > 0 &&
+      index < clause.length - 1 &&
+      !PREPOSITIONS.has(getWord(clause, index - 1));
+    const isIntensifier = stem === 'too' && index < clause.length - 1;
+    if (
+      sharedStems.has(stem) ||
+      isConjunction ||
+      isIntensifier ||
+      (stem === 'there' && index === 0)
+    )
+      return false;
+    return DISCOURSE_REFERENCES.has(stem) || (!allowsPronouns && PRONOUN_REFERENCES.has(stem));
+  });
 }
 
 /** True when the clause may start with a capital that belongs only to the start of a sentence. */
@@ -30,17 +65,24 @@ export function startsWithAmbiguousCapital(clause: Word[]): boolean {
 }
 
 /** True when a following clause could attach to either of two verbs: "she said he left". */
-export function hasEmbeddedClause(line: Line, clause: Word[]): boolean {
-  const words = splitOpinion(clause)?.claim ?? clause;
-  if (line.locale !== 'en') {
-    return words.some(
-      (word, index) =>
-        COMPLEMENTIZERS.has(word.normalized) &&
-        /^(hai|tha|है|था|kaha|laga)$/.test(getWord(words, index - 1)),
-    );
-  }
-  const head = findClauseHead(words);
-  return head === null || countEmbeddedClauses(words, head.verbIndex) !== 0;
+export function hasEmbeddedClause({ locale }: Line, clause: Word[]): boolean {
+  const grammar = locale === 'en' ? ENGLISH_GRAMMAR : HINDI_GRAMMAR;
+  const claim = matchesPhrase(clause, 0, DOUBT_PREFIX)
+    ? clause.slice(DOUBT_PREFIX.length)
+    : (splitOpinion(clause)?.claim ?? clause);
+  return grammar.countEmbeddedClauses(claim) > 0;
+}
+
+/**
+ * True when a word of the main clause may apply to the linked clause: "we only ship when it works",
+ * and "I didn't leave because I was bored", which may deny the reason and not the leaving.
+ */
+export function isInScopeOfMainClause({ locale, mainClause, link }: Line): boolean {
+  if (!link || link.isFronted || !/^(reason|condition|time)$/.test(link.relation)) return false;
+  if (hasComma(mainClause[mainClause.length - 1])) return false;
+  if (containsWord(mainClause, FOCUS_PARTICLES)) return true;
+  if (link.relation !== 'reason' || locale !== 'en' || !containsNegation(mainClause)) return false;
+  return !containsNegation(link.clause) && !NEGATED_STATE_PATTERN.test(renderWords(mainClause));
 }
 
 /** Returns the trailing link of `line` when both clauses can stand as sentences of their own. */
@@ -48,14 +90,30 @@ export function getSeparableLink(line: Line): ClauseLink | null {
   const { link, mainClause } = line;
   if (!link || link.isFronted) return null;
   if (Math.min(mainClause.length, link.clause.length) < MIN_CLAUSE_WORD_COUNT) return null;
-  // "I didn't leave because I was bored" may deny the reason and not the leaving.
-  const isScopeAmbiguous =
-    link.relation === 'reason' && line.locale === 'en' && containsNegation(mainClause);
   // "so we can rest" states a purpose, and Hindi "toh" may state a condition.
   const isNotResult =
     link.relation === 'result' &&
-    (containsWord(link.clause, PURPOSE_MARKERS) || /^(toh|तो)$/.test(link.connector));
+    (containsWord(link.clause, PURPOSE_MARKERS) ||
+      splitOpinion(link.clause) !== null ||
+      /^(toh|तो)$/.test(link.connector));
   const mayAttachInside =
     !/^(contrast|result)$/.test(link.relation) && hasEmbeddedClause(line, mainClause);
-  return isScopeAmbiguous || isNotResult || mayAttachInside ? null : link;
+  return isInScopeOfMainClause(line) || isNotResult || mayAttachInside ? null : link;
+}
+
+/** Returns the parts of an affirmative English main clause that comes first in `line`. */
+export function parseLeadingClause(line: Line): Predication | null {
+  const isSuitable =
+    line.locale === 'en' && !line.link?.isFronted && !containsNegation(line.mainClause);
+  return isSuitable ? parsePredication(line.mainClause) : null;
+}
+
+/** Returns the index in `words` of a phrase of means, such as "by listening", or null. */
+export function findMeansIndex(line: Line, words: Word[]): number | null {
+  const index = words.findIndex(
+    ({ normalized }, wordIndex) =>
+      normalized === 'by' && /^.{2,}[^h]ing$/.test(getWord(words, wordIndex + 1)),
+  );
+  const isCoordinated = words.slice(0, index).some(({ normalized }) => normalized === 'and');
+  return index < 0 || isCoordinated || hasEmbeddedClause(line, line.mainClause) ? null : index;
 }

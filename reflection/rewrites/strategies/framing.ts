@@ -1,7 +1,7 @@
-/** Rewrites that put a short lead-in before the line. */
+/** Rewrites that add a short lead-in or a closing question to the line. */
 import { parsePredication } from '@/reflection/rewrites/english/predicate';
 import { findVerb, STATIVE_VERBS } from '@/reflection/rewrites/english/verbs';
-import { splitOpinion } from '@/reflection/rewrites/padding';
+import { isRecollection, splitOpinion } from '@/reflection/rewrites/padding';
 import { joinSentences, PHRASEBOOKS, renderLine } from '@/reflection/rewrites/phrasebook';
 import type { Line, ScoredVariant } from '@/reflection/rewrites/types';
 import {
@@ -40,39 +40,66 @@ function prependLeadIn(line: Line, leadIn: string): string {
 
 export function ownOpinion(line: Line): ScoredVariant | null {
   const opinion = line.link?.isFronted ? null : splitOpinion(line.mainClause);
-  if (!opinion) return null;
+  if (!opinion || isRecollection(opinion.claim)) return null;
   const leadIn = PHRASEBOOKS[line.locale].opinion;
   return {
     label: 'Take a stand',
     text: prependLeadIn({ ...line, mainClause: opinion.claim }, leadIn),
     why: `Swaps ${quote(renderWords(opinion.prefix))} for ${quote(leadIn)}. It stays your opinion, and sounds like a considered one.`,
-    value: 4,
+    value: 2,
   };
 }
 
-export function addSignpost(line: Line): ScoredVariant | null {
+export function addSignpost(line: Line): ScoredVariant {
   const leadIn = ENGLISH_SIGNPOSTS.get(classifyLine(line));
   const text = leadIn ?? PHRASEBOOKS[line.locale].keyPoint;
   return {
     label: 'Signpost it',
     text: prependLeadIn(line, text),
     why: `Adds ${quote(capitalize(text))} and a pause, so your listener knows to catch what follows.`,
-    value: leadIn ? 3 : 1,
+    value: leadIn ? 3 : 0,
   };
 }
 
 export function addressListener(line: Line): ScoredVariant | null {
-  const isScene = classifyLine(line) === 'scene';
+  const isScene =
+    classifyLine(line) === 'scene' && !/^(that|it|this)$/.test(getWord(line.mainClause, 0));
   // "Think about this: I like tea" invites thought about nothing.
-  const isAboutSpeaker = /^(i|let|main|mai|maine|mujhe|मैं|मैंने|मुझे)('|$)/.test(
+  const isAboutSpeaker = /^(i|my|let|main|mai|maine|mujhe|mera|meri|मैं|मैंने|मुझे|मेरा|मेरी)('|$)/.test(
     getWord(line.mainClause, 0),
   );
   if (isAboutSpeaker && !isScene) return null;
+  const isFact =
+    line.locale === 'en' &&
+    !line.link &&
+    /^(the|our|most|many|there|people) /.test(renderWords(line.mainClause));
+  if (isFact && !isScene) {
+    return {
+      label: 'Bring them in',
+      text: joinSentences(line.locale, `did you know that ${renderLine(line)}?`),
+      why: 'Opens with “Did you know”, which offers the fact to your listener as a discovery.',
+      value: 3,
+    };
+  }
   const leadIn = isScene ? 'picture this' : PHRASEBOOKS[line.locale].invitation;
   return {
     label: 'Bring them in',
     text: prependLeadIn(line, leadIn),
     why: `Opens with ${quote(capitalize(leadIn))}, which speaks straight to your listener.`,
     value: 2,
+  };
+}
+
+export function closeWithQuestion(line: Line): ScoredVariant {
+  const { locale, mainClause } = line;
+  const isOpinion =
+    locale === 'en' &&
+    (splitOpinion(mainClause) !== null || /\bshould\b/.test(renderWords(mainClause)));
+  const question = isOpinion ? 'do you see it the same way?' : PHRASEBOOKS[locale].closingQuestion;
+  return {
+    label: 'Hand it over',
+    text: joinSentences(locale, renderLine(line), question),
+    why: `Ends on ${quote(capitalize(question))}, which turns your statement into a conversation.`,
+    value: isOpinion ? 1 : -2,
   };
 }

@@ -1,0 +1,71 @@
+/** Rewrites that split one sentence into two. */
+import { findVerb } from '@/reflection/rewrites/english/verbs';
+import { joinSentences, PHRASEBOOKS } from '@/reflection/rewrites/phrasebook';
+import {
+  getSeparableLink,
+  hasEmbeddedClause,
+  parseLeadingClause,
+} from '@/reflection/rewrites/strategies/clauseChecks';
+import type { Line, Relation, ScoredVariant } from '@/reflection/rewrites/types';
+import { getWord, hasComma, quote, renderWords } from '@/reflection/rewrites/words';
+
+/** Returns the words that keep `relation` explicit at the start of a new sentence. */
+function getSentenceOpener({ locale }: Line, relation: Relation): string | null {
+  switch (relation) {
+    case 'addition':
+      return '';
+    case 'contrast':
+      return `${PHRASEBOOKS[locale].but} `;
+    case 'result':
+      return `${PHRASEBOOKS[locale].therefore} `;
+    case 'reason':
+      return `${PHRASEBOOKS[locale].reasonOpener} `;
+    default:
+      return null;
+  }
+}
+
+export function splitSentence(line: Line): ScoredVariant | null {
+  const link = getSeparableLink(line);
+  const opener = link && getSentenceOpener(line, link.relation);
+  if (!link || opener === null) return null;
+  return {
+    label: 'Room to breathe',
+    text: joinSentences(
+      line.locale,
+      renderWords(line.mainClause),
+      opener + renderWords(link.clause),
+    ),
+    why: `Splits the line at ${quote(link.connector)}. The pause lets the first idea land before the next one starts.`,
+    // A split at "because" is close to asking "Why?".
+    value: link.relation === 'reason' ? 0 : 6,
+  };
+}
+
+/** "I went home and made dinner" becomes "I went home. I made dinner." */
+export function repeatSubject(line: Line): ScoredVariant | null {
+  const predication = line.link ? null : parseLeadingClause(line);
+  if (predication?.auxiliary !== 'did' || !/^(I|we|he|she|they)$/.test(predication.subject))
+    return null;
+  const { subject, complement } = predication;
+  const andIndex = complement.findIndex(({ normalized }) => normalized === 'and');
+  const secondAction = complement.slice(andIndex + 1);
+  if (
+    andIndex < 1 ||
+    secondAction.length < 2 ||
+    findVerb(getWord(secondAction, 0))?.form !== 'past'
+  )
+    return null;
+  const firstClause = line.mainClause.slice(0, -secondAction.length - 1);
+  if (hasEmbeddedClause(line, firstClause) || firstClause.slice(0, -1).some(hasComma)) return null;
+  return {
+    label: 'Room to breathe',
+    text: joinSentences(
+      line.locale,
+      renderWords(firstClause),
+      `${subject} ${renderWords(secondAction)}`,
+    ),
+    why: `Swaps “and” for a pause and repeats ${quote(subject)}, which gives the two actions a rhythm.`,
+    value: 6,
+  };
+}
