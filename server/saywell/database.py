@@ -1,7 +1,7 @@
 """The declarative base, the session and callbacks that wait for its commit."""
 
 import enum
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from datetime import UTC, datetime
 from typing import Any, ClassVar
 
@@ -45,6 +45,18 @@ def get_utc_now() -> datetime:
 def parse_database_url(database_url: str) -> sa.URL:
     """Select the psycopg 3 driver for a plain `postgresql://` address."""
     return sa.make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def fetch_rows(query: sa.Select[Any], **parameters: object) -> Sequence[sa.Row[Any]]:
+    """Run a frequent read of columns, inside the current transaction only if there is one.
+
+    Autocommit saves the round trips of BEGIN and ROLLBACK. It also lets PostgreSQL reuse the
+    plan, because psycopg discards its prepared statements at every ROLLBACK.
+    """
+    if db.session().in_transaction():
+        return db.session.execute(query, parameters).all()
+    with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        return connection.execute(query, parameters).all()
 
 
 def run_after_commit(callback: Callable[[], None]) -> None:

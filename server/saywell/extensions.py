@@ -51,8 +51,10 @@ def init_extensions(app: Flask, settings: Settings) -> None:
         },
         RATELIMIT_ENABLED=settings.rate_limit_enabled,
         RATELIMIT_STORAGE_URI=settings.redis_url,
-        RATELIMIT_STORAGE_OPTIONS=REDIS_TIMEOUTS,
-        RATELIMIT_KEY_PREFIX=settings.redis_key_prefix,
+        RATELIMIT_STORAGE_OPTIONS={
+            **REDIS_TIMEOUTS,
+            "key_prefix": f"{settings.redis_key_prefix}limits",
+        },
         RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
         MAIL_SERVER=settings.mail_server,
         MAIL_PORT=settings.mail_port,

@@ -4,7 +4,7 @@ from saywell.accounts import deletion, service
 from saywell.accounts.models import Language, ReflectionMode, User
 from saywell.accounts.schemas import IdempotencyHeaderSchema, ProfileSchema, ProfileUpdateSchema
 from saywell.api import AuthenticatedBlueprint
-from saywell.auth.session import get_current_user, get_current_user_id
+from saywell.auth.session import get_current_user, get_current_user_id, skip_user_lookup
 from saywell.database import db
 from saywell.extensions import limiter
 
@@ -13,6 +13,7 @@ blueprint = AuthenticatedBlueprint("accounts", __name__)
 
 @blueprint.route("/me")
 @blueprint.response(200, ProfileSchema)
+@skip_user_lookup
 def get_profile() -> User:
     """Read the signed-in user's profile."""
     return get_current_user()

@@ -10,20 +10,28 @@ from flask import Flask, Response, current_app, g, request
 from flask_jwt_extended import JWTManager, create_access_token, get_jwt, verify_jwt_in_request
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
+from sqlalchemy import bindparam, select
 
 from saywell.accounts.models import User
-from saywell.database import db
+from saywell.database import db, fetch_rows
 from saywell.errors import InvalidSessionError
 
 SESSION_LIFETIME = timedelta(days=60)
 SESSION_RENEWAL_AGE = timedelta(days=1)
 RENEWAL_HEADER = "X-Session-Token"
+USER_QUERY = select(User.id).where(User.id == bindparam("user_id"))
 
 View = TypeVar("View", bound=Callable[..., Any])
 
 
 def init_sessions(app: Flask) -> None:
-    app.config.update(JWT_ACCESS_TOKEN_EXPIRES=SESSION_LIFETIME, JWT_DECODE_LEEWAY=5)
+    app.config.update(
+        JWT_ACCESS_TOKEN_EXPIRES=SESSION_LIFETIME,
+        JWT_DECODE_LEEWAY=5,
+        # Two claims that a bearer token does not need. Each request parses the token four times.
+        JWT_COOKIE_CSRF_PROTECT=False,
+        JWT_ENCODE_NBF=False,
+    )
     JWTManager(app)
     app.after_request(renew_session)
 
@@ -40,8 +48,9 @@ def authenticate_request() -> None:
     except (JWTExtendedException, PyJWTError) as error:
         raise InvalidSessionError from error
     g.user_id = uuid.UUID(get_jwt()["sub"])
-    if not hasattr(current_app.view_functions[str(request.endpoint)], "skips_user_lookup"):
-        get_current_user()
+    view = current_app.view_functions[str(request.endpoint)]
+    if not hasattr(view, "skips_user_lookup") and not fetch_rows(USER_QUERY, user_id=g.user_id):
+        raise InvalidSessionError
 
 
 def skip_user_lookup(view: View) -> View:
@@ -55,12 +64,10 @@ def get_current_user_id() -> uuid.UUID:
 
 
 def get_current_user() -> User:
-    """Load the signed-in user, once per request. A deleted account's session is invalid."""
-    if "user" not in g:
-        g.user = db.session.get(User, get_current_user_id())
-    if g.user is None:
+    user = db.session.get(User, get_current_user_id())
+    if user is None:
         raise InvalidSessionError
-    return cast(User, g.user)
+    return user
 
 
 def renew_session(response: Response) -> Response:

@@ -9,7 +9,7 @@ from sqlalchemy import DateTime, Integer, Text, Uuid, bindparam, exists, select,
 
 from saywell.community.cursor import FeedPosition, decode_cursor, encode_cursor
 from saywell.community.models import IS_IN_FEED, Block, PublicTake, Report
-from saywell.database import db
+from saywell.database import db, fetch_rows
 from saywell.takes.models import Take
 
 FIRST_POSITION = FeedPosition(datetime.max.replace(tzinfo=UTC), uuid.UUID(int=0))
@@ -63,7 +63,7 @@ def read_feed_page(
         "row_count": limit + 1,
         **position._asdict(),
     }
-    rows = list(db.session.connection().execute(FEED_PAGE_QUERY, parameters).mappings())
+    rows = [row._asdict() for row in fetch_rows(FEED_PAGE_QUERY, **parameters)]
     if len(rows) <= limit:
         return FeedPage(rows, None)
     last_row = rows[limit - 1]

@@ -7,10 +7,10 @@ write leave the commit to their caller, and the change is published after that c
 import uuid
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from saywell.accounts.models import ReflectionMode, Tier, User, lock_user
-from saywell.database import db, get_utc_now
+from saywell.database import db, fetch_rows, get_utc_now
 from saywell.errors import ApiError, InvalidSessionError, PaidTierRequiredError
 from saywell.wallet.events import publish_after_commit
 from saywell.wallet.models import Charge, LedgerReason, TokenLedger, Wallet
@@ -24,6 +24,12 @@ DEBIT_REASONS = {
     Item.CLOUD_REFLECTION: LedgerReason.CLOUD_REFLECTION,
     Item.REWRITE: LedgerReason.REWRITE,
 }
+
+WALLET_QUERY = (
+    select(*Wallet.__table__.columns, User.tier)
+    .join_from(Wallet, User)
+    .where(Wallet.user_id == bindparam("user_id"))
+)
 
 
 class ChargeFinalError(ApiError):
@@ -47,21 +53,15 @@ def create_wallet(user: User) -> Wallet:
 
 def read_wallet(user_id: uuid.UUID) -> WalletSnapshot:
     """Return the wallet. When the monthly grant is due, apply it and commit first."""
-    row = db.session.execute(
-        select(Wallet, User.tier)
-        .join(User)
-        .where(Wallet.user_id == user_id)
-        .execution_options(populate_existing=True)
-    ).one_or_none()
-    if row is None:
+    rows = fetch_rows(WALLET_QUERY, user_id=user_id)
+    if not rows:
         raise InvalidSessionError
-    wallet, tier = row
-    if wallet.last_grant_month < _get_current_month():
-        wallet = _lock_wallet(user_id)
-        _apply_monthly_grant(wallet)
-        db.session.commit()
-        tier = wallet.user.tier
-    return build_snapshot(wallet, tier)
+    if rows[0].last_grant_month >= _get_current_month():
+        return build_snapshot(rows[0], rows[0].tier)
+    wallet = _lock_wallet(user_id)
+    _apply_monthly_grant(wallet)
+    db.session.commit()
+    return build_snapshot(wallet, wallet.user.tier)
 
 
 def list_ledger_entries(

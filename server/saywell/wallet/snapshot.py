@@ -2,6 +2,9 @@
 
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
+from typing import Any
+
+from sqlalchemy import Row
 
 from saywell.accounts.models import Tier
 from saywell.wallet.models import Wallet
@@ -20,7 +23,7 @@ class WalletSnapshot:
     next_grant_amount: int
 
 
-def build_snapshot(wallet: Wallet, tier: Tier) -> WalletSnapshot:
+def build_snapshot(wallet: Wallet | Row[Any], tier: Tier) -> WalletSnapshot:
     grant_month_start = date.fromisoformat(f"{wallet.last_grant_month}-01")
     return WalletSnapshot(
         balance=wallet.balance,
