@@ -155,6 +155,16 @@ def test_surprise_is_a_fact_about_the_content(name, expected):
     assert expected in write_reflection(name).surprise
 
 
+def test_word_from_the_prompt_is_not_called_the_speakers_own():
+    transcript = ANSWERS["lesson_without_steps"]["transcript"].replace("money", "coach")
+
+    reflection = write_reflection(
+        "lesson_without_steps", transcript=transcript, prompt_text="Coach a student on budgets."
+    )
+
+    assert "coach" not in reflection.surprise
+
+
 def test_phrase_at_both_ends_is_a_callback():
     transcript = extend_answer("argument_without_reason", "Blue marble.", "Blue marble.")
 

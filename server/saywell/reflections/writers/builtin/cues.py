@@ -277,8 +277,8 @@ SPEECH_CUES = compile_cues(
 )
 NUMBER_CUES = compile_cues(NUMBER, r"one|half|double|twice|dozen|million|lakh|crore")
 FIGURE_CUES = compile_cues(
-    rf"(?:{NUMBER} )+(?:percent|rupees|dollars|pounds|lakh|crore|million|minutes|hours|seconds"
-    r"|kilos|kilometres|kilometers|miles|ghante|rupaye)",
+    rf"(?:{NUMBER} ){{1,3}}(?:percent|rupees|dollars|pounds|lakh|crore|million|minutes|hours"
+    r"|seconds|kilos|kilometres|kilometers|miles|ghante|rupaye)",
     r"\d\S*%|[$₹£€]\d\S*",
 )
 CONTRAST_CUES = compile_cues(

@@ -100,7 +100,7 @@ def _find_missing_move(outline: Outline, wording: Wording) -> Gap | None:
     copy = COPY_BY_MOVE[move]
     fact = wording.choose(
         f"I didn't hear {copy.absence}.",
-        f"What I didn't catch was {copy.absence}.",
+        f"One thing I didn't catch: {copy.absence}.",
         f"I kept listening for {copy.absence}.",
     )
     return _build_move_gap(outline, wording, move, fact)

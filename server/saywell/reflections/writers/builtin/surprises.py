@@ -4,6 +4,7 @@ from collections import defaultdict
 from collections.abc import Iterator
 
 from saywell.prompts.pool import PromptKind
+from saywell.reflections.words import split_words
 from saywell.reflections.writers.builtin import vocabulary
 from saywell.reflections.writers.builtin.cues import (
     CONTRAST_CUES,
@@ -186,10 +187,11 @@ def _find_figures(outline: Outline, wording: Wording) -> Iterator[Finding]:
 
 def _find_themes(outline: Outline, wording: Wording) -> Iterator[Finding]:
     transcript = outline.transcript
+    prompt_stems = set(map(get_stem, split_words(outline.prompt_text)))
     for spans in outline.list_recurring_words(MIN_THEME_COUNT):
         word = transcript.get_words(spans[0])
         count = sum(transcript.get_words(span) == word for span in spans)
-        if count >= MIN_THEME_COUNT and get_stem(word[0]) not in outline.prompt_stems:
+        if count >= MIN_THEME_COUNT and get_stem(word[0]) not in prompt_stems:
             quotation = transcript.quote(spans[0])
             yield Finding(
                 wording.choose(

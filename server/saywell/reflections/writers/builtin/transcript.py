@@ -41,6 +41,7 @@ class Transcript:
         self.is_hindi = any(word.text in vocabulary.HINDI_FINAL_VERBS for word in self.words)
         starts = find_clause_starts(self.words, self.is_punctuated)
         self.clauses = [Span(start, end) for start, end in pairwise([*starts, len(self.words)])]
+        self._clause_ends = {clause.end for clause in self.clauses}
         self._cue_text, self._cue_offsets = self._build_cue_text(set(starts))
 
     def find_cues(self, pattern: re.Pattern[str]) -> list[Span]:
@@ -67,7 +68,8 @@ class Transcript:
 
     def find_line(self, cue: Span) -> Span | None:
         """Return a quotable line around `cue`, or None when the speech there is too broken."""
-        start = next(clause.start for clause in reversed(self.clauses) if clause.start <= cue.start)
+        clause_index = bisect_right(self.clauses, cue.start, key=lambda clause: clause.start) - 1
+        start = self.clauses[clause_index].start
         while start < cue.start and self.words[start].text in vocabulary.LEAD_INS:
             start += 1
         for line_start in (start, cue.start):
@@ -98,7 +100,6 @@ class Transcript:
             MAX_QUOTE_WORD_COUNT if self.is_punctuated else MAX_UNPUNCTUATED_QUOTE_WORD_COUNT
         )
         limit = min(start + max_length, len(self.words))
-        clause_ends = {clause.end for clause in self.clauses}
         phrase_end = None
         for end in range(start + 1, limit + 1):
             last_word = self.words[end - 1]
@@ -109,7 +110,7 @@ class Transcript:
             )
             if last_word.ends_sentence or end == len(self.words):
                 return Span(start, end) if is_complete else None
-            if is_complete and end in clause_ends:
+            if is_complete and end in self._clause_ends:
                 return Span(start, end)
             if is_complete and end >= cue.end + 3 and self._starts_phrase(end):
                 phrase_end = end
