@@ -1,5 +1,5 @@
 import { alignTranscript } from '@/analysis/alignment/alignTranscript';
-import { extractFeatures } from '@/analysis/audio/features';
+import { extractFeatures, type AudioFeatures } from '@/analysis/audio/features';
 import { ANALYSIS_SAMPLE_RATE, FRAMES_PER_SEC, MIN_PAUSE_DURATION_SEC } from '@/analysis/constants';
 import { countFillers } from '@/analysis/fillerCounts';
 import { computePaceSeries } from '@/analysis/pace';
@@ -19,6 +19,14 @@ import type { Analysis, AnalysisInput } from '@/analysis/types';
 import { computeWaveformPeaks } from '@/analysis/waveform';
 
 const MIN_SPEECH_SEC = 5;
+const MIN_VOICED_SEC = 2;
+const MIN_WHISPERED_WORD_COUNT = 10;
+
+/** Clatter is as loud as speech, but it has no pitch and the recogniser finds no words in it. */
+function isSpeechLike({ pitchesHz }: AudioFeatures, wordCount: number): boolean {
+  if (wordCount >= MIN_WHISPERED_WORD_COUNT) return true;
+  return pitchesHz.filter((pitchHz) => pitchHz > 0).length >= convertToFrames(MIN_VOICED_SEC);
+}
 
 /** Measures one take, yielding to the event loop as it works. */
 export async function analyzeTake(input: AnalysisInput): Promise<Analysis> {
@@ -57,7 +65,7 @@ export async function analyzeTake(input: AnalysisInput): Promise<Analysis> {
     language,
     durationSec,
     speechSec,
-    hasEnoughSpeech: speechSec >= MIN_SPEECH_SEC,
+    hasEnoughSpeech: speechSec >= MIN_SPEECH_SEC && isSpeechLike(features, tokens.length),
     metrics: {
       wpm:
         hasWords && features.frameCount > 0 ? roundTo((tokens.length * 60) / durationSec, 1) : null,

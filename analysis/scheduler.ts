@@ -1,4 +1,4 @@
-const TIME_SLICE_MS = 12;
+const TIME_SLICE_MS = 20;
 
 /** Splits long work into time slices, so that rendering and touch handling run between them. */
 export class Scheduler {

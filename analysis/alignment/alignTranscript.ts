@@ -1,5 +1,6 @@
 import { estimateWordSpans } from '@/analysis/alignment/estimatedWords';
 import { matchTimedWords, trimToSounds } from '@/analysis/alignment/timedWords';
+import { createTimingScorer } from '@/analysis/alignment/timingEvidence';
 import type { AudioFeatures } from '@/analysis/audio/features';
 import { selectFilledPauses } from '@/analysis/audio/filledPauses';
 import { countUntranscribedUms, findHesitationIndices } from '@/analysis/fillerCounts';
@@ -35,9 +36,10 @@ export async function alignTranscript(
     (await scheduler.map(reportedSpans, (span) => trimToSounds(span, features.soundMask)));
 
   const hesitationIndices = findHesitationIndices(fillerMatches);
-  const lexicalSpans =
-    timedSpans && timedSpans.filter((_, index) => !hesitationIndices.includes(index));
-  const filledPauses = selectFilledPauses(features.hesitationCandidates, lexicalSpans);
+  const getTimingScore = timedSpans
+    ? await createTimingScorer(tokens, timedSpans, hesitationIndices, scheduler)
+    : () => 0;
+  const filledPauses = selectFilledPauses(features.hesitationCandidates, getTimingScore);
 
   const wordlessSpans = hesitationIndices.length === 0 ? filledPauses : [];
   return {

@@ -1,3 +1,4 @@
+import { estimateWordWeight } from '@/analysis/alignment/wordWeight';
 import type { AudioFeatures } from '@/analysis/audio/features';
 import type { Scheduler } from '@/analysis/scheduler';
 import {
@@ -17,12 +18,11 @@ const CERTAIN_BREAK_GAP_FRAMES = convertToFrames(0.7);
 const MIN_PHRASE_FRAMES = convertToFrames(0.15);
 /** Longer phrases are split, so that the pace inside them follows the audio too. */
 const MAX_PHRASE_FRAMES = convertToFrames(6);
-const TYPICAL_SYLLABLE_FRAMES = convertToFrames(0.2);
-/** A word's weight on top of its syllables: short words take longer than their syllables suggest. */
-const WORD_WEIGHT = 0.25;
+/** Fast speech merges nuclei, so each half second of a phrase counts as one more. */
+const FRAMES_PER_MISSED_NUCLEUS = convertToFrames(0.5);
 /** How many words a phrase boundary may move from its proportional position. */
 const MAX_SHIFT_WORDS = 10;
-const UNPUNCTUATED_BREAK_COST = 3;
+const UNPUNCTUATED_BREAK_COST = 6;
 const CLAUSE_OPENERS = new Set(['and', 'but', 'so', 'because', 'aur', 'lekin', 'toh', 'kyunki']);
 
 interface Phrase extends FrameSpan {
@@ -37,15 +37,6 @@ interface Path {
   tokenCount: number;
   cost: number;
   previous: Path | null;
-}
-
-/** A rough count from the spelling: vowel groups and digits, or the length in other scripts. */
-function countSyllables(word: string): number {
-  const withoutSilentEnding = word.replace(
-    /([aeiouy][^aeiouy]*[^aeiouylcgstd])e[sd]?$|([aeiouy][lcgstd])e$/,
-    '$1$2',
-  );
-  return withoutSilentEnding.match(/[aeiouy]+|\d/g)?.length ?? Math.ceil(word.length / 3);
 }
 
 /** The stretches of speech that hold the transcript's words; the whole take when there are none. */
@@ -66,7 +57,7 @@ function findPhrases(features: AudioFeatures, excludedSpans: FrameSpan[]): Phras
     const nucleusCount = computeSum(syllableMask, span.start, span.end);
     return {
       ...span,
-      weight: nucleusCount + Math.max(1, countFrames(span)) / TYPICAL_SYLLABLE_FRAMES,
+      weight: nucleusCount + Math.max(1, countFrames(span)) / FRAMES_PER_MISSED_NUCLEUS,
       breakStrength: Math.min(1, gapFrames / CERTAIN_BREAK_GAP_FRAMES),
     };
   });
@@ -140,7 +131,7 @@ export async function estimateWordSpans(
 ): Promise<FrameSpan[]> {
   const weightOffsets = [0];
   tokens.forEach((token, index) => {
-    weightOffsets.push(weightOffsets[index] + WORD_WEIGHT + countSyllables(token.normalized));
+    weightOffsets.push(weightOffsets[index] + estimateWordWeight(token.normalized));
   });
   await scheduler.yieldIfDue();
   const phrases = findPhrases(features, excludedSpans);

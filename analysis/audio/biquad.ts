@@ -23,7 +23,7 @@ export class Biquad {
     const { length } = block;
     let { state1, state2 } = this;
     for (let index = 0; index < length; index++) {
-      const state = block[index] - feedback1 * state1 - feedback2 * state2;
+      const state = block[index] - feedback2 * state2 - feedback1 * state1;
       block[index] = gain * (state + middleTap * state1 + state2);
       state2 = state1;
       state1 = state;

@@ -1,6 +1,7 @@
 import { findHeldVowels } from '@/analysis/audio/heldVowels';
 import {
   addResemblanceScores,
+  measureMovementDb,
   scoreHeldVowel,
   type HesitationCandidate,
 } from '@/analysis/audio/hesitationCues';
@@ -11,13 +12,12 @@ import {
   type VowelFrame,
 } from '@/analysis/audio/vowelFrames';
 import type { Scheduler } from '@/analysis/scheduler';
-import { convertToFrames, createFrameMask, mergeSpans, type FrameSpan } from '@/analysis/spans';
-import { computeMean } from '@/analysis/statistics';
+import { convertToFrames, mergeSpans, type FrameSpan } from '@/analysis/spans';
+import { computeMedian } from '@/analysis/statistics';
 
 const MIN_SCORE = 4.5;
-/** Added when the recogniser timed every word and none of them lies on the vowel. */
-const UNCOVERED_BONUS = 1;
-const MAX_COVERED_FRACTION = 0.2;
+/** For a speaker who draws out most vowels, an um must still stand this far above the median. */
+const MIN_SCORE_ABOVE_MEDIAN = 2;
 /** Closer detections are parts of one hesitation. */
 const MIN_SEPARATION_SEC = 0.15;
 /** A steady tone or hum has no variety of vowels to compare a held one against. */
@@ -38,29 +38,24 @@ export async function findHesitationCandidates(
   const profile = measureVoiceProfile(frames);
   if (!profile || profile.envelopeSpreadDb < MIN_ENVELOPE_SPREAD_DB) return [];
   await scheduler.yieldIfDue();
-  const heldVowels = await findHeldVowels(frames, profile, scheduler);
-  const context = { ...tracks, profile };
-  const scoredVowels = await scheduler.map(
-    heldVowels.filter((vowel) => !isBreath(vowel, tracks.levelRange.peakDb)),
-    (vowel) => scoreHeldVowel(vowel, context),
+  const heldVowels = (await findHeldVowels(frames, profile, scheduler)).filter(
+    (vowel) => !isBreath(vowel, tracks.levelRange.peakDb),
   );
+  const typicalMovementDb = computeMedian(await scheduler.map(heldVowels, measureMovementDb));
+  const context = { ...tracks, profile, typicalMovementDb };
+  const scoredVowels = await scheduler.map(heldVowels, (vowel) => scoreHeldVowel(vowel, context));
   return addResemblanceScores(scoredVowels, profile, scheduler);
 }
 
-/**
- * The ums and uhs among `candidates`. `timedWordSpans` are the recogniser's words other than um
- * and uh, or null when it gave no timings.
- */
+/** The ums and uhs among `candidates`, after `getExtraScore` has added the transcript's evidence. */
 export function selectFilledPauses(
   candidates: HesitationCandidate[],
-  timedWordSpans: FrameSpan[] | null,
+  getExtraScore: (span: FrameSpan) => number,
 ): FrameSpan[] {
-  const frameCount = candidates[candidates.length - 1]?.end ?? 0;
-  const wordMask = timedWordSpans && createFrameMask(timedWordSpans, frameCount);
-  const accepted = candidates.filter(({ start, end, score }) => {
-    const isUncovered =
-      wordMask !== null && computeMean(wordMask, start, end) <= MAX_COVERED_FRACTION;
-    return score + (isUncovered ? UNCOVERED_BONUS : 0) >= MIN_SCORE;
-  });
+  const medianScore = computeMedian(candidates.map(({ score }) => score));
+  const minScore = Math.max(MIN_SCORE, medianScore + MIN_SCORE_ABOVE_MEDIAN);
+  const accepted = candidates.filter(
+    (candidate) => candidate.score + getExtraScore(candidate) >= minScore,
+  );
   return mergeSpans(accepted, convertToFrames(MIN_SEPARATION_SEC));
 }

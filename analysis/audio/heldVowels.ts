@@ -1,4 +1,3 @@
-import { BAND_COUNT } from '@/analysis/audio/linearPrediction';
 import {
   computeEnvelopeDistanceDb,
   VOWEL_FRAME_STEP,
@@ -33,7 +32,7 @@ function measureHeldLength(
     if (computeEnvelopeDistanceDb(envelope, meanEnvelope) >= maxDistanceDb) break;
     length++;
     peakLevelDb = Math.max(peakLevelDb, levelDb);
-    for (let band = 0; band < BAND_COUNT; band++) {
+    for (let band = 0; band < envelope.length; band++) {
       meanEnvelope[band] += (envelope[band] - meanEnvelope[band]) / length;
     }
   }

@@ -17,9 +17,11 @@ const SILENCE_DEPTH_DB = 15;
 const NOISE_MARGIN_DB = 4;
 /** The vowel of "uh" has its second formant a little below the speaker's median. */
 const NEUTRAL_FORMANT_RATIO = 0.9;
+/** For a vowel that is neither open nor neutral, such as a drawn-out "the" or "we". */
+const OTHER_VOWEL_SCORE = -1;
 const TEMPLATE_VOWEL_COUNT = 3;
 
-/** A held vowel and how much it sounds like an um or uh, from 0 to 7.5. */
+/** A held vowel and how much it sounds like an um or uh, up to 7.5. */
 export interface HesitationCandidate extends FrameSpan {
   score: number;
 }
@@ -32,6 +34,8 @@ interface CueContext {
   levelsDb: Float32Array;
   levelRange: LevelRange;
   profile: VoiceProfile;
+  /** The median of `measureMovementDb` over the take's held vowels. */
+  typicalMovementDb: number;
 }
 
 /** 0 at `absentAt`, rising linearly to 1 at `fullAt`. */
@@ -52,12 +56,13 @@ function measureSilence(levelsDb: Float32Array, start: number, thresholdDb: numb
   return 1 - soundCount / CONTEXT_FRAMES;
 }
 
-/** The mean change of the envelope over 40 ms, as a fraction of the speaker's spread. */
-function measureMovement(vowel: VowelFrame[], profile: VoiceProfile): number {
-  const changesDb = vowel
-    .slice(2)
-    .map(({ envelope }, index) => computeEnvelopeDistanceDb(envelope, vowel[index].envelope));
-  return computeMean(changesDb) / profile.envelopeSpreadDb;
+/** The mean change of the envelope over 40 ms. */
+export function measureMovementDb(vowel: VowelFrame[]): number {
+  return computeMean(
+    vowel
+      .slice(2)
+      .map(({ envelope }, index) => computeEnvelopeDistanceDb(envelope, vowel[index].envelope)),
+  );
 }
 
 /**
@@ -89,7 +94,7 @@ function measurePitchOffset(vowel: VowelFrame[], profile: VoiceProfile): number 
 
 /** Five main cues give up to one point each, and three supporting cues up to half a point. */
 export function scoreHeldVowel(vowel: VowelFrame[], context: CueContext): ScoredVowel {
-  const { levelsDb, levelRange, profile } = context;
+  const { levelsDb, levelRange, profile, typicalMovementDb } = context;
   const start = vowel[0].frame - 1;
   const span = { start, end: start + vowel.length * VOWEL_FRAME_STEP };
   const envelope = computeMeanEnvelope(vowel);
@@ -97,7 +102,7 @@ export function scoreHeldVowel(vowel: VowelFrame[], context: CueContext): Scored
   const silenceDb = Math.max(levelDb - SILENCE_DEPTH_DB, levelRange.floorDb + NOISE_MARGIN_DB);
 
   const long = rateCue(countFrames(span), convertToFrames(0.12), convertToFrames(0.35));
-  const still = rateCue(measureMovement(vowel, profile), 0.6, 0.3);
+  const still = rateCue(measureMovementDb(vowel) / (typicalMovementDb + Number.EPSILON), 1.1, 0.6);
   const open = rateCue(measureOpenness(envelope, profile), -0.5, 1.5);
   const neutral = rateCue(measureFormantOffset(vowel, profile), 0.3, 0.05);
   const afterSilence = measureSilence(levelsDb, span.start - CONTEXT_FRAMES, silenceDb);
@@ -106,7 +111,8 @@ export function scoreHeldVowel(vowel: VowelFrame[], context: CueContext): Scored
   const unstressed = rateCue(levelDb - levelRange.peakDb, 0, -8);
   const lowPitched = rateCue(measurePitchOffset(vowel, profile), 2, -2);
 
-  const mainScore = long + still + open + neutral + afterSilence;
+  const vowelQuality = open + neutral > 0 ? open + neutral : OTHER_VOWEL_SCORE;
+  const mainScore = long + still + vowelQuality + afterSilence;
   return { ...span, envelope, score: mainScore + (beforeSilence + unstressed + lowPitched) / 2 };
 }
 

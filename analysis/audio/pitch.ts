@@ -19,6 +19,11 @@ const JUMP_COST = 0.15;
 /** A peak further than this from the speaker's median is a formant or creak, not a pitch. */
 const MAX_OCTAVES_FROM_MEDIAN = 1.1;
 
+interface ExpectedPitch {
+  medianOctave: number;
+  previousOctave: number;
+}
+
 interface PitchCandidate {
   /** log2 of the frequency in Hz. */
   octave: number;
@@ -85,15 +90,23 @@ function findCandidates(correlations: Float32Array): PitchCandidate[] {
   return candidates;
 }
 
-function selectCandidate(
-  candidates: PitchCandidate[],
-  getCost: (octave: number) => number,
-): PitchCandidate {
-  const getScore = ({ periodicity, octave }: PitchCandidate): number =>
-    periodicity - getCost(octave);
-  return candidates.reduce((best, candidate) =>
-    getScore(candidate) > getScore(best) ? candidate : best,
-  );
+/** The pitch of the best candidate as log2 Hz. Without `expected`, only periodicity counts. */
+function selectOctave(candidates: PitchCandidate[], expected?: ExpectedPitch): number {
+  let bestScore = -Infinity;
+  let bestOctave = 0;
+  for (let index = 0; index < candidates.length; index++) {
+    const { octave, periodicity } = candidates[index];
+    let score = periodicity + OCTAVE_COST * octave;
+    if (expected) {
+      score -= MEDIAN_DISTANCE_COST * Math.abs(octave - expected.medianOctave);
+      score -= JUMP_COST * Math.abs(octave - expected.previousOctave);
+    }
+    if (score > bestScore) {
+      bestScore = score;
+      bestOctave = octave;
+    }
+  }
+  return bestOctave;
 }
 
 /**
@@ -117,7 +130,7 @@ export async function trackPitch(
       const candidates = findCandidates(correlations);
       if (candidates.length === 0) continue;
       voicedFrames.push({ frame, candidates });
-      roughOctaves.push(selectCandidate(candidates, (octave) => -OCTAVE_COST * octave).octave);
+      roughOctaves.push(selectOctave(candidates));
     }
   });
 
@@ -127,13 +140,7 @@ export async function trackPitch(
     for (const { frame, candidates } of voicedFrames.slice(start, end)) {
       const previousOctave =
         pitchesHz[frame - 1] > 0 ? Math.log2(pitchesHz[frame - 1]) : medianOctave;
-      const { octave } = selectCandidate(
-        candidates,
-        (candidateOctave) =>
-          MEDIAN_DISTANCE_COST * Math.abs(candidateOctave - medianOctave) +
-          JUMP_COST * Math.abs(candidateOctave - previousOctave) -
-          OCTAVE_COST * candidateOctave,
-      );
+      const octave = selectOctave(candidates, { medianOctave, previousOctave });
       if (Math.abs(octave - medianOctave) > MAX_OCTAVES_FROM_MEDIAN) continue;
       pitchesHz.fill(2 ** octave, frame, frame + FRAME_STEP);
     }

@@ -1,10 +1,18 @@
 import type { Scheduler } from '@/analysis/scheduler';
-import { countFrames, findRuns, mergeSpans, type FrameSpan } from '@/analysis/spans';
+import {
+  convertToFrames,
+  countFrames,
+  createFrameMask,
+  findRuns,
+  mergeSpans,
+  type FrameSpan,
+} from '@/analysis/spans';
 import { computeMean, computeQuantiles, convertPowerToDb } from '@/analysis/statistics';
 
 const CHUNK_FRAME_COUNT = 2000;
-/** Below this a frame is digital silence, which says nothing about the room's noise. */
 const DIGITAL_SILENCE_DB = -99;
+/** Digital silence this long is a muted microphone, as Android records after a call. */
+const MIN_DROPOUT_FRAMES = convertToFrames(3);
 /** A take whose loud and quiet frames differ by less than this holds only steady noise. */
 const MIN_DYNAMIC_RANGE_DB = 5;
 const MIN_NOISE_MARGIN_DB = 2.5;
@@ -41,15 +49,32 @@ export async function computeLevelsDb(
   return levelsDb;
 }
 
-export function measureLevelRange(levelsDb: Float32Array): LevelRange {
-  const audibleLevelsDb = levelsDb.filter((levelDb) => levelDb > DIGITAL_SILENCE_DB);
-  const [floorDb, peakDb] = computeQuantiles(audibleLevelsDb, [0.05, 0.95]);
+function computeLevelRange(levelsDb: Float32Array): LevelRange {
+  const [floorDb, peakDb] = computeQuantiles(levelsDb, [0.05, 0.95]);
   return { floorDb, peakDb };
 }
 
+function hasDynamicRange({ floorDb, peakDb }: LevelRange): boolean {
+  return peakDb - floorDb >= MIN_DYNAMIC_RANGE_DB;
+}
+
+/** Leaves out dropouts, which would hide the room's noise, unless they are the only silence. */
+export function measureLevelRange(levelsDb: Float32Array): LevelRange {
+  const silences = findRuns(
+    { start: 0, end: levelsDb.length },
+    (frame) => levelsDb[frame] < DIGITAL_SILENCE_DB,
+  );
+  const dropouts = silences.filter((silence) => countFrames(silence) >= MIN_DROPOUT_FRAMES);
+  if (dropouts.length === 0) return computeLevelRange(levelsDb);
+  const dropoutMask = createFrameMask(dropouts, levelsDb.length);
+  const recordedRange = computeLevelRange(levelsDb.filter((_, frame) => !dropoutMask[frame]));
+  return hasDynamicRange(recordedRange) ? recordedRange : computeLevelRange(levelsDb);
+}
+
 /** The spans that stand clear of the take's noise floor and come near its speech level. */
-export function detectSounds(levelsDb: Float32Array, { floorDb, peakDb }: LevelRange): FrameSpan[] {
-  if (peakDb - floorDb < MIN_DYNAMIC_RANGE_DB) return [];
+export function detectSounds(levelsDb: Float32Array, levelRange: LevelRange): FrameSpan[] {
+  if (!hasDynamicRange(levelRange)) return [];
+  const { floorDb, peakDb } = levelRange;
   const noiseFreeThresholdDb = peakDb - SPEECH_DEPTH_DB;
   const noiseMarginDb = Math.max(MIN_NOISE_MARGIN_DB, NOISE_MARGIN_FRACTION * (peakDb - floorDb));
   const thresholdDb = Math.max(noiseFreeThresholdDb, floorDb + noiseMarginDb);

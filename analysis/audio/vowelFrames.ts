@@ -44,18 +44,19 @@ export interface FrameTracks {
 
 /** The RMS difference of two envelopes. */
 export function computeEnvelopeDistanceDb(first: number[], second: number[]): number {
+  const bandCount = first.length;
   let squareSum = 0;
-  for (let band = 0; band < BAND_COUNT; band++) {
+  for (let band = 0; band < bandCount; band++) {
     const difference = first[band] - second[band];
     squareSum += difference * difference;
   }
-  return Math.sqrt(squareSum / BAND_COUNT);
+  return Math.sqrt(squareSum / bandCount);
 }
 
 export function computeMeanEnvelope(frames: { envelope: number[] }[]): number[] {
   const mean = new Array<number>(BAND_COUNT).fill(0);
   for (const { envelope } of frames) {
-    for (let band = 0; band < BAND_COUNT; band++) mean[band] += envelope[band] / frames.length;
+    for (let band = 0; band < mean.length; band++) mean[band] += envelope[band] / frames.length;
   }
   return mean;
 }
