@@ -47,7 +47,8 @@ def upload_audio(take_id: uuid.UUID) -> None:
     """Upload a take's audio: AAC in MP4, 60 to 120 seconds, at most 5 MiB."""
     if request.mimetype != AUDIO_MIME_TYPE:
         raise UnsupportedMediaType
-    request.max_content_length = uploads.MAX_AUDIO_SIZE_BYTES
+    # Under gunicorn, Werkzeug also refuses a body of exactly max_content_length bytes.
+    request.max_content_length = uploads.MAX_AUDIO_SIZE_BYTES + 1
     uploads.upload_audio(get_current_user_id(), take_id, request.stream)
 
 

@@ -1,11 +1,12 @@
 """Receives a take's audio: spooled to disk, validated, stripped of metadata, then stored."""
 
-import os
 import shutil
 import tempfile
 import uuid
 from datetime import timedelta
 from typing import IO, BinaryIO
+
+from werkzeug.exceptions import RequestEntityTooLarge
 
 from saywell.adapters import get_adapters
 from saywell.database import db, get_utc_now
@@ -40,10 +41,12 @@ def upload_audio(user_id: uuid.UUID, take_id: uuid.UUID, body: IO[bytes]) -> Non
     db.session.commit()
     with tempfile.TemporaryFile() as audio_file:
         shutil.copyfileobj(body, audio_file, CHUNK_SIZE_BYTES)
+        size_bytes = audio_file.tell()
+        if size_bytes > MAX_AUDIO_SIZE_BYTES:
+            raise RequestEntityTooLarge
         duration_sec = _prepare_audio(audio_file)
         if has_audio:
             return
-        size_bytes = audio_file.seek(0, os.SEEK_END)
         audio_key = _store_provisionally(audio_file)
     try:
         take = lock_take(user_id, take_id)
