@@ -95,7 +95,9 @@ function isFillerAchha(context: WordContext): boolean {
 /** Literal as the answer "yes": "usne haan bola", "haan bilkul", "haan, I agree". */
 function isFillerHaan(context: WordContext, spelling: string): boolean {
   const { previous, next, secondNext } = context;
-  if (AFFIRMATION_WORDS.has(next) || secondNext === 'agree' || secondNext === 'bhi') return false;
+  const isLaughter = spelling === 'ha' && (previous === 'ha' || next === 'ha');
+  if (isLaughter || AFFIRMATION_WORDS.has(next) || secondNext === 'agree' || secondNext === 'bhi')
+    return false;
   if (HINDI_POSTPOSITIONS.has(previous) && !context.hasPunctuationBefore) return false;
   // Inside a clause, the short spellings stand for the auxiliaries "hai" and "hain".
   const isShortSpelling = spelling === 'ha' || spelling === 'han';

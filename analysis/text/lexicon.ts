@@ -87,7 +87,7 @@ export const NUMBER_WORDS = createWordSet(`
   hundred thousand million billion lakh crore half dozen`);
 
 export const INTERJECTIONS = createWordSet(`
-  um uh umm uhh uhm er erm ah oh hmm mm mhm huh uh-huh um-hum yeah yep yes okay ok alright well wow
+  um uh umm uhh uhm er erm ah oh hmm mm mhm huh uh-huh huh-uh um-hum yeah yep yes okay ok alright well wow
   gosh anyway`);
 
 export const ENGLISH_FUNCTION_WORDS = createWordSet(

@@ -94,10 +94,13 @@ function lacksNominalComplement({ next }: WordContext): boolean {
 }
 
 /** After "be", a noun phrase makes a comparison ("it is like a maze"); anything else does not. */
-function isFillerAfterCopula({ next, secondNext, hasPunctuationAfter }: WordContext): boolean {
+function isFillerAfterCopula(context: WordContext): boolean {
+  const { previous, next, secondNext, hasPunctuationAfter } = context;
   if (next === '') return false;
   if (next === 'you' && !hasPunctuationAfter) return secondNext === 'know';
   if (hasPunctuationAfter || isNumber(next) || isNumber(secondNext)) return true;
+  // "it's like running uphill" compares, whereas "I'm like running uphill" hesitates.
+  if (/^(it's|that's|is)$/.test(previous) && next.endsWith('ing')) return false;
   return !['a', 'an'].includes(next) && !POSSESSIVES.has(next) && !INDEFINITE_PRONOUNS.has(next);
 }
 

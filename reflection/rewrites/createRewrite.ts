@@ -3,14 +3,13 @@ import { tokenizeTranscript } from '@/analysis/text/tokenize';
 import type { Language } from '@/analysis/types';
 import { findLines } from '@/reflection/rewrites/lines';
 import { removePadding } from '@/reflection/rewrites/padding';
+import { pauseBeforeEnding } from '@/reflection/rewrites/strategies/finalPause';
 import {
   addressListener,
   addSignpost,
   closeWithQuestion,
   ownOpinion,
 } from '@/reflection/rewrites/strategies/framing';
-import { pauseBeforeEnding } from '@/reflection/rewrites/strategies/finalPause';
-import { repeatSubject, splitSentence } from '@/reflection/rewrites/strategies/splitting';
 import {
   askAboutAction,
   askAboutCondition,
@@ -30,6 +29,7 @@ import {
   subordinateConcession,
   swapCondition,
 } from '@/reflection/rewrites/strategies/reordering';
+import { repeatSubject, splitSentence } from '@/reflection/rewrites/strategies/splitting';
 import { makeDirect, makeTighter } from '@/reflection/rewrites/strategies/trimming';
 import type { Line, ScoredVariant, Strategy } from '@/reflection/rewrites/types';
 import type { Rewrite, RewriteVariant } from '@/reflection/types';

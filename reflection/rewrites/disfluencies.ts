@@ -2,8 +2,11 @@
 import { detectFillers } from '@/analysis/text/fillers';
 import { FUNCTION_WORDS } from '@/analysis/text/hindiLexicon';
 import {
+  BE_CONTRACTIONS,
+  BE_FORMS,
   COORDINATORS,
   createWordSet,
+  DETERMINERS,
   ENGLISH_FUNCTION_WORDS,
   FINITE_AUXILIARIES,
   isNumber,
@@ -13,7 +16,7 @@ import { isSentenceEnd } from '@/analysis/text/tokenize';
 import type { Language, Token } from '@/analysis/types';
 import { findVerb } from '@/reflection/rewrites/english/verbs';
 import type { Word } from '@/reflection/rewrites/types';
-import { getWord, hasComma } from '@/reflection/rewrites/words';
+import { getWord, hasComma, isContentWord } from '@/reflection/rewrites/words';
 
 const MAX_REPEAT_WORD_COUNT = 4;
 const LITERAL_I_MEAN_PRECEDERS = createWordSet('what do if that');
@@ -58,10 +61,21 @@ function isApproximation(tokens: Token[], index: number): boolean {
   return isNumber(getWord(tokens, numberIndex));
 }
 
+/** Removing "like" from "it is like the sun" or "teams like ours" would change the claim. */
+function mayCompare(tokens: Token[], index: number): boolean {
+  if (index === 0 || tokens[index - 1].trailingPunctuation !== '' || hasComma(tokens[index]))
+    return false;
+  const [previous, next] = [getWord(tokens, index - 1), getWord(tokens, index + 1)];
+  if (BE_FORMS.has(previous) || BE_CONTRACTIONS.has(previous))
+    return DETERMINERS.has(next) && !isApproximation(tokens, index);
+  return isContentWord(previous) && previous.endsWith('s') && findVerb(previous) === null;
+}
+
 function findFillerIndexes(tokens: Token[], language: Language): Set<number> {
   const indexes = new Set<number>();
-  for (const { startIndex, endIndex } of detectFillers(tokens, language)) {
-    indexes.add(startIndex).add(endIndex - 1);
+  for (const { filler, startIndex, endIndex } of detectFillers(tokens, language)) {
+    if (filler !== 'like' || !mayCompare(tokens, startIndex))
+      indexes.add(startIndex).add(endIndex - 1);
   }
   tokens.forEach((_, index) => {
     if (isParentheticalIMean(tokens, index)) indexes.add(index).add(index + 1);

@@ -1,18 +1,18 @@
 /** Builds the candidate lines of a transcript from its complete clauses. */
-import { splitOpinion } from '@/reflection/rewrites/padding';
 import { createWordSet } from '@/analysis/text/lexicon';
 import { tokenizeTranscript } from '@/analysis/text/tokenize';
 import type { Language, Token } from '@/analysis/types';
 import { removeDisfluencies } from '@/reflection/rewrites/disfluencies';
 import { ENGLISH_GRAMMAR } from '@/reflection/rewrites/english/grammar';
 import { HINDI_GRAMMAR } from '@/reflection/rewrites/hindi/grammar';
+import { rateLine } from '@/reflection/rewrites/lineQuality';
 import { type Grammar, segmentWords } from '@/reflection/rewrites/segmentation';
-import type { BoundaryKind, ClauseLink, Line, Segment, Word } from '@/reflection/rewrites/types';
+import type { ClauseLink, Line, Segment, Word } from '@/reflection/rewrites/types';
 import {
   followsDisfluency,
   getLastWord,
   hasComma,
-  isContentWord,
+  countContentWords,
 } from '@/reflection/rewrites/words';
 
 interface Source {
@@ -23,22 +23,7 @@ interface Source {
 
 const MIN_WORD_COUNT = 5;
 const MAX_WORD_COUNT = 32;
-const COMFORTABLE_WORD_COUNT = 20;
-const SAFE_CLAUSE_WORD_COUNT = 10;
 const MIN_CONTENT_WORD_COUNT = 2;
-const MAX_REWARDED_CONTENT_WORD_COUNT = 6;
-const START_QUALITY: Record<BoundaryKind, number> = {
-  sentence: 2,
-  connector: 0,
-  pause: -1,
-  inferred: -3,
-};
-const END_QUALITY: Record<BoundaryKind, number> = {
-  sentence: 3,
-  connector: 0,
-  pause: -5,
-  inferred: -9,
-};
 /** Symbols that carry meaning but belong to no token, so a rewrite would lose them. */
 const UNTOKENIZED_SYMBOL_PATTERN = /[#*+/<=>@[\]_^~°×÷¥]|\s[&%$£€₹]\s|\s[-−.]\d/;
 const CORRELATIVES = createWordSet('toh tho तो');
@@ -65,8 +50,9 @@ function linkSegments(first: Segment, second: Segment): ClauseLink | null {
   const { connector, words } = isFronted ? first : second;
   if (second.boundaryBefore === 'sentence' || !connector) return null;
   if (isFronted && second.connector && !CORRELATIVES.has(second.connector.word)) return null;
-  // In "A, and if B, C", the condition belongs to C.
-  if (!isFronted && second.openers.length > 1 && connector.relation !== 'result') return null;
+  // In "A, and if B, C" the condition belongs to C, and "A, so, well, B" starts a new topic.
+  if (!isFronted && second.openers.length > 1) return null;
+  if (!isFronted && connector.relation === 'result' && followsDisfluency(words[0])) return null;
   return { relation: connector.relation, connector: connector.word, clause: words, isFronted };
 }
 
@@ -82,32 +68,6 @@ function listDisfluencies(tokens: Token[], keptWords: Word[], connector: string)
   return phrases.filter((phrase) => phrase.length > 0).map((phrase) => phrase.join(' '));
 }
 
-function rateContent(words: Word[]): number | null {
-  const contentWordCount = words.filter(({ normalized }) => isContentWord(normalized)).length;
-  const isInRange = words.length >= MIN_WORD_COUNT && words.length <= MAX_WORD_COUNT;
-  if (!isInRange || contentWordCount < MIN_CONTENT_WORD_COUNT) return null;
-  const excessWordCount = Math.max(0, words.length - COMFORTABLE_WORD_COUNT);
-  return Math.min(contentWordCount, MAX_REWARDED_CONTENT_WORD_COUNT) - excessWordCount * 0.7;
-}
-
-/** Inner clauses, and length without punctuation, are where a missed boundary can hide. */
-function estimateRisk(parts: Segment[], grammar: Grammar, tokens: Token[]): number {
-  const isPunctuated = tokens.some(({ trailingPunctuation }) => /[,.।]/.test(trailingPunctuation));
-  // Where punctuation exists, a clause without any before it is usually a relative clause.
-  const startRisk = isPunctuated && parts[0].boundaryBefore === 'inferred' ? 4 : 0;
-  return parts.reduce((risk, { words }) => {
-    const claim = splitOpinion(words)?.claim ?? words;
-    const unverifiedWordCount = isPunctuated
-      ? 0
-      : Math.max(0, claim.length - SAFE_CLAUSE_WORD_COUNT);
-    return (
-      risk +
-      grammar.countEmbeddedClauses(claim) * (isPunctuated ? 1 : 3) +
-      unverifiedWordCount * 0.7
-    );
-  }, startRisk);
-}
-
 function createLine(
   source: Source,
   parts: Segment[],
@@ -115,8 +75,8 @@ function createLine(
   following: Segment | undefined,
 ): Line | null {
   const words = parts.flatMap((segment) => segment.words);
-  const contentQuality = rateContent(words);
-  if (contentQuality === null) return null;
+  if (words.length < MIN_WORD_COUNT || words.length > MAX_WORD_COUNT) return null;
+  if (countContentWords(words) < MIN_CONTENT_WORD_COUNT) return null;
   const [firstWord, lastWord] = [parts[0].openers[0] ?? words[0], words[words.length - 1]];
   const { startOffset } = source.tokens[firstWord.leadInIndex];
   const { endOffset } = lastWord;
@@ -139,11 +99,7 @@ function createLine(
     ),
     mainClause,
     link,
-    quality:
-      contentQuality +
-      START_QUALITY[parts[0].boundaryBefore] +
-      END_QUALITY[endBoundary] -
-      estimateRisk(parts, source.grammar, tokens),
+    quality: rateLine(parts, endBoundary, tokens, source.grammar),
   };
 }
 
@@ -154,10 +110,6 @@ function restrictsPrevious(segment: Segment | undefined): boolean {
     segment?.boundaryBefore === 'connector' &&
     segment.openers.length === 1
   );
-}
-
-function followsHesitation({ openers }: Segment): boolean {
-  return openers.some(followsDisfluency);
 }
 
 /** Returns the longest usable ending of a segment that cannot be quoted whole. */
@@ -202,10 +154,7 @@ function findLinesAt(
   // Unpunctuated, "A if B C" does not show whether the condition belongs to A or to C.
   const isAttachmentAmbiguous = link?.isFronted
     ? restrictsPrevious(first) && usability[index - 1] && second?.boundaryBefore !== 'pause'
-    : second !== undefined &&
-      isSubordinate(second) &&
-      followsHesitation(second) &&
-      /^(pause|inferred)$/.test(third?.boundaryBefore ?? '');
+    : isSubordinate(second) && /^(pause|inferred)$/.test(third?.boundaryBefore ?? '');
   if (second && link && !isAttachmentAmbiguous && !restrictsPrevious(third)) {
     lines.push(createLine(source, [first, second], link, third));
   }

@@ -1,6 +1,4 @@
 /** Removes words that add length but no information, and hedges that weaken a claim. */
-import { findClauseHead } from '@/reflection/rewrites/english/subject';
-import { findVerb } from '@/reflection/rewrites/english/verbs';
 import {
   BE_FORMS,
   createWordSet,
@@ -10,6 +8,8 @@ import {
   SUBJECT_PRONOUNS,
 } from '@/analysis/text/lexicon';
 import { isCompleteClause } from '@/reflection/rewrites/english/clauseValidation';
+import { findClauseHead } from '@/reflection/rewrites/english/subject';
+import { findVerb } from '@/reflection/rewrites/english/verbs';
 import type { Line, Word } from '@/reflection/rewrites/types';
 import {
   containsNegation,
@@ -40,7 +40,7 @@ const HEDGE_PRECEDERS = createWordSet(
   FINITE_AUXILIARIES,
   SUBJECT_PRONOUNS,
   SUBJECT_CONTRACTIONS,
-  'to just and',
+  'to just and get got getting feel felt',
 );
 const OPINION_PREFIXES = createPhrases(`
   i think that, i think, i feel like, i feel that, i believe that, i believe, i guess, i suppose,

@@ -1,8 +1,8 @@
 /** Queries and rendering for sequences of words. */
-import type { Word } from '@/reflection/rewrites/types';
 import { FUNCTION_WORDS } from '@/analysis/text/hindiLexicon';
 import { isNegation } from '@/analysis/text/lexicon';
 import type { Token } from '@/analysis/types';
+import type { Word } from '@/reflection/rewrites/types';
 
 /** Returns the normalised word at `index`, or the empty string outside `words`. */
 export function getWord(words: Token[], index: number): string {
@@ -31,6 +31,10 @@ export function containsNegation(words: Token[]): boolean {
 
 export function isContentWord(word: string): boolean {
   return word !== '' && !FUNCTION_WORDS.has(word);
+}
+
+export function countContentWords(words: Token[]): number {
+  return words.filter(({ normalized }) => isContentWord(normalized)).length;
 }
 
 /** Returns whether `phrase` occurs in `words` at `startIndex`. */

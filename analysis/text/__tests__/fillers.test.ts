@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { detectFillers } from '@/analysis/text/fillers';
 import { tokenizeTranscript } from '@/analysis/text/tokenize';
@@ -25,6 +25,7 @@ const ENGLISH_CASES: [string, string[]][] = [
   ['It sounds like a good plan.', []],
   ['The office is like a maze.', []],
   ['We sell fruit like mangoes.', []],
+  ["It's like running uphill.", []],
   ['Like I said, it works.', []],
   ['Tell me what it was like.', []],
   ['So we began with a survey.', ['so']],
@@ -56,6 +57,7 @@ const HINGLISH_CASES: [string, string[]][] = [
   ['Khana bahut achha tha.', []],
   ['Haan, toh hum shuru karte hain.', ['haan', 'toh']],
   ['Usne haan bola.', []],
+  ['Ha ha, mazaa aa gaya.', []],
   ['Agar baarish hui, toh hum ruk jayenge.', []],
   ['Main toh ghar ja raha hoon.', []],
   ['To be honest, sab theek hai.', []],

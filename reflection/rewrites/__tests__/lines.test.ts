@@ -23,6 +23,12 @@ describe('findLines', () => {
     ]);
   });
 
+  it('keeps "like" where it may be a comparison', () => {
+    expect(listLines('The lamp is like the morning sun.')).toEqual([
+      'the lamp is like the morning sun',
+    ]);
+  });
+
   it('keeps the commas of a list', () => {
     expect(listLines('We sell apples, uh, pears and plums.')).toEqual([
       'we sell apples, pears and plums',
@@ -92,6 +98,7 @@ describe('findLines', () => {
     ['an abandoned phrase', 'We tested the new design with the'],
     ['an abandoned clause', 'We tested the new design which the team.'],
     ['a restart', 'We tested the a new design.'],
+    ['a corrected preposition', 'We tested the design on, uh, at night.'],
     ['a run-on', 'We tested designs results were mixed.'],
     ['a quotation', 'She said "test the new design" twice.'],
     ['a symbol that a rewrite would lose', 'We wrote the engine in C++ last year.'],

@@ -174,6 +174,11 @@ const UNSAFE_CASES: [reason: string, strategy: Strategy, sentence: string][] = [
   ['a purpose', putPointFirst, 'We left the party early so we could catch the bus.'],
   ['a pronoun that would precede its noun', putPointFirst, 'The laptop was slow, so I sold it.'],
   ['a condition restricted by "only"', swapCondition, 'We only ship the app when it is stable.'],
+  [
+    'a condition that may belong to an infinitive',
+    swapCondition,
+    'We planned to leave the party when it got dark.',
+  ],
   ['a time that completes the verb', putTimeFirst, 'The final project deadline is next week.'],
   ['a coordinated noun', repeatSubject, 'I bought some bread and fresh milk.'],
   ['a person of unknown gender', askAboutTopic, 'My manager loves the new design.'],

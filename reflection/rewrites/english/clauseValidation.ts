@@ -21,7 +21,11 @@ import {
   SUBJECT_PRONOUNS,
 } from '@/analysis/text/lexicon';
 import { countEmbeddedClauses } from '@/reflection/rewrites/english/embeddedClauses';
-import { findClauseHead, skipAdverbs } from '@/reflection/rewrites/english/subject';
+import {
+  type ClauseHead,
+  findClauseHead,
+  skipAdverbs,
+} from '@/reflection/rewrites/english/subject';
 import {
   findVerb,
   INTRANSITIVE_VERBS,
@@ -30,7 +34,13 @@ import {
   takesClause,
 } from '@/reflection/rewrites/english/verbs';
 import type { Word } from '@/reflection/rewrites/types';
-import { getWord, hasComma, isContentWord } from '@/reflection/rewrites/words';
+import {
+  followsDisfluency,
+  getWord,
+  hasComma,
+  isContentWord,
+  matchesPhrase,
+} from '@/reflection/rewrites/words';
 
 const MAX_EMBEDDED_CLAUSE_COUNT = 2;
 const MAX_LIST_ITEM_WORD_COUNT = 4;
@@ -126,6 +136,17 @@ function precedesStrayNounPhrase(words: Word[], index: number): boolean {
   return isNoun && !isIndirectObject && /^(the|my|our)$/.test(getWord(words, index + 1));
 }
 
+/** "on, you know, at night" and "catching up at catching up": the speaker corrected a phrase. */
+function startsSelfCorrection(words: Word[], index: number): boolean {
+  const [word, next] = [getWord(words, index), getWord(words, index + 1)];
+  if (PREPOSITIONS.has(word) && PREPOSITIONS.has(next))
+    return followsDisfluency(words[index + 1]) && !/^(up|out|down|off)$/.test(word);
+  return (
+    isContentWord(word) &&
+    [3, 4].some((distance) => matchesPhrase(words, index + distance, [word, next]))
+  );
+}
+
 /** A comma is expected only after a fronted adverbial, in a list, or before "especially". */
 function isExpectedComma(words: Word[], index: number): boolean {
   const word = getWord(words, index);
@@ -162,26 +183,36 @@ function hasCompleteEnding(words: Word[]): boolean {
   return isPassive || isCompoundNoun || isVerbalNoun;
 }
 
+function hasDefectAt(words: Word[], index: number, head: ClauseHead): boolean {
+  const word = getWord(words, index);
+  if (isForeignWord(word) || isStrayInterjection(words, index)) return true;
+  if (index === words.length - 1) return false;
+  const endsFrontedAdverbial = index === head.subjectIndex - 1;
+  return (
+    isInvalidPair(word, getWord(words, index + 1)) ||
+    startsSelfCorrection(words, index) ||
+    precedesStrayVerb(words, index) ||
+    (index > head.verbIndex && precedesStrayNounPhrase(words, index)) ||
+    (hasComma(words[index]) && !endsFrontedAdverbial && !isExpectedComma(words, index))
+  );
+}
+
+/** "I think the new plan" was abandoned before the verb of its opinion. */
+function lacksClausalObject(words: Word[], verbIndex: number): boolean {
+  const next = getWord(words, verbIndex + 1);
+  if (
+    !/^(think|thought|guess|suppose|hope)$/.test(getWord(words, verbIndex)) ||
+    /^(about|of|for|to)$/.test(next)
+  )
+    return false;
+  const followsConjunction = next === 'that' && findClauseHead(words, verbIndex + 2) !== null;
+  return !followsConjunction && findClauseHead(words, verbIndex + 1) === null;
+}
+
 export function isCompleteClause(words: Word[]): boolean {
   const head = findClauseHead(words);
-  if (!head || !hasCompleteEnding(words)) return false;
-  const hasDefect = words.some((word, index) => {
-    if (isForeignWord(word.normalized) || isStrayInterjection(words, index)) return true;
-    if (index === words.length - 1) return false;
-    if (isInvalidPair(word.normalized, getWord(words, index + 1))) return true;
-    if (
-      precedesStrayVerb(words, index) ||
-      (index > head.verbIndex && precedesStrayNounPhrase(words, index))
-    )
-      return true;
-    return hasComma(word) && index !== head.subjectIndex - 1 && !isExpectedComma(words, index);
-  });
-  if (hasDefect) return false;
+  if (!head || !hasCompleteEnding(words) || lacksClausalObject(words, head.verbIndex)) return false;
+  if (words.some((_, index) => hasDefectAt(words, index, head))) return false;
   const embeddedClauseCount = countEmbeddedClauses(words, head.verbIndex);
-  if (embeddedClauseCount === null || embeddedClauseCount > MAX_EMBEDDED_CLAUSE_COUNT) return false;
-  // "I think the new plan" was abandoned before its verb.
-  const needsClause =
-    /^(think|thought|guess|suppose|hope)$/.test(getWord(words, head.verbIndex)) &&
-    !/^(about|of|for|to)$/.test(getWord(words, head.verbIndex + 1));
-  return embeddedClauseCount > 0 || !needsClause;
+  return embeddedClauseCount !== null && embeddedClauseCount <= MAX_EMBEDDED_CLAUSE_COUNT;
 }

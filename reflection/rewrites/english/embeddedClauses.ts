@@ -31,6 +31,9 @@ export const OPTIONAL_CLAUSE_MARKERS = createWordSet(
 const FINITE_ONLY_VERBS = createWordSet(`
   went came took gave saw knew grew became began seems makes gives takes gets goes comes says feels
   helps means keeps wants happens becomes likes one's`);
+/** The verbs before a stranded "like", as in "what it would be like". */
+const COMPARISON_ENDINGS = createWordSet('be been');
+const OBJECT_ONLY_VERBS = createWordSet('pay buy get take use try need want like love keep');
 const CAUSATIVE_VERBS = createWordSet('let make help');
 const INFINITIVE_MARKERS = createWordSet(
   FINITE_AUXILIARIES,
@@ -99,9 +102,11 @@ function isMarkerResolved(words: Word[], index: number): boolean {
 export function isNounUse(words: Word[], index: number): boolean {
   const [previous, word] = [getWord(words, index - 1), getWord(words, index)];
   if (word === 'while') return previous === 'a';
+  if (word === 'like') return COMPARISON_ENDINGS.has(previous);
   const isObject =
     (PREPOSITIONS.has(previous) && previous !== 'despite') ||
-    /^(do|did|doing|done)$/.test(previous);
+    /^(do|did|doing|done)$/.test(previous) ||
+    OBJECT_ONLY_VERBS.has(findVerb(previous)?.base ?? '');
   return word === 'that' && isObject;
 }
 

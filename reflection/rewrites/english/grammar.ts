@@ -13,6 +13,12 @@ import {
   SUBJECT_CONTRACTIONS,
   SUBJECT_PRONOUNS,
 } from '@/analysis/text/lexicon';
+import { isCompleteClause } from '@/reflection/rewrites/english/clauseValidation';
+import {
+  countEmbeddedClauses,
+  isNounUse,
+  OPTIONAL_CLAUSE_MARKERS,
+} from '@/reflection/rewrites/english/embeddedClauses';
 import { findClauseHead, findSubjectAt } from '@/reflection/rewrites/english/subject';
 import { findVerb, isPastForm, takesClause } from '@/reflection/rewrites/english/verbs';
 import { type Grammar } from '@/reflection/rewrites/segmentation';
@@ -25,12 +31,6 @@ import {
   hasComma,
   isContentWord,
 } from '@/reflection/rewrites/words';
-import {
-  countEmbeddedClauses,
-  isNounUse,
-  OPTIONAL_CLAUSE_MARKERS,
-} from '@/reflection/rewrites/english/embeddedClauses';
-import { isCompleteClause } from '@/reflection/rewrites/english/clauseValidation';
 
 const CONNECTORS = new Map<string, Relation>([
   ['and', 'addition'],

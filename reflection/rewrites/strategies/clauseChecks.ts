@@ -1,7 +1,8 @@
 /** Conditions under which clauses can be moved or separated without a change of meaning. */
-import { parsePredication, type Predication } from '@/reflection/rewrites/english/predicate';
 import { createWordSet, PREPOSITIONS } from '@/analysis/text/lexicon';
 import { ENGLISH_GRAMMAR } from '@/reflection/rewrites/english/grammar';
+import { parsePredication, type Predication } from '@/reflection/rewrites/english/predicate';
+import { findVerb } from '@/reflection/rewrites/english/verbs';
 import { HINDI_GRAMMAR } from '@/reflection/rewrites/hindi/grammar';
 import { splitOpinion } from '@/reflection/rewrites/padding';
 import type { ClauseLink, Line, Word } from '@/reflection/rewrites/types';
@@ -22,6 +23,7 @@ const DISCOURSE_REFERENCES = createWordSet(
   'that those there then otherwise also too one ones either wahan वहाँ',
 );
 const PURPOSE_MARKERS = createWordSet("can could would won't wouldn't don't doesn't let's");
+const SEMI_MODALS = createWordSet('going used have has had got able');
 const DOUBT_PREFIX = ['i', "don't", 'think'];
 const FOCUS_PARTICLES = createWordSet('only even mostly mainly sirf सिर्फ़ सिर्फ');
 const NEGATED_STATE_PATTERN = /(can't|couldn't|n't (think|like|want|know|have|need))\b/;
@@ -85,6 +87,16 @@ export function isInScopeOfMainClause({ locale, mainClause, link }: Line): boole
   return !containsNegation(link.clause) && !NEGATED_STATE_PATTERN.test(renderWords(mainClause));
 }
 
+/** True when a phrase after `words` could modify an infinitive in them: "we plan to leave". */
+export function hasInfinitive(words: Word[]): boolean {
+  return words.some(
+    ({ normalized }, index) =>
+      normalized === 'to' &&
+      findVerb(getWord(words, index + 1))?.form === 'base' &&
+      !SEMI_MODALS.has(getWord(words, index - 1)),
+  );
+}
+
 /** Returns the trailing link of `line` when both clauses can stand as sentences of their own. */
 export function getSeparableLink(line: Line): ClauseLink | null {
   const { link, mainClause } = line;
@@ -114,6 +126,8 @@ export function findMeansIndex(line: Line, words: Word[]): number | null {
     ({ normalized }, wordIndex) =>
       normalized === 'by' && /^.{2,}[^h]ing$/.test(getWord(words, wordIndex + 1)),
   );
-  const isCoordinated = words.slice(0, index).some(({ normalized }) => normalized === 'and');
-  return index < 0 || isCoordinated || hasEmbeddedClause(line, line.mainClause) ? null : index;
+  const outcome = words.slice(0, index);
+  const hasSecondVerb =
+    hasInfinitive(outcome) || outcome.some(({ normalized }) => normalized === 'and');
+  return index < 0 || hasSecondVerb || hasEmbeddedClause(line, line.mainClause) ? null : index;
 }

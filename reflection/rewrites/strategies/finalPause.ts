@@ -1,5 +1,4 @@
 /** The rewrite that marks a pause before the final phrase of a line. */
-import { isAdverb } from '@/reflection/rewrites/english/subject';
 import { HINDI_POSTPOSITIONS } from '@/analysis/text/hindiLexicon';
 import {
   BE_CONTRACTIONS,
@@ -9,10 +8,17 @@ import {
   isNumber,
   PREPOSITIONS,
 } from '@/analysis/text/lexicon';
+import { isAdverb } from '@/reflection/rewrites/english/subject';
 import { findVerb, isPastForm } from '@/reflection/rewrites/english/verbs';
 import { joinSentences, renderLine } from '@/reflection/rewrites/phrasebook';
 import type { Line, ScoredVariant, Word } from '@/reflection/rewrites/types';
-import { getWord, isContentWord, quote, renderWords } from '@/reflection/rewrites/words';
+import {
+  countContentWords,
+  getWord,
+  isContentWord,
+  quote,
+  renderWords,
+} from '@/reflection/rewrites/words';
 
 const MIN_BUILD_UP_WORD_COUNT = 2;
 const MIN_PHRASE_WORD_COUNT = 2;
@@ -77,7 +83,7 @@ function findFinalPhrase(
   const firstIndex = Math.max(MIN_BUILD_UP_WORD_COUNT, words.length - MAX_PHRASE_WORD_COUNT);
   for (let index = words.length - MIN_PHRASE_WORD_COUNT; index >= firstIndex; index--) {
     const phrase = words.slice(index);
-    const contentWordCount = phrase.filter(({ normalized }) => isContentWord(normalized)).length;
+    const contentWordCount = countContentWords(phrase);
     const rating =
       rateBoundary(words, index) * Math.min(contentWordCount, MAX_REWARDED_CONTENT_WORD_COUNT);
     if (rating > (best?.rating ?? 0)) best = { phrase, rating };

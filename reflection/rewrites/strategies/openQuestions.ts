@@ -1,5 +1,4 @@
 /** Rewrites that ask "why", "how" or "what" and then answer. */
-import { getHindiTense } from '@/reflection/rewrites/hindi/grammar';
 import { createWordSet, DETERMINERS, FINITE_BE_FORMS, isNumber } from '@/analysis/text/lexicon';
 import { parsePredication, type Predication } from '@/reflection/rewrites/english/predicate';
 import {
@@ -8,6 +7,7 @@ import {
   isPastForm,
   STATIVE_VERBS,
 } from '@/reflection/rewrites/english/verbs';
+import { getHindiTense } from '@/reflection/rewrites/hindi/grammar';
 import {
   joinSentences,
   PHRASEBOOKS,

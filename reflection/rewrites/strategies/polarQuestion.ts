@@ -1,6 +1,6 @@
 /** The rewrite that turns a claim into a yes-or-no question and answers it. */
-import { parseDenial } from '@/reflection/rewrites/english/predicate';
 import { COORDINATORS, createWordSet } from '@/analysis/text/lexicon';
+import { parseDenial } from '@/reflection/rewrites/english/predicate';
 import { isAdverb } from '@/reflection/rewrites/english/subject';
 import { takesClause } from '@/reflection/rewrites/english/verbs';
 import { splitOpinion } from '@/reflection/rewrites/padding';

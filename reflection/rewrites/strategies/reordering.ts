@@ -13,6 +13,7 @@ import {
   getSeparableLink,
   parseLeadingClause,
   hasEmbeddedClause,
+  hasInfinitive,
   isInScopeOfMainClause,
   refersBack,
   startsWithAmbiguousCapital,
@@ -83,6 +84,7 @@ export function swapCondition(line: Line): ScoredVariant | null {
   if (refersBack(later, earlier, allowsPronouns) || startsWithAmbiguousCapital(mainClause))
     return null;
   if (hasEmbeddedClause(line, mainClause) || isInScopeOfMainClause(line)) return null;
+  if (!link.isFronted && hasInfinitive(mainClause)) return null;
   const text = renderLinkedClauses(locale, renderWords(mainClause), {
     ...link,
     isFronted: !link.isFronted,
