@@ -113,7 +113,7 @@ export class UploadQueue {
   private async uploadAudio(row: TakeRow, signal: AbortSignal): Promise<void> {
     const { api, services } = this.context;
     const { analysis } = await this.repository.readResult(row.id);
-    await this.repository.updateTake(row.id, { isRegistered: true });
+    if (!row.isRegistered) await this.repository.updateTake(row.id, { isRegistered: true });
     const remoteTake = await this.outbox.runExclusive(async () => {
       if (signal.aborted) return null;
       return postTake(api, {

@@ -1,5 +1,6 @@
 import { UserFacingError } from '@/api/errors';
 import { postReflectionReport } from '@/api/services/reflectionService';
+import { CorruptDataError } from '@/storage/errors';
 import { PATHS } from '@/storage/paths';
 import type { OutboxEntry } from '@/storage/schemas';
 import type { StoredTake } from '@/storage/takeRepository';
@@ -41,16 +42,18 @@ export function createTakes(
 
   async function getDetail(takeId: string): Promise<TakeDetail | null> {
     if (repository.getRow(takeId)?.status !== 'reflected') return null;
-    const result = await takeList.readTakeFile(takeId, () => repository.readResult(takeId));
+    const result = await takeList.readResult(takeId);
     const row = repository.getRow(takeId);
     if (!result || !row) return null;
     return { ...result, helpful: row.helpful, isRewriteRevealed: row.isRewriteRevealed };
   }
 
   async function readAudio(takeId: string): Promise<Uint8Array> {
-    const audio = await takeList.readTakeFile(takeId, () => repository.readAudio(takeId));
-    if (!audio) throw createTakeError('unavailable');
-    return audio;
+    try {
+      return await repository.readAudio(takeId);
+    } catch (error) {
+      throw error instanceof CorruptDataError ? createTakeError('damaged_audio') : error;
+    }
   }
 
   return {

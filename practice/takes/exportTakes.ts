@@ -37,10 +37,7 @@ export async function exportAllTakes(dependencies: TakeDependencies): Promise<vo
 
   const entries = ['Your Saywell reflections'];
   for (const take of takes) {
-    const result =
-      take.status === 'reflected'
-        ? await takeList.readTakeFile(take.id, () => repository.readResult(take.id))
-        : null;
+    const result = take.status === 'reflected' ? await takeList.readResult(take.id) : null;
     entries.push(formatTake(take, result));
   }
   await withTemporaryFile(

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { TakeDigest } from '@/reflection/types';
 import { CorruptDataError } from '@/storage/errors';
+import type { TakeResult } from '@/storage/schemas';
 import type { StoredTake, TakeRepository } from '@/storage/takeRepository';
 import type { AccountContext } from '@/sync/accountContext';
 import { BackgroundTask } from '@/sync/backgroundTask';
@@ -76,13 +77,13 @@ export class TakeList {
   }
 
   /** Resolves to null, and shows the take as unavailable, when the file is corrupt. */
-  async readTakeFile<Value>(takeId: string, read: () => Promise<Value>): Promise<Value | null> {
+  async readResult(takeId: string): Promise<TakeResult | null> {
     try {
-      return await read();
+      return await this.repository.readResult(takeId);
     } catch (error) {
       if (!(error instanceof CorruptDataError)) throw error;
       if (this.repository.getTake(takeId) && !this.corruptTakeIds.has(takeId)) {
-        reportFailure(this.context.services.errorReporter, 'readTakeFile', error);
+        reportFailure(this.context.services.errorReporter, 'readResult', error);
         this.corruptTakeIds.add(takeId);
         this.updateSummaries();
       }
