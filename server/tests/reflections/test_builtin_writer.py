@@ -127,6 +127,18 @@ def test_implied_move_is_not_called_missing():
     )
 
 
+@pytest.mark.parametrize(
+    "name",
+    ["conversational_case", "conversational_pitch", "conversational_story", "hinglish_pitch"],
+)
+def test_complete_answer_without_signposts_is_not_told_a_part_is_missing(name):
+    assert "didn't hear" not in write_reflection(name).pattern
+
+
+def test_concession_is_not_taken_for_the_position():
+    assert "enjoy some of it" not in write_reflection("case_with_concession").worked
+
+
 def test_line_criticised_as_late_is_not_also_praised():
     assert "I believe attitude" not in write_reflection("late_position").worked
 

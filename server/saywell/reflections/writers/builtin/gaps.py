@@ -1,10 +1,6 @@
 """Patterns in the structure of a take, each with a tip."""
 
 from saywell.prompts.pool import PromptKind
-from saywell.reflections.writers.builtin.cues import (
-    EXPECTED_MOVES,
-    Move,
-)
 from saywell.reflections.writers.builtin.findings import (
     Finding,
     Gap,
@@ -13,6 +9,7 @@ from saywell.reflections.writers.builtin.findings import (
 )
 from saywell.reflections.writers.builtin.habits import find_habit
 from saywell.reflections.writers.builtin.move_copy import COPY_BY_MOVE
+from saywell.reflections.writers.builtin.moves import EXPECTED_MOVES, Move
 from saywell.reflections.writers.builtin.outline import Outline
 from saywell.reflections.writers.builtin.refinements import find_refinement
 
@@ -116,10 +113,13 @@ def _find_unmarked_move(outline: Outline, wording: Wording) -> Gap | None:
     move = wording.choose(*unmarked)
     noun = COPY_BY_MOVE[move].noun
     fact = wording.choose(
-        f"The part I found hardest to pick out was {noun}.",
+        f"The part that stood out least was {noun}.",
         f"I listened for {noun} and wasn't sure which line it was.",
     )
-    effect = "It may be there between the lines, but a listener hears the take only once."
+    effect = wording.choose(
+        "It may well be in there, but a listener hears you only once, so a signpost helps.",
+        "If you meant it to be there, a few words of signal would make sure it lands.",
+    )
     return _build_move_gap(outline, wording, move, fact, effect)
 
 

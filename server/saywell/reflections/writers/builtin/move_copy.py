@@ -6,7 +6,7 @@ Suggested openers carry no quotation marks, which are reserved for the speaker's
 from dataclasses import dataclass
 
 from saywell.prompts.pool import PromptKind
-from saywell.reflections.writers.builtin.cues import Move
+from saywell.reflections.writers.builtin.moves import Move
 
 
 @dataclass(frozen=True)
@@ -221,7 +221,7 @@ COPY_BY_MOVE = {
         "a setting",
         "set the scene",
         (
-            "Knowing when it happened lets the listener step into the story with you.",
+            "A time or a place lets the listener step into the story with you.",
             "That tells people a story is coming, and they settle in for it.",
         ),
         "an opening that puts us in one time and place",

@@ -6,12 +6,9 @@ from dataclasses import dataclass
 from saywell.prompts.pool import PromptKind
 from saywell.reflections.words import split_words
 from saywell.reflections.writers.builtin import vocabulary
-from saywell.reflections.writers.builtin.cues import (
-    CUES_BY_MOVE,
-    EXPECTED_MOVES,
-    NEXT_STEP_CUES,
-    Move,
-)
+from saywell.reflections.writers.builtin.cues import NEXT_STEP_CUES
+from saywell.reflections.writers.builtin.move_cues import CUES_BY_MOVE
+from saywell.reflections.writers.builtin.moves import EXPECTED_MOVES, Move
 from saywell.reflections.writers.builtin.transcript import Span, Transcript
 
 MIN_CONTENT_WORD_LENGTH = 3
@@ -75,6 +72,10 @@ def build_outline(text: str, prompt_text: str, kind: PromptKind) -> Outline:
         if explicit_cues:
             signalled_moves.add(move)
         for line in filter(None, map(transcript.find_line, explicit_cues)):
+            # In "You should enjoy it. But…" the first line concedes; it is not the position.
+            is_concession = transcript.get_words(Span(line.end, line.end + 1)) == ["but"]
+            if move is Move.CLAIM and is_concession:
+                continue
             if not any(line.overlaps(other) for other in lines.values()):
                 lines[move] = line
                 break

@@ -3,9 +3,10 @@
 from itertools import pairwise
 
 from saywell.prompts.pool import PromptKind
-from saywell.reflections.writers.builtin.cues import NUMBER_CUES, SPEECH_CUES, Move
+from saywell.reflections.writers.builtin.cues import NUMBER_CUES, POSSIBLE_SPEECH_CUES
 from saywell.reflections.writers.builtin.findings import Finding, Gap, Wording
 from saywell.reflections.writers.builtin.move_copy import GENRE_BY_KIND
+from saywell.reflections.writers.builtin.moves import Move
 from saywell.reflections.writers.builtin.outline import Outline
 from saywell.reflections.writers.builtin.transcript import Span
 
@@ -29,7 +30,7 @@ def find_refinement(outline: Outline, wording: Wording) -> Gap | None:
 
 
 def _find_single_voice(outline: Outline, wording: Wording) -> Gap | None:
-    if outline.kind is not PromptKind.TELL or outline.transcript.find_cues(SPEECH_CUES):
+    if outline.kind is not PromptKind.TELL or outline.transcript.find_cues(POSSIBLE_SPEECH_CUES):
         return None
     return Gap(
         Finding(

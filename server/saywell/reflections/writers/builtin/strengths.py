@@ -1,9 +1,9 @@
 """What worked in the content of a take."""
 
 from saywell.reflections.writers.builtin import vocabulary
-from saywell.reflections.writers.builtin.cues import Move
 from saywell.reflections.writers.builtin.findings import Finding, Wording, join_items
 from saywell.reflections.writers.builtin.move_copy import COPY_BY_MOVE, GENRE_BY_KIND
+from saywell.reflections.writers.builtin.moves import Move
 from saywell.reflections.writers.builtin.outline import Outline, is_content_word
 from saywell.reflections.writers.builtin.transcript import Span
 

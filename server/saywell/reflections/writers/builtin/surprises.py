@@ -6,15 +6,10 @@ from collections.abc import Iterator
 from saywell.prompts.pool import PromptKind
 from saywell.reflections.words import split_words
 from saywell.reflections.writers.builtin import vocabulary
-from saywell.reflections.writers.builtin.cues import (
-    CONTRAST_CUES,
-    EXPECTED_MOVES,
-    FIGURE_CUES,
-    SPEECH_CUES,
-    Move,
-)
+from saywell.reflections.writers.builtin.cues import CONTRAST_CUES, FIGURE_CUES, SPEECH_CUES
 from saywell.reflections.writers.builtin.findings import Finding, Wording, format_count
 from saywell.reflections.writers.builtin.move_copy import GENRE_BY_KIND
+from saywell.reflections.writers.builtin.moves import EXPECTED_MOVES, Move
 from saywell.reflections.writers.builtin.outline import Outline, get_stem, is_content_word
 from saywell.reflections.writers.builtin.transcript import Span
 
@@ -161,7 +156,7 @@ def _find_questions(outline: Outline, wording: Wording) -> Iterator[Finding]:
         if "?" in last_word.separator and not is_tag:
             yield Finding(
                 wording.choose(
-                    f"You asked a question with nobody there to answer: {transcript.quote(line)}.",
+                    f"You put a question to your listener: {transcript.quote(line)}.",
                     f"At one point you stopped telling and asked: {transcript.quote(line)}.",
                 ),
                 "A listener answers in their head, and that keeps them with you.",
