@@ -33,7 +33,7 @@ export const ARTICLES = createWordSet('a an the');
 
 export const POSSESSIVES = createWordSet('my your his her its our their');
 
-export const DEMONSTRATIVES = createWordSet('this that these those');
+const DEMONSTRATIVES = createWordSet('this that these those');
 
 export const DETERMINERS = createWordSet(
   ARTICLES,
@@ -50,7 +50,7 @@ export const BE_FORMS = createWordSet(FINITE_BE_FORMS, 'be been being');
 
 export const DO_FORMS = createWordSet("do does did don't doesn't didn't");
 
-export const HAVE_FORMS = createWordSet("have has had haven't hasn't hadn't");
+const HAVE_FORMS = createWordSet("have has had haven't hasn't hadn't");
 
 export const MODALS = createWordSet(`
   can could will would shall should may might must
@@ -77,7 +77,7 @@ export const PREVERBAL_ADVERBS = createWordSet(`
   probably definitely certainly honestly basically literally totally absolutely particularly
   especially generally personally truly simply finally eventually`);
 
-export const NEGATIONS = createWordSet(`
+const NEGATIONS = createWordSet(`
   no not never none nothing nobody nowhere neither nor without cannot hardly barely
   nahi nahin nhi mat नहीं नही मत`);
 

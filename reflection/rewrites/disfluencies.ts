@@ -144,6 +144,8 @@ function isRepeat(words: Word[], startIndex: number, wordCount: number): boolean
   }
   const firstWord = words[startIndex].normalized;
   if (wordCount > 1) return true;
+  // "what it is is a tool" has two verbs.
+  if (firstWord === 'is' && getWord(words, startIndex - 2) === 'what') return false;
   if (DOUBLING_WORDS.has(firstWord)) return firstWord === 'that' && hasComma(words[startIndex]);
   return FUNCTION_WORDS.has(firstWord) || firstWord.includes("'");
 }

@@ -139,7 +139,7 @@ function precedesStrayNounPhrase(words: Word[], index: number): boolean {
 /** "on, you know, at night" and "catching up at catching up": the speaker corrected a phrase. */
 function startsSelfCorrection(words: Word[], index: number): boolean {
   const [word, next] = [getWord(words, index), getWord(words, index + 1)];
-  if (PREPOSITIONS.has(word) && PREPOSITIONS.has(next))
+  if ((PREPOSITIONS.has(word) || word === 'have') && PREPOSITIONS.has(next) && next !== 'to')
     return followsDisfluency(words[index + 1]) && !/^(up|out|down|off)$/.test(word);
   return (
     isContentWord(word) &&

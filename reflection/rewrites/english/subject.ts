@@ -119,6 +119,14 @@ function findVerbAfterNounPhrase(words: Word[], subjectIndex: number): number | 
     const word = getWord(words, index);
     if (word === '' || words[index].trailingPunctuation !== '') return null;
     if (index > subjectIndex && !isContentWord(word) && !NOUN_PHRASE_LINKS.has(word)) return null;
+    // In "the first year the roof leaked", the second article starts another phrase.
+    if (
+      index > subjectIndex &&
+      ARTICLES.has(word) &&
+      isContentWord(getWord(words, index - 1)) &&
+      !getWord(words, index - 1).endsWith('ing')
+    )
+      return null;
     if (NOUN_MODIFIERS.has(word) || DETERMINERS.has(word) || isNumber(word) || isAdverb(word))
       continue;
     const verbIndex = skipAdverbs(words, index + 1);
@@ -145,7 +153,7 @@ export function findSubjectAt(words: Word[], subjectIndex: number): ClauseHead |
 }
 
 /** Returns whether words `startIndex` to `endIndex` are an adverbial such as "in my first job". */
-export function isFrontedAdverbial(words: Word[], startIndex: number, endIndex: number): boolean {
+function isFrontedAdverbial(words: Word[], startIndex: number, endIndex: number): boolean {
   const phrase = words.slice(startIndex, endIndex).map(({ normalized }) => normalized);
   if (phrase.length === 0 || phrase.length > MAX_ADVERBIAL_WORD_COUNT) return false;
   if (phrase.length === 1) return SINGLE_WORD_ADVERBIALS.has(phrase[0]);

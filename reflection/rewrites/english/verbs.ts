@@ -41,7 +41,7 @@ const DOUBLED_CONSONANT_VERBS = createWordSet(`
   begin cut drop forget get hit let plan prefer put quit run set ship sit spin stop swim win`);
 
 /** Verbs that can take a clause as their object: "I think it works". */
-export const CLAUSE_TAKING_VERBS = createWordSet(`
+const CLAUSE_TAKING_VERBS = createWordSet(`
   think know guess believe feel say hope suppose mean realize realise find figure hear wish bet
   assume understand remember notice decide learn expect imagine mention suggest doubt agree admit
   promise prove discover forget argue`);

@@ -86,7 +86,8 @@ export function askForResult(line: Line): ScoredVariant | null {
       renderWords(link.clause),
     ),
     why: `Swaps ${quote(link.connector)} for ${quote(capitalize(question))}, which makes your listener curious about the outcome.`,
-    value: 3,
+    // Close to splitting the line at "so".
+    value: 1,
   };
 }
 

@@ -1,4 +1,4 @@
-/** Rewrites that remove words. `line` has had its padding moved to `line.disfluencies`. */
+/** Rewrites that remove words. */
 import { removeHedges } from '@/reflection/rewrites/padding';
 import { joinSentences, renderLine } from '@/reflection/rewrites/phrasebook';
 import type { Line, ScoredVariant } from '@/reflection/rewrites/types';
@@ -6,18 +6,16 @@ import { quoteList } from '@/reflection/rewrites/words';
 
 const MAX_REWARDED_CUT_COUNT = 3;
 
+/** Expects a line without padding, whose `disfluencies` name the padding too. */
 export function makeTighter(line: Line): ScoredVariant | null {
-  const { disfluencies, locale } = line;
   // Dropping a lone "and" or "but" is not a rewrite.
-  const cutCount = disfluencies.filter(
-    (phrase) => !/^(and|but|aur|lekin|और|लेकिन)$/.test(phrase),
-  ).length;
-  if (cutCount === 0) return null;
+  const cuts = line.disfluencies.filter((phrase) => !/^(and|but|aur|lekin|और|लेकिन)$/.test(phrase));
+  if (cuts.length === 0) return null;
   return {
     label: 'Tighter',
-    text: joinSentences(locale, renderLine(line)),
-    why: `Trims ${quoteList(disfluencies)}, so the same point arrives in fewer words.`,
-    value: 2 + 2 * Math.min(cutCount, MAX_REWARDED_CUT_COUNT),
+    text: joinSentences(line.locale, renderLine(line)),
+    why: `Trims ${quoteList(cuts)}, so the same point arrives in fewer words.`,
+    value: 2 + 2 * Math.min(cuts.length, MAX_REWARDED_CUT_COUNT),
   };
 }
 
