@@ -13,8 +13,8 @@ export const LANGUAGE_LABELS: Record<Language, string> = { en: 'English', hingli
 
 export const TIER_LABELS: Record<Tier, string> = {
   free: 'Free',
-  pro_monthly: 'Pro monthly',
-  pro_annual: 'Pro annual',
+  pro_monthly: 'Pro',
+  pro_annual: 'Pro',
   lifetime: 'Lifetime',
 };
 
@@ -35,7 +35,7 @@ export const SPEECH_STATUS_TEXT: Record<SpeechModelStatus, { label: string; advi
     advice: 'On-device speech is ready for your next take.',
   },
   downloadable: {
-    label: 'Not downloaded',
+    label: 'Set up',
     advice: 'Download your phone’s speech model to add pace, fillers and your own words.',
   },
   unavailable: {

@@ -22,11 +22,11 @@ export const PROMPT_KIND_DISPLAY: Record<PromptKind, PromptKindDisplay> = {
     label: 'Persuade',
     icon: 'megaphone',
     summary: 'Say what you want, give one reason, then ask.',
-    outline: ['Say what you want', 'Give one reason they care about', 'End with the ask'],
+    outline: ['Say what you want', 'Give one good reason', 'End with the ask'],
   },
   argue: {
     label: 'Argue',
-    icon: 'scale',
+    icon: 'chatbubbles',
     summary: 'Pick a side, back it up, then answer the other side.',
     outline: ['Pick your side', 'Back it with an example', 'Answer the other side'],
   },

@@ -9,7 +9,7 @@ import { customPromptTextSchema } from '@/practice/customPrompts';
 import type { Prompt } from '@/practice/types';
 
 import { useStackNavigation } from './routes';
-import { type Action, useAction, useToastAction } from './useAction';
+import { type Action, useAction } from './useAction';
 import { type LeaveGuard, useLeaveGuard } from './useLeaveGuard';
 
 const formSchema = z.object({ text: customPromptTextSchema, kind: z.enum(PROMPT_KINDS) });
@@ -21,7 +21,7 @@ interface CustomPromptScreenModel {
   earlierPrompts: Prompt[];
   submit: Action;
   recordPrompt: (prompt: Prompt) => void;
-  deletePrompt: Action<[promptId: string]>;
+  deletePrompt: (promptId: string) => Promise<void>;
   leaveGuard: LeaveGuard;
 }
 
@@ -45,7 +45,7 @@ export function useCustomPromptScreen(): CustomPromptScreenModel {
     earlierPrompts: useStore(prompts.customStore, (state) => state.prompts),
     submit,
     recordPrompt: (prompt) => navigation.navigate('Record', { prompt }),
-    deletePrompt: useToastAction((promptId: string) => prompts.deleteCustomPrompt(promptId)),
+    deletePrompt: (promptId) => prompts.deleteCustomPrompt(promptId),
     leaveGuard: useLeaveGuard(draftText.trim() !== ''),
   };
 }

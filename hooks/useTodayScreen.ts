@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { formatLocalDate } from '@/constants/format';
 import { useAccount } from '@/contexts/AccountContext';
 import type { Prompt, TakeSummary } from '@/practice/types';
+import { INSUFFICIENT_SPEECH_KIND } from '@/reflection/createReflection';
 
 import { useIsPaidTier, useSettingsState } from './useAccountState';
 import { useDailyPrompt } from './useDailyPrompt';
@@ -32,7 +33,13 @@ export function useTodayScreen(): TodayScreenModel {
   return {
     dateText: format(parseISO(localDate), 'EEEE, d MMMM'),
     prompt: useDailyPrompt(localDate),
-    lastTip: useStore(store, ({ recentDigests }) => recentDigests.at(0)?.reflection.tryNext.text),
+    lastTip: useStore(
+      store,
+      ({ recentDigests }) =>
+        recentDigests
+          .map(({ reflection }) => reflection.tryNext)
+          .find(({ kind }) => kind !== INSUFFICIENT_SPEECH_KIND)?.text,
+    ),
     todaysTake: isLatestFromToday ? latestTake : undefined,
     isHistoryEmpty: isLoaded && !latestTake,
     isPaidTier: useIsPaidTier(),

@@ -56,7 +56,7 @@ export function SignInScreen(): ReactElement {
             Saywell
           </AppText>
           <AppText color="textMuted" isCentered>
-            One prompt a day. One minute out loud.
+            {`One prompt a day.${isCompact ? '\n' : ' '}One minute out loud.`}
           </AppText>
         </Column>
       </Column>

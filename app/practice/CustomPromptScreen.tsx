@@ -27,11 +27,7 @@ export function CustomPromptScreen(): ReactElement {
       <CustomPromptForm control={form.control} />
       <ErrorNotice message={submit.errorMessage} />
       {earlierPrompts.length > 0 && (
-        <EarlierPrompts
-          prompts={earlierPrompts}
-          onRecord={recordPrompt}
-          onDelete={deletePrompt.run}
-        />
+        <EarlierPrompts prompts={earlierPrompts} onRecord={recordPrompt} onDelete={deletePrompt} />
       )}
       {leaveGuard.isConfirming && (
         <ConfirmSheet

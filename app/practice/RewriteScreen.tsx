@@ -14,9 +14,9 @@ import { type RewriteAccess, useRewriteScreen } from '@/hooks/useRewriteScreen';
 import { TOKEN_COSTS } from '@/practice/prices';
 
 const CAPTIONS: Partial<Record<RewriteAccess, string>> = {
-  locked: `Any plan or pack unlocks rewrites, at ${TOKEN_COSTS.rewrite} tokens a take.`,
+  locked: `Any plan or pack unlocks rewrites.\nEach set of three is ${TOKEN_COSTS.rewrite} tokens.`,
   unaffordable: `Rewrites cost ${TOKEN_COSTS.rewrite} tokens, a little more than you have.`,
-  revealed: 'Say each one aloud, and keep the one that sounds like you.',
+  revealed: 'Say each one aloud.\nKeep the one that sounds like you.',
 };
 
 export function RewriteScreen({ route, navigation }: StackScreenProps<'Rewrite'>): ReactElement {

@@ -1,21 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { ErrorNotice } from '@/components/ui/Notice';
-import { Spinner } from '@/components/ui/Spinner';
-import { Touchable } from '@/components/ui/Touchable';
 import { formatDuration } from '@/constants/format';
-import { RADIUS } from '@/constants/spacing';
 import type { PlaybackController } from '@/hooks/playback/PlaybackController';
-import { createStylesHook } from '@/hooks/useTheme';
 
+import { PlayButton } from './PlayButton';
 import { type AudioSource, WaveformScrubber } from './WaveformScrubber';
-
-const INACTIVE_STATE = { phase: 'paused', wholeSeconds: 0, errorMessage: null } as const;
 
 interface AudioPlayerProps {
   controller: PlaybackController;
@@ -32,29 +25,16 @@ export function AudioPlayer({
   marks,
   timesAccessory,
 }: AudioPlayerProps): ReactElement {
-  const styles = useStyles();
-  const { phase, wholeSeconds, errorMessage } = useStore(
-    controller.store,
-    useShallow(({ sourceId, phase, positionSec, errorMessage }) =>
-      sourceId === source.id
-        ? { phase, wholeSeconds: Math.floor(positionSec), errorMessage }
-        : INACTIVE_STATE,
-    ),
+  const wholeSeconds = useStore(controller.store, ({ sourceId, positionSec }) =>
+    sourceId === source.id ? Math.floor(positionSec) : 0,
+  );
+  const errorMessage = useStore(controller.store, (state) =>
+    state.sourceId === source.id ? state.errorMessage : null,
   );
   return (
     <Column gap="sm">
       <Row gap="md" align="flex-start">
-        <Touchable
-          label={`${phase === 'paused' ? 'Play' : 'Pause'} ${source.name}`}
-          onPress={() => void controller.togglePlayback(source.id)}
-          style={styles.playButton}
-        >
-          {phase === 'loading' ? (
-            <Spinner color="onPrimary" />
-          ) : (
-            <Icon name={phase === 'playing' ? 'pause' : 'play'} color="onPrimary" />
-          )}
-        </Touchable>
+        <PlayButton controller={controller} sourceId={source.id} name={source.name} />
         <Column gap="xs" isFlexible>
           <WaveformScrubber
             controller={controller}
@@ -83,7 +63,3 @@ function TimeText({ timeSec }: { timeSec: number }): ReactElement {
     </AppText>
   );
 }
-
-const useStyles = createStylesHook((palette) => ({
-  playButton: { alignItems: 'center', borderRadius: RADIUS.pill, backgroundColor: palette.primary },
-}));

@@ -19,7 +19,8 @@ interface WaveformBarsProps {
 
 export function WaveformBars({ peaks, width, height, color }: WaveformBarsProps): ReactElement {
   const barCount = Math.max(1, Math.floor(width / MIN_BAR_PITCH));
-  const levels = resamplePeaks(peaks, barCount).map((peak) => peak / 100);
+  // Squaring spreads the narrow range of speech levels over the height.
+  const levels = resamplePeaks(peaks, barCount).map((peak) => (peak / 100) ** 2);
   return (
     <Svg width={width} height={height} aria-hidden>
       <Path

@@ -45,9 +45,7 @@ export function FeedPlaceholder({ feed, isToday }: FeedPlaceholderProps): ReactE
     <StateMessage
       icon="people"
       title="No voices here yet."
-      message={
-        isToday ? 'Record a take and share it to be the first.' : 'Try another day’s prompt.'
-      }
+      message={isToday ? 'Share a take to be the first.' : 'Try another day’s prompt.'}
     >
       {isToday && <RecordTodayButton />}
       <Button

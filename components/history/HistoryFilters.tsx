@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { TextField } from '@/components/ui/TextField';
@@ -20,17 +21,22 @@ interface HistoryFiltersProps {
 export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): ReactElement {
   return (
     <Column gap="xs" style={styles.filters}>
-      <TextField
-        label="Search by prompt"
-        isLabelHidden
-        placeholder="Search by prompt"
-        returnKeyType="search"
-        clearButtonMode="while-editing"
-        autoCorrect={false}
-        value={filter.searchText}
-        onChangeText={(searchText) => onChange({ ...filter, searchText })}
-        style={styles.search}
-      />
+      <View>
+        <TextField
+          label="Search by prompt"
+          isLabelHidden
+          placeholder="Search by prompt"
+          returnKeyType="search"
+          clearButtonMode="while-editing"
+          autoCorrect={false}
+          value={filter.searchText}
+          onChangeText={(searchText) => onChange({ ...filter, searchText })}
+          style={styles.search}
+        />
+        <View style={styles.searchIcon}>
+          <Icon name="search" size={18} color="textMuted" />
+        </View>
+      </View>
       <ScrollView
         horizontal
         role="radiogroup"
@@ -68,7 +74,15 @@ export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): React
 
 const styles = StyleSheet.create({
   filters: { marginBottom: -SPACING.md },
-  search: { minHeight: MIN_TARGET_SIZE, paddingVertical: SPACING.sm },
+  search: { minHeight: MIN_TARGET_SIZE, paddingVertical: SPACING.sm, paddingLeft: 40 },
+  searchIcon: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: SPACING.md,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   kindScroller: { marginHorizontal: -GUTTER },
   kinds: { gap: SPACING.sm, paddingHorizontal: GUTTER },
 });

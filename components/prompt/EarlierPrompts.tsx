@@ -1,38 +1,43 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { Column, Row } from '@/components/ui/Layout';
-import { ListRow } from '@/components/ui/ListRow';
-import { ListSection } from '@/components/ui/ListSection';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { SectionLabel } from '@/components/ui/ListSection';
 import { PROMPT_KIND_DISPLAY } from '@/constants/promptKinds';
 import type { Prompt } from '@/practice/types';
+
+import { PromptRow } from './PromptRow';
 
 interface EarlierPromptsProps {
   prompts: Prompt[];
   onRecord: (prompt: Prompt) => void;
-  onDelete: (promptId: string) => void;
+  onDelete: (promptId: string) => Promise<void>;
 }
 
 export function EarlierPrompts({ prompts, onRecord, onDelete }: EarlierPromptsProps): ReactElement {
+  const [promptToDelete, setPromptToDelete] = useState<Prompt | null>(null);
   return (
-    <ListSection title="Use one again">
+    <>
+      <SectionLabel text="Use one again" />
       {prompts.map((prompt) => (
-        <Row key={prompt.id}>
-          <Column isFlexible>
-            <ListRow
-              icon={PROMPT_KIND_DISPLAY[prompt.kind].icon}
-              title={prompt.text}
-              onPress={() => onRecord(prompt)}
-            />
-          </Column>
-          <IconButton
-            icon="trash-outline"
-            size={18}
-            label={`Remove prompt: ${prompt.text}`}
-            onPress={() => onDelete(prompt.id)}
-          />
-        </Row>
+        <PromptRow
+          key={prompt.id}
+          prompt={prompt}
+          details={PROMPT_KIND_DISPLAY[prompt.kind].label}
+          deleteLabel={`Remove prompt: ${prompt.text}`}
+          onOpen={() => onRecord(prompt)}
+          onDelete={() => setPromptToDelete(prompt)}
+        />
       ))}
-    </ListSection>
+      {promptToDelete && (
+        <ConfirmSheet
+          title="Remove this prompt?"
+          message="Takes you recorded for it stay in History."
+          confirmTitle="Remove prompt"
+          isDestructive
+          onConfirm={() => onDelete(promptToDelete.id)}
+          onClose={() => setPromptToDelete(null)}
+        />
+      )}
+    </>
   );
 }

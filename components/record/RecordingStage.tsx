@@ -14,6 +14,7 @@ import { OutlineCard } from './OutlineCard';
 import { TimerRing } from './TimerRing';
 
 const SHORT_WINDOW_HEIGHT = 700;
+const LONG_PROMPT_LENGTH = 110;
 
 const STATUS_DISPLAY = {
   recording: { text: 'Recording', icon: 'ellipse', color: 'danger' },
@@ -37,7 +38,11 @@ export function RecordingStage({ prompt, state, meterStore }: RecordingStageProp
       : null;
   return (
     <Column gap={isShort ? 'sm' : 'lg'} style={styles.stage}>
-      <AppText variant={isShort ? 'quote' : 'promptSmall'} isCentered maxFontSizeMultiplier={1.4}>
+      <AppText
+        variant={isShort || prompt.text.length > LONG_PROMPT_LENGTH ? 'quote' : 'promptSmall'}
+        isCentered
+        maxFontSizeMultiplier={1.4}
+      >
         {prompt.text}
       </AppText>
       <TimerRing meterStore={meterStore} size={isShort ? 156 : 232}>

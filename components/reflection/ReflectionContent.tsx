@@ -52,16 +52,21 @@ export function ReflectionContent({
       <ShareStatus take={take} />
       {analysis.hasEnoughSpeech ? (
         <>
+          {note && <ReflectionNoteCard note={note} language={take.language} />}
           <ReflectionParts reflection={reflection} onPlayFrom={playFrom} />
           <SurpriseCallout surprise={reflection.surprise} onPlayFrom={playFrom} />
-          {note && <ReflectionNoteCard note={note} language={take.language} />}
           {take.ordinal % CHECK_IN_INTERVAL === 0 && (
             <CheckInCard helpful={detail.helpful} onAnswer={onAnswerCheckIn} />
           )}
           {tryAgainButton}
           <MetricsSection analysis={analysis} />
           {analysis.words.length > 0 && (
-            <TranscriptCard analysis={analysis} controller={controller} onPlayFrom={playFrom} />
+            <TranscriptCard
+              takeId={take.id}
+              analysis={analysis}
+              controller={controller}
+              onPlayFrom={playFrom}
+            />
           )}
         </>
       ) : (

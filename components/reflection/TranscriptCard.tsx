@@ -3,8 +3,10 @@ import { Text } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Analysis } from '@/analysis/types';
+import { PlayButton } from '@/components/audio/PlayButton';
 import { AppText, MutedText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
 import { TEXT_STYLES } from '@/constants/typography';
 import type { PlaybackController } from '@/hooks/playback/PlaybackController';
 import { createStylesHook } from '@/hooks/useTheme';
@@ -15,12 +17,14 @@ import { splitIntoPhrases } from './transcriptPhrases';
 const SEEK_TOLERANCE_SEC = 0.1;
 
 interface TranscriptCardProps {
+  takeId: string;
   analysis: Analysis;
   controller: PlaybackController;
   onPlayFrom: (positionSec: number) => void;
 }
 
 export function TranscriptCard({
+  takeId,
   analysis,
   controller,
   onPlayFrom,
@@ -34,9 +38,15 @@ export function TranscriptCard({
   );
   return (
     <Card>
-      <AppText variant="heading" role="heading">
-        Your words
-      </AppText>
+      <Row gap="md">
+        <Column isFlexible>
+          <AppText variant="heading" role="heading">
+            Your words
+          </AppText>
+          <MutedText text="Tap any line to hear it." />
+        </Column>
+        <PlayButton controller={controller} sourceId={takeId} name="the transcript" />
+      </Row>
       <AppText style={styles.transcript}>
         {phrases.map(({ startSec, segments, pauseSec }, phraseIndex) => (
           <Fragment key={phraseIndex}>
@@ -59,7 +69,6 @@ export function TranscriptCard({
           </Fragment>
         ))}
       </AppText>
-      <MutedText text="Tap any line to hear it." />
     </Card>
   );
 }

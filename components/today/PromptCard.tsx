@@ -16,7 +16,7 @@ import type { Prompt } from '@/practice/types';
 const LONG_PROMPT_LENGTH = 72;
 const ORNAMENT_HEIGHT = 34;
 const ORNAMENT_PEAKS = Array.from({ length: 64 }, (_, index) =>
-  Math.round(18 + 82 * Math.abs(Math.sin(index * 0.62) * Math.cos(index * 0.23))),
+  Math.round(40 + 60 * Math.abs(Math.sin(index * 0.62) * Math.cos(index * 0.23))),
 );
 
 interface PromptCardProps {

@@ -25,7 +25,7 @@ export function Pill({ text, icon, tone = 'primary', colors, isSmall }: PillProp
   return (
     <Row gap="xs" style={[styles.pill, isSmall && styles.small, { backgroundColor }]}>
       {icon && <Icon name={icon} size={isSmall ? 11 : 14} color={foreground} />}
-      <AppText variant="label" color={foreground}>
+      <AppText variant="label" color={foreground} hasTabularFigures={isSmall}>
         {text}
       </AppText>
     </Row>

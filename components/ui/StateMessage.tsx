@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { SPACING } from '@/constants/spacing';
+import { useIsCompact } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
@@ -26,9 +27,10 @@ export function StateMessage({
   illustration,
   children,
 }: StateMessageProps): ReactElement {
+  const isCompact = useIsCompact();
   return (
-    <Column gap="xl" align="center" style={styles.container}>
-      {icon ? <IconTile icon={icon} size={72} /> : illustration}
+    <Column gap={isCompact ? 'lg' : 'xl'} align="center" style={styles.container}>
+      {icon ? <IconTile icon={icon} size={isCompact ? 56 : 72} /> : illustration}
       <Column gap="sm" style={styles.content}>
         <AppText variant="promptSmall" role="heading" isCentered>
           {title}
@@ -49,6 +51,6 @@ export function StateMessage({
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.xl },
-  content: { width: '100%', maxWidth: 290 },
+  container: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.md },
+  content: { width: '100%', maxWidth: 280 },
 });

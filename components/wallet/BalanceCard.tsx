@@ -1,3 +1,4 @@
+import { format, parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
-import { formatCount, formatDayAndMonth } from '@/constants/format';
+import { formatCount } from '@/constants/format';
 import { describeNextGrant, TIER_LABELS } from '@/constants/labels';
 import { RADIUS, SPACING } from '@/constants/spacing';
 import { useWalletState } from '@/hooks/useAccountState';
@@ -16,7 +17,7 @@ export function BalanceCard(): ReactElement {
   const wallet = useWalletState();
   const displayedBalance = useAnimatedCount(wallet.balance);
   const planText = wallet.planExpiresAt
-    ? `${TIER_LABELS[wallet.tier]}, paid until ${formatDayAndMonth(wallet.planExpiresAt)}`
+    ? `${TIER_LABELS[wallet.tier]}, paid until ${format(parseISO(wallet.planExpiresAt), 'd MMM yyyy')}`
     : `${TIER_LABELS[wallet.tier]} plan`;
   return (
     <Card tone="accent" style={styles.card}>
@@ -33,7 +34,7 @@ export function BalanceCard(): ReactElement {
         </AppText>
       </Row>
       <AppText variant="secondary" color="accent" isCentered>
-        {describeNextGrant(wallet)}. Unused tokens carry over.
+        {`${describeNextGrant(wallet)}.\nUnused tokens carry over.`}
       </AppText>
     </Card>
   );

@@ -57,6 +57,7 @@ export const showPaidPlan: Scenario = async (app, inspect) => {
   await app.press('Back');
   await app.press(/^Custom prompt/);
   await inspect('custom-prompt');
+  await inspectSheet(app, inspect, /^Remove prompt/, 'custom-prompt-remove-sheet');
   await app.press('Back');
   await app.openTab('Settings');
   await inspect('settings-pro');

@@ -1,5 +1,6 @@
 import * as accountScenarios from './accountScenarios';
 import * as communityScenarios from './communityScenarios';
+import * as faultScenarios from './faultScenarios';
 import * as practiceScenarios from './practiceScenarios';
 import type { Scenario } from './scenario';
 
@@ -8,4 +9,5 @@ export const SCENARIOS: Record<string, Scenario> = {
   ...practiceScenarios,
   ...accountScenarios,
   ...communityScenarios,
+  ...faultScenarios,
 };

@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect } from '@playwright/test';
 
 import { ApiUser } from '../support/ApiUser';
+import { hideThroughReports } from '../support/sharing';
 import { holdRequests, inspectSheet, replaceResponses, type Scenario } from './scenario';
 
 const FEED_URL = '**/feed?*';
@@ -69,9 +68,7 @@ export const showSharing: Scenario = async (app, inspect) => {
   await inspectSheet(app, inspect, 'Stop sharing', 'unshare-sheet');
 
   const [share] = await (await ApiUser.signIn(app.testLogin)).getShares();
-  for (let reportCount = 0; reportCount < 3; reportCount++) {
-    await (await ApiUser.signIn(randomUUID())).reportTake(share.id);
-  }
+  await hideThroughReports(share);
   await app.press('Back');
   await app.press(/^Your take today/);
   await expect(app.getText(/^Hidden from the community/)).toBeVisible();

@@ -115,7 +115,7 @@ export class AppDriver {
   async buyAnnualPlan(): Promise<void> {
     await this.press(/^[\d,]+ tokens$/);
     await this.press('Continue with Annual');
-    await expect(this.getText(/^Pro annual/)).toBeVisible();
+    await expect(this.getText(/^Pro, paid until/)).toBeVisible();
     await this.press('Back');
   }
 
