@@ -55,7 +55,13 @@ def run_gunicorn(
     with socket.create_server(("127.0.0.1", 0), backlog=2048) as listener:
         command = [str(python), "-m", "gunicorn", f"--config=python:saywell.serving.{role}"]
         process = subprocess.Popen(
-            [*command, "--workers=1", f"--bind=fd://{listener.fileno()}", *([app] if app else [])],
+            [
+                *command,
+                "--workers=1",
+                "--timeout=120",
+                f"--bind=fd://{listener.fileno()}",
+                *([app] if app else []),
+            ],
             cwd=directory,
             env={**os.environ, **environment},
             pass_fds=[listener.fileno()],

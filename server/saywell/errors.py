@@ -68,7 +68,7 @@ def handle_api_error(error: ApiError) -> Response:
 
 def handle_http_error(error: HTTPException) -> Response:
     status = error.code or HTTPStatus.INTERNAL_SERVER_ERROR
-    details = {}
+    details: dict[str, Any] = {}
     if status == HTTPStatus.UNPROCESSABLE_ENTITY:
         # webargs groups its messages by location: json, query or headers.
         locations = getattr(error, "data", {}).get("messages", {}).values()

@@ -27,7 +27,7 @@ PERIODIC_TASKS: dict[str, int] = {
 }
 
 
-def init_celery(app: Flask, settings: Settings) -> Celery:
+def init_celery(app: Flask, settings: Settings) -> None:
     class AppContextTask(Task):  # type: ignore[type-arg]
         def __call__(self, *args: Any, **kwargs: Any) -> Any:
             with app.app_context():
@@ -57,7 +57,6 @@ def init_celery(app: Flask, settings: Settings) -> Celery:
     )
     celery.set_default()
     app.extensions["celery"] = celery
-    return celery
 
 
 def enqueue_after_commit(task: "Task[..., Any]", *args: str) -> None:

@@ -14,3 +14,5 @@ graceful_timeout = 30
 keepalive = 75
 # TRUSTED_PROXY_COUNT alone decides which forwarded headers are believed.
 forwarded_allow_ips = ""
+# Unused, and two servers on one host would share its default path.
+control_socket_disable = True

@@ -9,6 +9,7 @@ wsgi_app = api.wsgi_app
 worker_class = api.worker_class
 keepalive = api.keepalive
 forwarded_allow_ips = api.forwarded_allow_ips
+control_socket_disable = api.control_socket_disable
 
 bind = "127.0.0.1:8001"
 worker_connections = 10_000
