@@ -29,12 +29,6 @@ export function createBrowserFiles(settings: DevSettingsStore): FileStore {
       await set(path, bytes, store);
     },
     deleteFile: (path) => del(path, store),
-    async listFiles(directoryPath) {
-      const paths = await getPathsUnder(directoryPath);
-      return paths
-        .map((path) => path.slice(directoryPath.length + 1))
-        .filter((name) => !name.includes('/'));
-    },
     deleteDirectory: async (directoryPath) => delMany(await getPathsUnder(directoryPath), store),
 
     async writeTemporaryFile(_fileName, bytes) {

@@ -48,7 +48,6 @@ export function createMemoryFileStore(isDiskFull: () => boolean): MemoryFileStor
     readFile: async (path) => persistentFiles.get(path) ?? null,
     writeFile: async (path, bytes) => void storeFile(persistentFiles, path, bytes),
     deleteFile: async (path) => void persistentFiles.delete(path),
-    listFiles: async (directory) => listPaths(directory).map((p) => p.slice(directory.length + 1)),
     deleteDirectory: async (directory) =>
       listPaths(directory).forEach((path) => persistentFiles.delete(path)),
     writeTemporaryFile: async (name, bytes) =>

@@ -11,8 +11,6 @@ export interface FileStore {
   /** Replaces the file atomically and creates its directories. */
   writeFile(path: string, bytes: Uint8Array): Promise<void>;
   deleteFile(path: string): Promise<void>;
-  /** Names of the files in the directory; empty when it does not exist. */
-  listFiles(directoryPath: string): Promise<string[]>;
   deleteDirectory(directoryPath: string): Promise<void>;
 
   writeTemporaryFile(fileName: string, bytes: Uint8Array): Promise<string>;

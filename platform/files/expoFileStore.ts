@@ -59,18 +59,6 @@ export const expoFileStore: FileStore = {
     );
   },
 
-  async listFiles(directoryPath) {
-    const directory = new Directory(Paths.document, directoryPath);
-    if (!directory.exists) return [];
-    const names = directory
-      .list()
-      .filter((entry) => entry instanceof File && !entry.name.endsWith(PARTIAL_SUFFIX))
-      .map(({ name }) =>
-        name.endsWith(STAGED_SUFFIX) ? name.slice(0, -STAGED_SUFFIX.length) : name,
-      );
-    return [...new Set(names)];
-  },
-
   async deleteDirectory(directoryPath) {
     deleteIfPresent(new Directory(Paths.document, directoryPath));
   },

@@ -87,11 +87,10 @@ test('rejects a short write', async () => {
   await expect(files.writeFile(PATH, NEW_BYTES)).rejects.toThrow('Wrote 1 of 4 bytes');
 });
 
-test('reads and lists a file whose replacement was interrupted', async () => {
+test('reads a file whose replacement was interrupted', async () => {
   await crashDuringReplacement();
 
   expect(await files.readFile(PATH)).toEqual(NEW_BYTES);
-  expect(await files.listFiles(DIRECTORY)).toEqual(['a.audio']);
 });
 
 test('leaves nothing when deleting a file whose replacement was interrupted', async () => {
@@ -102,11 +101,10 @@ test('leaves nothing when deleting a file whose replacement was interrupted', as
   expect(new Directory(Paths.document, DIRECTORY).list()).toEqual([]);
 });
 
-test('lists neither subdirectories nor partly written files', async () => {
-  await files.writeFile(`${DIRECTORY}/nested/b.audio`, NEW_BYTES);
-  new File(Paths.document, DIRECTORY, 'c.audio.partial').write(NEW_BYTES);
+test('ignores a partly written replacement', async () => {
+  new File(Paths.document, `${PATH}.partial`).write(NEW_BYTES);
 
-  expect(await files.listFiles(DIRECTORY)).toEqual(['a.audio']);
+  expect(await files.readFile(PATH)).toEqual(OLD_BYTES);
 });
 
 test('keeps the extension of a temporary file, which iOS needs for playback', async () => {
