@@ -1,8 +1,8 @@
 export const WAVEFORM_PEAK_COUNT = 64;
 
 const MAX_PEAK = 100;
-/** About -60 dB full scale. Quieter takes are not normalised, so that silence looks flat. */
-const MIN_NORMALIZED_RMS = 0.001;
+/** About -48 dB full scale. Quieter takes are not normalised, so that silence looks flat. */
+const MIN_NORMALIZED_RMS = 0.004;
 const MAX_SAMPLES_PER_BUCKET = 1000;
 
 /** RMS about the mean, estimated from evenly spaced samples so that the cost is bounded. */

@@ -4,8 +4,8 @@ export class Biquad {
   private readonly middleTap: number;
   private readonly feedback1: number;
   private readonly feedback2: number;
-  private state1 = 0;
-  private state2 = 0;
+  /** A typed array, so that the engine does not box the state inside the loop. */
+  private readonly state = new Float64Array(2);
 
   constructor(type: 'lowpass' | 'highpass', cutoffHz: number, sampleRate: number) {
     const angle = (2 * Math.PI * cutoffHz) / sampleRate;
@@ -21,14 +21,15 @@ export class Biquad {
   process(block: Float32Array): void {
     const { gain, middleTap, feedback1, feedback2 } = this;
     const { length } = block;
-    let { state1, state2 } = this;
+    let state1 = this.state[0];
+    let state2 = this.state[1];
     for (let index = 0; index < length; index++) {
       const state = block[index] - feedback2 * state2 - feedback1 * state1;
       block[index] = gain * (state + middleTap * state1 + state2);
       state2 = state1;
       state1 = state;
     }
-    this.state1 = state1;
-    this.state2 = state2;
+    this.state[0] = state1;
+    this.state[1] = state2;
   }
 }

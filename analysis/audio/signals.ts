@@ -38,16 +38,17 @@ function limitSample(sample: number): number {
 
 /**
  * Halves the sample rate through a [1 3 3 1] low-pass filter, and adds the input to `moments`.
+ * `carry` holds the filter's state between blocks.
  * Samples outside -1..1 are clipped and NaN is read as 0.
  */
 function decimateInput(
   input: Float32Array,
   output: Float32Array,
-  carry: number[],
+  carry: Float64Array,
   moments: Moments,
 ): void {
   const { length } = output;
-  let [pendingOutput] = carry;
+  let pendingOutput = carry[0];
   let sum = 0;
   let squareSum = 0;
   for (let index = 0; index < length; index++) {
@@ -101,8 +102,9 @@ export async function prepareSignals(
   const rumbleFilter = new Biquad('highpass', RUMBLE_CUTOFF_HZ, SPEECH_SAMPLE_RATE);
   const vowelFilter = new Biquad('lowpass', VOWEL_CUTOFF_HZ, SPEECH_SAMPLE_RATE);
   const pitchFilter = new Biquad('lowpass', PITCH_CUTOFF_HZ, PITCH_SAMPLE_RATE);
+  const vowelBuffer = new Float32Array(CHUNK_FRAME_COUNT * SPEECH_FRAME_LENGTH);
   const moments = { sum: 0, squareSum: 0 };
-  const carry = [0];
+  const carry = new Float64Array(1);
 
   await scheduler.runInChunks(frameCount, CHUNK_FRAME_COUNT, (start, end) => {
     const speechBlock = sliceFrames(speechBand, SPEECH_FRAME_LENGTH, start, end);
@@ -114,7 +116,8 @@ export async function prepareSignals(
       moments,
     );
     rumbleFilter.process(speechBlock);
-    const vowelBlock = speechBlock.slice();
+    const vowelBlock = vowelBuffer.subarray(0, speechBlock.length);
+    vowelBlock.set(speechBlock);
     vowelFilter.process(vowelBlock);
     measureAndDecimate(vowelBlock, framePowers.subarray(start, end), pitchBlock);
     pitchFilter.process(pitchBlock);
