@@ -46,6 +46,6 @@ export function useCustomPromptScreen(): CustomPromptScreenModel {
     submit,
     recordPrompt: (prompt) => navigation.navigate('Record', { prompt }),
     deletePrompt: (promptId) => prompts.deleteCustomPrompt(promptId),
-    leaveGuard: useLeaveGuard(draftText.trim() !== ''),
+    leaveGuard: useLeaveGuard(draftText.trim() !== '', submit.isPending),
   };
 }

@@ -46,7 +46,12 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
               <Stack.Screen name="Record" component={RecordScreen} />
               <Stack.Screen name="Rewrite" component={RewriteScreen} />
             </Stack.Group>
-            <Stack.Screen name="Reflection" component={ReflectionScreen} />
+            <Stack.Screen
+              name="Reflection"
+              component={ReflectionScreen}
+              // iOS 26 goes back on a swipe anywhere, which competes with dragging the waveform.
+              options={{ fullScreenGestureEnabled: false }}
+            />
             <Stack.Screen name="CustomPrompt" component={CustomPromptScreen} />
             <Stack.Screen name="Wallet" component={WalletScreen} />
             <Stack.Screen name="BlockedVoices" component={BlockedVoicesScreen} />

@@ -63,7 +63,9 @@ export function WaveformScrubber({
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .failOffsetY([-SCROLL_THRESHOLD, SCROLL_THRESHOLD])
     .onUpdate(({ x }) => draggedFraction.set(clamp(x / width, 0, 1)))
-    .onEnd(({ x }) => seekToOffset(x))
+    .onEnd(({ x }, isSuccessful) => {
+      if (isSuccessful) seekToOffset(x);
+    })
     .onFinalize(() => draggedFraction.set(null));
   const tap = Gesture.Tap()
     .withTestId('waveform-tap')
@@ -85,7 +87,8 @@ export function WaveformScrubber({
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // iOS derives its adjustable trait from this value, but not from role="slider".
+        accessibilityRole="adjustable"
         aria-label={`Position in ${name}`}
         aria-valuemin={0}
         aria-valuemax={Math.floor(durationSec)}

@@ -70,7 +70,7 @@ export class RecordingController {
       this.recording = recording;
       this.startPolling();
     } catch (error) {
-      this.fail(error);
+      if (attemptId === this.attemptId) this.fail(error);
     }
   }
 
@@ -126,7 +126,7 @@ export class RecordingController {
     const phase = this.getPhase();
     if (isForeground) {
       if (phase === 'denied' || phase === 'checking') void this.checkPermission();
-    } else if (phase === 'countdown' || phase === 'starting') {
+    } else if (phase === 'checking' || phase === 'countdown' || phase === 'starting') {
       this.discard();
       this.enterPhase('checking');
     } else {

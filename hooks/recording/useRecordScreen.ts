@@ -59,7 +59,7 @@ export function useRecordScreen({
     });
     navigation.replace('Reflection', { takeId });
   });
-  const leaveGuard = useLeaveGuard(wholeSeconds > 0 && phase !== 'failed');
+  const leaveGuard = useLeaveGuard(wholeSeconds > 0 && phase !== 'failed', save.isPending);
 
   return { controller, state, isLongEnough, save, leaveGuard };
 }
