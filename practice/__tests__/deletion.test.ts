@@ -45,6 +45,16 @@ describe('one take', () => {
     });
   });
 
+  test('is also removed from the copy that the share sheet keeps of an export', async () => {
+    const takeId = await app.saveTake();
+    await app.account.takes.exportAll();
+    await app.services.files.writeTemporaryFile('shared/export.txt', Uint8Array.of(1));
+
+    await app.account.takes.deleteTake(takeId);
+
+    expect(app.services.files.temporaryFiles.size).toBe(0);
+  });
+
   test('that never left the phone causes no request', async () => {
     await app.account.takes.deleteTake(await app.saveTake());
     await flushWork();

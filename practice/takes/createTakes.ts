@@ -10,7 +10,7 @@ import { QUEUED_UPLOAD } from '@/sync/uploadQueue';
 import type { AccountSharing, AccountTakes } from '../account';
 import type { TakeDetail } from '../types';
 import { getFinalDebitEntries } from './debits';
-import { exportAllTakes, exportTakeAudio } from './exportTakes';
+import { exportAllTakes, exportTakeAudio } from './takeExport';
 import { revealRewrite } from './revealRewrite';
 import { saveTake } from './saveTake';
 import type { TakeAnalyzer } from './takeAnalyzer';
@@ -32,6 +32,8 @@ export function createTakes(
   const { api, outbox, repository, services, storage, takeList } = dependencies;
   /** Saves in progress by recording URI, so that a double tap stores one take. */
   const pendingSaves = new Map<string, Promise<string>>();
+  /** On Android the share sheet keeps a plaintext copy of the last export among temporary files. */
+  let hasExportCopy = false;
 
   async function loadTakes(takeCount?: number): Promise<void> {
     if (!repository.hasMore) return;
@@ -62,7 +64,6 @@ export function createTakes(
     loadAll: () => loadTakes(Infinity),
     getDetail,
     revealRewrite: (takeId) => revealRewrite(dependencies, takeId),
-    exportAll: () => exportAllTakes(dependencies),
 
     async saveTake(input) {
       const save = pendingSaves.get(input.recordingUri) ?? saveTake(dependencies, input);
@@ -87,7 +88,13 @@ export function createTakes(
       return createTemporaryFile(services, await readAudio(takeId));
     },
 
+    exportAll() {
+      hasExportCopy = true;
+      return exportAllTakes(dependencies);
+    },
+
     async exportAudio(takeId) {
+      hasExportCopy = true;
       const { createdAt } = getExistingRow(repository, takeId);
       await exportTakeAudio(dependencies, await readAudio(takeId), createdAt);
     },
@@ -99,6 +106,8 @@ export function createTakes(
 
     async deleteTake(takeId) {
       await repository.deleteTake(takeId, (take) => outbox.enqueue(...getDeletionEntries(take)));
+      if (hasExportCopy) await services.files.clearTemporaryFiles();
+      hasExportCopy = false;
       await takeList.refresh();
     },
 

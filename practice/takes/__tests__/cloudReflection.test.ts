@@ -1,4 +1,5 @@
 import { CLOUD_REFLECTION_TIMEOUT_MS } from '@/api/services/reflectionService';
+import type { CloudReflectionRequest } from '@/api/types';
 import { advanceTime, installFakeTimers } from '@/dev/testing/fakeTimers';
 import { flushWork, TestApp } from '@/dev/testing/testApp';
 
@@ -28,6 +29,19 @@ test('the request carries the transcript and the four observations', async () =>
     observations: ['worked', 'pattern', 'tryNext', 'surprise'].map((role) => ({ role })),
     styleHint: 'default',
   });
+});
+
+test('only a part that repeats an observation of the device keeps its kind', async () => {
+  app.server.interceptRoute(CLOUD_ROUTE, async (forward) => {
+    const { observations } = app.server.getRequests(CLOUD_ROUTE)[0].body as CloudReflectionRequest;
+    const worked = `You answered the prompt.\n\n${observations[0].text}`;
+    return Response.json({ ...(await forward().json()), worked });
+  });
+
+  const detail = await getDetail(await app.saveTake());
+
+  expect(detail?.reflection.worked.kind).not.toBe('cloud');
+  expect(detail?.reflection.pattern).toMatchObject({ kind: 'cloud', momentSec: null });
 });
 
 test('a "not helpful" answer sends the concise style hint', async () => {

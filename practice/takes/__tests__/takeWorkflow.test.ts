@@ -164,6 +164,17 @@ describe('failures', () => {
     expect(app.takes).toMatchObject([{ id: takeId, status: 'reflected' }]);
   });
 
+  test('a row that cannot be written refuses the take and leaves no file', async () => {
+    const { files, keyValueStore } = app.services;
+    jest.spyOn(keyValueStore, 'setItem').mockImplementation(async (key, value) => {
+      if (key.includes('/takes/')) throw new Error('SQLITE_FULL');
+      keyValueStore.items.set(key, value);
+    });
+
+    await expect(app.saveTake()).rejects.toMatchObject({ code: 'save_failed' });
+    expect(files.persistentFiles.size).toBe(0);
+  });
+
   test('a recording refused for a full disk is saved later with the next ordinal', async () => {
     const recordingUri = app.services.recorder.createRecordingFile(70);
     app.services.settings.setState({ isDiskFull: true });
