@@ -1,9 +1,12 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { AppRoot } from '@/app/AppRoot';
 import type { DevSettings } from '@/dev/settings';
 
 import { createTestServices, type TestServices } from './createTestServices';
+import { installFakeTimers } from './fakeTimers';
 import { flushWork, TestApp } from './testApp';
 
 type TabName = 'Today' | 'History' | 'Community' | 'Settings';
@@ -11,7 +14,30 @@ type TabName = 'Today' | 'History' | 'Community' | 'Settings';
 /** Query results reach React through zero-delay timers, and one can start the next request. */
 const TIMER_ROUND_COUNT = 3;
 
-/** Runs `action`, then all work that it starts and that needs no delay. Needs fake timers. */
+/** Monday 11 January 2027, 09:00 local time: the day of `TEST_PROMPT`. */
+const START_TIME = new Date(2027, 0, 11, 9);
+
+let commitCount = 0;
+
+/** Installs a fake clock at `START_TIME`, and fails any test that logs an error or a warning. */
+export function setUpScreenTests(): void {
+  const consoleSpies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
+  beforeEach(() => {
+    jest.clearAllMocks();
+    installFakeTimers();
+    jest.setSystemTime(START_TIME);
+  });
+  afterEach(() => expect(consoleSpies.flatMap((spy) => spy.mock.calls)).toEqual([]));
+}
+
+/** A phone cannot render a string outside `<Text>`, but the test renderer accepts one. */
+function findStringsOutsideText(node: ReturnType<typeof screen.toJSON> | string): string[] {
+  if (typeof node === 'string') return [node];
+  if (node === null || node.type === 'Text') return [];
+  return (node.children ?? []).flatMap(findStringsOutsideText);
+}
+
+/** Runs `action`, then all work that it starts and that needs no delay. */
 export async function runAndFlush(action: () => unknown = () => {}): Promise<void> {
   await act(async () => void (await action()));
   for (let round = 0; round < TIMER_ROUND_COUNT; round += 1) {
@@ -20,6 +46,7 @@ export async function runAndFlush(action: () => unknown = () => {}): Promise<voi
       await jest.advanceTimersByTimeAsync(1);
     });
   }
+  expect(findStringsOutsideText(screen.toJSON())).toEqual([]);
 }
 
 export function advanceTimers(durationMs: number): Promise<void> {
@@ -27,7 +54,11 @@ export function advanceTimers(durationMs: number): Promise<void> {
 }
 
 export async function renderApp(services: TestServices): Promise<void> {
-  render(<AppRoot services={services} />);
+  render(
+    <Profiler id="app" onRender={() => (commitCount += 1)}>
+      <AppRoot services={services} />
+    </Profiler>,
+  );
   await runAndFlush();
 }
 
@@ -62,7 +93,7 @@ export function getButton(name: string | RegExp): ReturnType<typeof screen.getBy
 /** Presses the last match, since a sheet's button can share its label with the row that opens it. */
 export async function pressControl(label: string | RegExp): Promise<void> {
   const controls = screen.getAllByLabelText(label);
-  await runAndFlush(() => fireEvent.press(controls[controls.length - 1]));
+  await runAndFlush(() => void fireEvent.press(controls[controls.length - 1]));
 }
 
 export function openTab(name: TabName): Promise<void> {
@@ -71,4 +102,20 @@ export function openTab(name: TabName): Promise<void> {
 
 export function enterText(label: string | RegExp, text: string): Promise<void> {
   return runAndFlush(() => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
+export function getAnnouncements(): string[] {
+  return jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.flat();
+}
+
+/** Counts React commits anywhere in the app over `frameCount` separate calls of `runFrame`. */
+export async function countCommits(
+  frameCount: number,
+  runFrame: (frameIndex: number) => unknown,
+): Promise<number> {
+  const initialCount = commitCount;
+  for (let frameIndex = 0; frameIndex < frameCount; frameIndex += 1) {
+    await act(async () => void (await runFrame(frameIndex)));
+  }
+  return commitCount - initialCount;
 }
