@@ -20,8 +20,7 @@ from saywell.reflections.models import (
 )
 from saywell.reflections.words import split_words
 from saywell.reflections.writers.interface import ReflectionText, WriterError, WriterInput
-from saywell.wallet.models import Charge
-from saywell.wallet.service import ChargeFinalError, charge_cloud_reflection, check_cloud_charge
+from saywell.wallet.service import ChargeFinalError, charge_cloud_reflection, is_cloud_charge_due
 
 logger = logging.getLogger(__name__)
 
@@ -36,7 +35,8 @@ def create_cloud_reflection(
     Commits before and after the writer, which runs with no lock and no connection. The charge
     shares a transaction with the stored result, so a failure costs nothing.
     """
-    if reflection := _find_paid_reflection(user_id, ref_id):
+    if not is_cloud_charge_due(user_id, ref_id):
+        reflection = _get_paid_reflection(user_id, ref_id)
         db.session.commit()
         return reflection
     if len(split_words(take.transcript)) < MIN_TRANSCRIPT_WORD_COUNT:
@@ -50,14 +50,13 @@ def create_cloud_reflection(
         lock_user(user_id)
         if not _delete_pending_reflection(pending_id):
             raise ApiError(409, "take_deleted", "That take has been deleted.")
-        # A concurrent request with the same ref_id may have finished first.
-        reflection = _find_paid_reflection(user_id, ref_id)
-        if reflection is None:
-            charge_cloud_reflection(user_id, ref_id)
+        if charge_cloud_reflection(user_id, ref_id):
             reflection = CloudReflection(
                 user_id=user_id, ref_id=ref_id, take_id=take_id, **asdict(text)
             )
             db.session.add(reflection)
+        else:  # A concurrent request with the same ref_id finished first.
+            reflection = _get_paid_reflection(user_id, ref_id)
     except ApiError:
         db.session.rollback()
         _delete_pending_reflection(pending_id)
@@ -101,11 +100,7 @@ def _delete_reflections(user_id: uuid.UUID, **filters: uuid.UUID) -> None:
         db.session.execute(delete(model).filter_by(user_id=user_id, **filters))
 
 
-def _find_paid_reflection(user_id: uuid.UUID, ref_id: uuid.UUID) -> CloudReflection | None:
-    """Return the stored result, or None if a new one can be charged. Takes the user's lock."""
-    check_cloud_charge(user_id, ref_id)
-    if db.session.get(Charge, (user_id, ref_id)) is None:
-        return None
+def _get_paid_reflection(user_id: uuid.UUID, ref_id: uuid.UUID) -> CloudReflection:
     reflection = db.session.scalar(
         select(CloudReflection).filter_by(user_id=user_id, ref_id=ref_id)
     )

@@ -104,22 +104,24 @@ def apply_debit(user_id: uuid.UUID, item: Item, ref_id: uuid.UUID) -> WalletSnap
     return build_snapshot(wallet, wallet.user.tier)
 
 
-def check_cloud_charge(user_id: uuid.UUID, ref_id: uuid.UUID) -> None:
-    """Raise what `charge_cloud_reflection` would raise, without charging. Takes the lock."""
-    _is_cloud_charge_due(_lock_wallet(user_id), ref_id)
+def is_cloud_charge_due(user_id: uuid.UUID, ref_id: uuid.UUID) -> bool:
+    """Return or raise what `charge_cloud_reflection` would, without charging. Takes the lock."""
+    return _is_cloud_charge_due(_lock_wallet(user_id), ref_id)
 
 
-def charge_cloud_reflection(user_id: uuid.UUID, ref_id: uuid.UUID) -> None:
-    """Charge for a cloud reflection, once per `ref_id`.
+def charge_cloud_reflection(user_id: uuid.UUID, ref_id: uuid.UUID) -> bool:
+    """Charge for a cloud reflection. Return False when `ref_id` has already paid for one.
 
     Raises ChargeFinalError after a device debit, PaidTierRequiredError on the free tier, and
     InsufficientTokensError when the balance is below the price.
     """
     wallet = _lock_wallet(user_id)
-    if _is_cloud_charge_due(wallet, ref_id):
-        item = Item.CLOUD_REFLECTION
-        db.session.add(Charge(user_id=user_id, ref_id=ref_id, item=item))
-        _record_change(wallet, -COSTS[item], DEBIT_REASONS[item], str(ref_id))
+    if not _is_cloud_charge_due(wallet, ref_id):
+        return False
+    item = Item.CLOUD_REFLECTION
+    db.session.add(Charge(user_id=user_id, ref_id=ref_id, item=item))
+    _record_change(wallet, -COSTS[item], DEBIT_REASONS[item], str(ref_id))
+    return True
 
 
 def change_tier(user_id: uuid.UUID, tier: Tier, plan_expires_at: datetime | None) -> None:

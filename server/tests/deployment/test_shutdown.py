@@ -17,7 +17,8 @@ def environment(settings):
 
 @pytest.fixture
 def headers(client):
-    return {"Authorization": client.environ_base["HTTP_AUTHORIZATION"]}
+    # gunicorn would wait out its graceful timeout for an idle keep-alive connection.
+    return {"Authorization": client.environ_base["HTTP_AUTHORIZATION"], "Connection": "close"}
 
 
 def is_request_waiting_for_lock():
