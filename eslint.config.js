@@ -5,7 +5,7 @@ const DEV_IMPORTS = { group: ['@/dev/*', '**/dev/*'], message: 'Only tests may i
 const UI_LAYERS = ['app', 'components', 'contexts', 'hooks'];
 const WORKFLOW_LAYERS = ['practice', 'sync'];
 const FRAMEWORK_IMPORTS = {
-  group: ['react', 'react-native*', 'expo*', '@expo/*'],
+  regex: '^(react|react-native.*|@react-native.*|expo|expo[-/].*|@expo/.*)$',
   message: 'This layer is plain TypeScript.',
 };
 

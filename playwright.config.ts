@@ -8,16 +8,15 @@ import {
   APP_PORT,
   APP_URL,
   findChromium,
-  getDatabaseUrl,
   RUN_DIRECTORY,
-  SERVER_DATA_DIRECTORY,
+  SERVER_ENVIRONMENT,
 } from './e2e/support/environment';
 
 const PYTHON = 'server/.venv/bin/python';
 const BUILD_DIRECTORY = JSON.stringify(path.join(RUN_DIRECTORY, 'app'));
 const serverOptions = {
   cwd: 'server',
-  env: { DATABASE_URL: getDatabaseUrl(), DEV_DATA_DIRECTORY: SERVER_DATA_DIRECTORY },
+  env: SERVER_ENVIRONMENT,
   stderr: 'ignore',
 } as const;
 

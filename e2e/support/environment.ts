@@ -18,6 +18,11 @@ export function getDatabaseUrl(): string {
   return url.toString();
 }
 
+export const SERVER_ENVIRONMENT = {
+  DATABASE_URL: getDatabaseUrl(),
+  DEV_DATA_DIRECTORY: SERVER_DATA_DIRECTORY,
+};
+
 export function findChromium(): string {
   const lookup = 'command -v chromium || command -v chromium-browser';
   return process.env.CHROMIUM_PATH ?? execFileSync('sh', ['-c', lookup]).toString().trim();
