@@ -131,6 +131,14 @@ def test_transaction_unknown_to_both_environments_is_invalid(apple):
         fetch_purchase()
 
 
+def test_transaction_is_not_invalid_while_production_refuses_the_key(apple):
+    apple.get(f"{PRODUCTION_URL}/transactions/2002", status=401)
+    apple.get(f"{SANDBOX_URL}/transactions/2002", status=404, json={"errorCode": 4040010})
+
+    with pytest.raises(StoreUnavailableError):
+        fetch_purchase()
+
+
 @pytest.mark.parametrize("overrides", [{"bundleId": "com.other"}, {"productId": "coins"}])
 def test_transaction_for_another_app_or_product_is_invalid(apple, overrides):
     add_transaction(apple, **overrides)

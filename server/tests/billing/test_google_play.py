@@ -106,6 +106,15 @@ def test_unknown_token_is_invalid(google, status):
         VERIFIER.fetch_purchase(ProductId.PACK_600, TOKEN)
 
 
+def test_unknown_package_name_is_unavailable_and_not_invalid(google):
+    google.get(
+        PRODUCT_URL, status=404, json={"error": {"errors": [{"reason": "applicationNotFound"}]}}
+    )
+
+    with pytest.raises(StoreUnavailableError):
+        VERIFIER.fetch_purchase(ProductId.PACK_600, TOKEN)
+
+
 @pytest.mark.parametrize("receipt", ["..", "a/b", "a:consume", "a?b"])
 def test_malformed_token_is_invalid_without_a_request(receipt):
     with pytest.raises(InvalidReceiptError):

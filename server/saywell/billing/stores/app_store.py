@@ -66,16 +66,16 @@ class AppStoreVerifier:
 
     def _find_transaction(self, transaction_id: str) -> tuple[str, dict[str, Any]]:
         """Return the base URL of the environment that has the transaction, and its response."""
-        base_url = PRODUCTION_URL
-        response = self._send_request(f"{base_url}/transactions/{transaction_id}")
+        path = f"/transactions/{transaction_id}"
+        response = self._send_request(PRODUCTION_URL + path)
         # App Review buys in the sandbox, and production answers 401 until the first release.
-        if (
-            response.status_code == HTTPStatus.UNAUTHORIZED
-            or _get_error_code(response) == TRANSACTION_NOT_FOUND_CODE
-        ):
-            base_url = SANDBOX_URL
-            response = self._send_request(f"{base_url}/transactions/{transaction_id}")
-        return base_url, _parse_body(response)
+        is_unauthorised = response.status_code == HTTPStatus.UNAUTHORIZED
+        if is_unauthorised or _get_error_code(response) == TRANSACTION_NOT_FOUND_CODE:
+            sandbox_response = self._send_request(SANDBOX_URL + path)
+            # After a 401, the sandbox's "not found" does not show that production lacks it.
+            if sandbox_response.ok or not is_unauthorised:
+                return SANDBOX_URL, _parse_body(sandbox_response)
+        return PRODUCTION_URL, _parse_body(response)
 
     def _fetch_subscription(self, base_url: str, original_id: str) -> StorePurchase:
         body = _parse_body(self._send_request(f"{base_url}/subscriptions/{original_id}"))

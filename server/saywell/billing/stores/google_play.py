@@ -30,6 +30,8 @@ API_SCOPE = "https://www.googleapis.com/auth/androidpublisher"
 # The token becomes a URL path segment, so it may contain no separator and cannot be "..".
 PURCHASE_TOKEN_PATTERN = re.compile(r"[A-Za-z0-9_-][A-Za-z0-9._-]*")
 INVALID_TOKEN_STATUSES = (HTTPStatus.BAD_REQUEST, HTTPStatus.NOT_FOUND, HTTPStatus.GONE)
+# Also comes with a 404, but is a configuration error: the app must keep the purchase and retry.
+UNKNOWN_PACKAGE_REASON = '"applicationNotFound"'
 
 STATE_BY_PURCHASE_STATE = {
     "PURCHASED": PurchaseState.ACTIVE,
@@ -73,6 +75,8 @@ class GooglePlayVerifier:
         parse_purchase = _parse_subscription if is_subscription else _parse_one_time_purchase
         with _translate_errors():
             response = self._send_request("GET", f"{resource}/tokens/{receipt}")
+            if UNKNOWN_PACKAGE_REASON in response.text:
+                raise StoreUnavailableError(f"Google Play has no package={self.package_name}")
             if response.status_code in INVALID_TOKEN_STATUSES:
                 raise InvalidReceiptError(f"Google Play answered status={response.status_code}")
             response.raise_for_status()
