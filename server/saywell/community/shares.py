@@ -68,6 +68,7 @@ def unshare_all_takes(user_id: uuid.UUID) -> None:
 
 def lock_foreign_share(listener_id: uuid.UUID, public_take_id: uuid.UUID) -> PublicTake:
     """Lock the take that a listener reports or blocks, even if it has since left the feed."""
+    lock_user(listener_id)  # The report or block refers to this row, which a deletion may remove.
     share = db.session.get(PublicTake, public_take_id, with_for_update=True, populate_existing=True)
     if share is None:
         raise TakeNotFoundError

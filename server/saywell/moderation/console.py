@@ -4,18 +4,30 @@ import uuid
 from datetime import UTC, datetime, timedelta
 from typing import Any
 
-from flask import Blueprint, Flask, flash, g, redirect, render_template, request, session, url_for
+import fontpkg
+from flask import (
+    Blueprint,
+    Flask,
+    Response,
+    flash,
+    g,
+    redirect,
+    render_template,
+    request,
+    send_file,
+    session,
+    url_for,
+)
 from flask.typing import ResponseReturnValue
-from flask_wtf.csrf import CSRFError, CSRFProtect
+from flask_wtf.csrf import CSRFProtect
 from sqlalchemy import Select
-from werkzeug import Response
-from werkzeug.exceptions import BadRequest, HTTPException, TooManyRequests
+from werkzeug.exceptions import BadRequest
 
 from saywell.community.models import ReportReason
 from saywell.database import db
-from saywell.extensions import limiter
-from saywell.moderation import queues, service, staff
+from saywell.moderation import queues, service, sign_in_limits, staff
 from saywell.moderation.commands import moderators_cli
+from saywell.moderation.error_pages import replace_json_error
 from saywell.moderation.forms import SignInForm
 from saywell.moderation.models import ActionKind
 from saywell.prompts.pool import PROMPTS_BY_ID
@@ -23,13 +35,11 @@ from saywell.takes.playback import build_audio_response
 
 URL_PREFIX = "/console"
 SESSION_LIFETIME = timedelta(hours=12)
-FAILED_SIGN_INS_PER_ADDRESS = 20
-FAILED_SIGN_INS_PER_ACCOUNT = 10
+FONT_MAX_AGE_SEC = 30 * 24 * 60 * 60
 PAGE_SIZE = 20
 MAX_PAGE_NUMBER = 100_000
-PUBLIC_ENDPOINTS = {"console.sign_in", "console.static"}
+PUBLIC_ENDPOINTS = {"console.sign_in", "console.static", "console.get_font"}
 SECURITY_HEADERS = {
-    "Cache-Control": "no-store",
     "Content-Security-Policy": "default-src 'self'; form-action 'self'; frame-ancestors 'none'",
     "Referrer-Policy": "same-origin",
     "X-Content-Type-Options": "nosniff",
@@ -69,7 +79,7 @@ def init_console(app: Flask) -> None:
 
 
 @blueprint.before_request
-def require_moderator() -> Response | None:
+def require_moderator() -> ResponseReturnValue | None:
     if request.endpoint not in PUBLIC_ENDPOINTS:
         g.moderator = staff.find_signed_in_moderator(session.get("moderator_token", ""))
         if g.moderator is None:
@@ -78,22 +88,14 @@ def require_moderator() -> Response | None:
     return None
 
 
-@blueprint.after_request
-def add_security_headers(response: Response) -> Response:
-    response.headers.update(SECURITY_HEADERS)
+@blueprint.after_app_request
+def finish_console_response(response: Response) -> Response:
+    """Select by path, since a URL that matches no route belongs to no blueprint."""
+    if f"{request.path}/".startswith(f"{URL_PREFIX}/"):
+        replace_json_error(response)
+        response.headers.update(SECURITY_HEADERS)
+        response.headers.setdefault("Cache-Control", "no-store")  # Fonts and static files set it.
     return response
-
-
-@blueprint.errorhandler(HTTPException)
-def show_error(error: HTTPException) -> ResponseReturnValue:
-    if isinstance(error, TooManyRequests):
-        heading, sentence = "Too many attempts.", "Wait 15 minutes, then sign in again."
-    elif isinstance(error, CSRFError):
-        heading, sentence = "That page had expired.", "Nothing changed. Go back and try again."
-    else:
-        heading, sentence = "That didn’t work.", "Nothing changed. Go back and try again."
-    page = render_template("console/error.html", heading=heading, sentence=sentence)
-    return page, error.code or 500
 
 
 @blueprint.app_template_filter()
@@ -101,24 +103,14 @@ def format_utc(moment: datetime) -> str:
     return moment.astimezone(UTC).strftime("%d %b %Y, %H:%M UTC")
 
 
-def get_submitted_email() -> str:
-    return staff.normalise_email(request.form.get("email", ""))
-
-
-def is_failed_sign_in(response: Response) -> bool:
-    return response.status_code == 401
+@blueprint.get("/fonts/<any(inter, fraunces):family>.ttf")
+def get_font(family: str) -> Response:
+    return send_file(fontpkg.path(family), mimetype="font/ttf", max_age=FONT_MAX_AGE_SEC)
 
 
 @blueprint.route("/sign-in", methods=["GET", "POST"])
-@limiter.limit(
-    f"{FAILED_SIGN_INS_PER_ADDRESS}/15 minutes", methods=["POST"], deduct_when=is_failed_sign_in
-)
-@limiter.limit(
-    f"{FAILED_SIGN_INS_PER_ACCOUNT}/15 minutes",
-    methods=["POST"],
-    deduct_when=is_failed_sign_in,
-    key_func=get_submitted_email,
-)
+@sign_in_limits.limit_failures_per_client
+@sign_in_limits.limit_failures_per_account
 def sign_in() -> ResponseReturnValue:
     form = SignInForm(request.form)
     if request.method != "POST":
@@ -128,13 +120,15 @@ def sign_in() -> ResponseReturnValue:
         if moderator is not None:
             session.clear()
             session["moderator_token"] = moderator.session_token
-            return redirect(url_for(".show_reported_takes"))
+            response = redirect(url_for(".show_reported_takes"))
+            sign_in_limits.set_browser_cookie(response, moderator.email)
+            return response
         form.form_errors.append("That email and password don’t match.")
     return render_template("console/sign_in.html", form=form), 401
 
 
 @blueprint.post("/sign-out")
-def sign_out() -> Response:
+def sign_out() -> ResponseReturnValue:
     staff.end_sessions(g.moderator)
     db.session.commit()
     session.clear()
@@ -178,7 +172,7 @@ def get_take_audio(public_take_id: uuid.UUID) -> Response:
 
 
 @blueprint.post("/takes/<uuid:public_take_id>/decision")
-def decide_take(public_take_id: uuid.UUID) -> Response:
+def decide_take(public_take_id: uuid.UUID) -> ResponseReturnValue:
     decision = request.form.get("decision", type=service.Decision)
     if decision is None:
         raise BadRequest
@@ -195,7 +189,7 @@ def decide_take(public_take_id: uuid.UUID) -> Response:
 
 
 @blueprint.post("/reflection-reports/<uuid:report_id>/review")
-def review_reflection(report_id: uuid.UUID) -> Response:
+def review_reflection(report_id: uuid.UUID) -> ResponseReturnValue:
     service.resolve_reflection_report(g.moderator, report_id)
     db.session.commit()
     flash("The reflection is marked as reviewed.", "success")

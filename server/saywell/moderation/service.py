@@ -43,8 +43,9 @@ def report_take(reporter_id: uuid.UUID, public_take_id: uuid.UUID, reason: Repor
     if share.status is ShareStatus.LIVE and share.open_report_count >= AUTO_HIDE_REPORT_COUNT:
         share.status = ShareStatus.HIDDEN
         _record_take_action(ActionKind.AUTO_HIDE, share, moderator=None)
-        db.session.add(ModeratorAlert(anon_handle=share.anon_handle))
-        enqueue_after_commit(send_moderator_alerts)
+        if share.is_shared:  # The console does not list an unshared take.
+            db.session.add(ModeratorAlert(anon_handle=share.anon_handle))
+            enqueue_after_commit(send_moderator_alerts)
 
 
 def decide_take(

@@ -5,7 +5,7 @@ import uuid
 from sqlalchemy import ColumnElement, delete
 from sqlalchemy.dialects.postgresql import insert
 
-from saywell.accounts.models import lock_user
+from saywell.accounts.models import Tier, lock_user
 from saywell.database import db
 from saywell.errors import ApiError
 from saywell.reflections.service import delete_take_reflections
@@ -34,8 +34,13 @@ def register_take(
     waveform_peaks: list[int],
     purpose: TakePurpose,
 ) -> Take:
-    """Create the take once. A repeated call can only raise its purpose from share to cloud."""
-    lock_user(user_id)
+    """Create the take once. A repeated call can only raise its purpose from share to cloud.
+
+    Only a paid tier keeps audio in the cloud. A free user's upload counts as one for sharing
+    instead of being refused, since the plan may have ended while the upload was queued.
+    """
+    if lock_user(user_id).tier is Tier.FREE:
+        purpose = TakePurpose.SHARE
     db.session.execute(
         insert(Take)
         .values(

@@ -9,7 +9,7 @@ from tests.community.requests import (
     report_from_new_accounts,
     share_take,
 )
-from tests.takes.requests import post_take, put_audio, upload_take
+from tests.takes.requests import create_paid_client, post_take, put_audio, upload_take
 
 
 def unshare_take(client, share):
@@ -74,14 +74,16 @@ def test_unsharing_deletes_the_audio(client, audio_store):
 
 
 @pytest.mark.parametrize(("first", "second"), [("cloud", "share"), ("share", "cloud")])
-def test_unsharing_keeps_audio_that_cloud_mode_registered(client, audio_store, first, second):
+def test_unsharing_keeps_audio_that_cloud_mode_registered(app, audio_store, first, second):
+    client = create_paid_client()
     share = share_take(client, purpose=first)
     post_take(client, id=share["takeId"], purpose=second)
     unshare_take(client, share)
     assert len(audio_store.objects) == 1
 
 
-def test_cloud_audio_is_not_served_after_unsharing(client):
+def test_cloud_audio_is_not_served_after_unsharing(app):
+    client = create_paid_client()
     share = share_take(client, purpose="cloud")
     unshare_take(client, share)
     assert get_audio(create_listener(), share).status_code == 404

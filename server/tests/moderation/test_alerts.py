@@ -39,6 +39,12 @@ def test_automatic_hide_is_mailed_once(share, outbox):
     assert share["anonHandle"] in message.body
 
 
+def test_hiding_an_unshared_take_is_not_mailed(client, share, outbox):
+    client.delete("/public-takes")
+    report_from_new_accounts(share, 3)
+    assert outbox == []
+
+
 def test_disabled_moderator_gets_no_mail(share, outbox):
     staff.disable_moderator(staff.create_moderator("former@saywell.test", PASSWORD))
     db.session.commit()

@@ -18,6 +18,7 @@ from tests.community.requests import (
 )
 from tests.moderation.factories import create_cloud_reflection
 from tests.moderation.requests import EMAIL, post_decision, post_form
+from tests.takes.requests import create_paid_client
 
 LIST_PATHS = ["/console/", "/console/hidden", "/console/reflections", "/console/activity"]
 
@@ -82,7 +83,8 @@ def test_moderator_hears_a_hidden_take(console, hidden_share):
     assert get_console_audio(console, hidden_share).mimetype == "audio/mp4"
 
 
-def test_unshared_take_is_neither_listed_nor_audible(console, client):
+def test_unshared_take_is_neither_listed_nor_audible(console):
+    client = create_paid_client()
     share = share_take(client, purpose="cloud")
     report_from_new_accounts(share, 3)
     client.delete("/public-takes")
@@ -122,8 +124,8 @@ def test_remove_deletes_the_audio(console, hidden_share, audio_store):
     assert audio_store.objects == {}
 
 
-def test_removed_cloud_audio_is_not_served(console, client):
-    share = share_take(client, purpose="cloud")
+def test_removed_cloud_audio_is_not_served(console):
+    share = share_take(create_paid_client(), purpose="cloud")
     post_decision(console, share, "remove")
     assert get_audio(create_listener(), share).status_code == 404
 

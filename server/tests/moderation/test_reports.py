@@ -1,10 +1,14 @@
+import uuid
 from functools import partial
 
 import pytest
 from sqlalchemy import select
 
+from saywell.community.models import ReportReason
 from saywell.database import db
+from saywell.errors import InvalidSessionError
 from saywell.moderation.models import ActionKind, ModerationAction
+from saywell.moderation.service import report_take
 from tests.community.requests import (
     create_listener,
     get_audio,
@@ -55,6 +59,11 @@ def test_reports_of_deleted_accounts_do_not_count(client, share):
         post_report(reporter, share)
         reporter.delete("/me")
     assert get_share_status(client) == "live"
+
+
+def test_account_deleted_after_authentication_cannot_report(share):
+    with pytest.raises(InvalidSessionError):
+        report_take(uuid.uuid4(), uuid.UUID(share["id"]), ReportReason.SPAM)
 
 
 def test_owner_cannot_report(client, share):

@@ -1,9 +1,17 @@
 import uuid
 
+from saywell.accounts.models import Tier
+from tests.clients import create_client
+from tests.factories import create_user
 from tests.takes.audio import AUDIO
 
 PROMPT_ID = "p025"
 WAVEFORM_PEAKS = list(range(64))
+
+
+def create_paid_client():
+    """A client whose tier keeps the audio of cloud takes."""
+    return create_client(create_user(Tier.PRO_MONTHLY))
 
 
 def build_take_body(**overrides):

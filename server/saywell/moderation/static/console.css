@@ -1,3 +1,6 @@
+@font-face { font-family: Inter; src: url("../fonts/inter.ttf"); font-weight: 100 900; font-display: swap; }
+@font-face { font-family: Fraunces; src: url("../fonts/fraunces.ttf"); font-weight: 100 900; font-display: swap; }
+
 /* The colour, space and radius tokens are those of the app's theme. */
 :root {
   color-scheme: light dark;
@@ -55,7 +58,7 @@ h1 { font-size: 2rem; line-height: 1.25; letter-spacing: -0.02em; }
 h2 { font-size: 1.0625rem; font-weight: 600; }
 button, input { font: inherit; }
 .muted { color: var(--text-muted); font-size: 0.875rem; }
-.quote { font: 1.125rem/1.4 var(--serif); }
+.quote { font: 500 1.125rem/1.4 var(--serif); }
 .column { max-width: 48rem; margin-inline: auto; padding-inline: 16px; }
 .stack { display: grid; grid-template-columns: minmax(0, 1fr); gap: 12px; }
 .row { display: flex; flex-wrap: wrap; align-items: center; gap: 8px; }
