@@ -4,13 +4,15 @@ import type { Prompt, TakeRow } from '@/storage/schemas';
 
 const PART_ROLES = ['worked', 'pattern', 'tryNext', 'surprise'] as const;
 
+export type CloudRequestContent = Omit<CloudReflectionRequest, 'sentAt'>;
+
 /** The server repeats no analysis: it gets the measurements and the device's observations. */
 export function createCloudRequest(
   row: TakeRow,
   prompt: Prompt,
   { analysis, styleHint }: Pick<ReflectionRequest, 'analysis' | 'styleHint'>,
   deviceReflection: Reflection,
-): CloudReflectionRequest {
+): CloudRequestContent {
   return {
     refId: row.reflectionRefId,
     takeId: row.id,

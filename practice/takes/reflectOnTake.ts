@@ -1,6 +1,5 @@
 import type { Analysis } from '@/analysis/types';
 import { postCloudReflection } from '@/api/services/reflectionService';
-import type { CloudReflectionRequest } from '@/api/types';
 import { createReflection, INSUFFICIENT_SPEECH_KIND } from '@/reflection/createReflection';
 import type { Reflection, ReflectionRequest } from '@/reflection/types';
 import { PATHS } from '@/storage/paths';
@@ -13,7 +12,11 @@ import {
 } from '@/storage/schemas';
 
 import { TOKEN_COSTS } from '../prices';
-import { createCloudRequest, mergeCloudReflection } from './cloudReflection';
+import {
+  type CloudRequestContent,
+  createCloudRequest,
+  mergeCloudReflection,
+} from './cloudReflection';
 import type { TakeDependencies } from './takeDependencies';
 
 export type PricedReflection = Omit<TakeResult, 'analysis' | 'rewrite'>;
@@ -29,7 +32,7 @@ function priceLocalReflection(
 /** Any failure gives the device reflection, whose debit brings the net charge to its price. */
 async function requestCloudReflection(
   { api, services, repository, outbox, serverWallet }: TakeDependencies,
-  request: CloudReflectionRequest,
+  request: CloudRequestContent,
   deviceReflection: Reflection,
 ): Promise<PricedReflection> {
   const fallBackToDevice = () =>
@@ -45,7 +48,9 @@ async function requestCloudReflection(
   }
 
   await repository.updateTake(request.takeId, { isCloudRequested: true });
-  const response = await postCloudReflection(api, request).catch(() => null);
+  // Read after the flush: the server refuses a request that predates a deletion of the history.
+  const sentAt = services.clock.now().toISOString();
+  const response = await postCloudReflection(api, { ...request, sentAt }).catch(() => null);
   if (!response) return fallBackToDevice();
 
   await serverWallet.applyWallet(response.wallet);

@@ -22,6 +22,7 @@ PERIODIC_TASKS: dict[str, int] = {
     "saywell.billing.tasks.recheck_purchases": 60,
     "saywell.billing.tasks.recheck_refunded_purchases": 3600,
     "saywell.moderation.tasks.send_moderator_alerts": 60,
+    "saywell.reflections.deletion.expire_deletion_markers": 300,
     "saywell.takes.tasks.expire_unpublished_audio": 600,
     "saywell.takes.tasks.purge_deleted_audio": 60,
 }

@@ -28,6 +28,7 @@ test('the request carries the transcript and the four observations', async () =>
     transcript: detail?.analysis.transcript,
     observations: ['worked', 'pattern', 'tryNext', 'surprise'].map((role) => ({ role })),
     styleHint: 'default',
+    sentAt: expect.any(String),
   });
 });
 

@@ -9,7 +9,7 @@ from saywell.auth.models import PendingRevocation
 from saywell.auth.tasks import revoke_apple_tokens
 from saywell.billing.service import anonymise_entitlements
 from saywell.database import db
-from saywell.reflections.service import delete_user_reflections
+from saywell.reflections.deletion import delete_user_reflections
 from saywell.takes.service import delete_user_takes
 from saywell.tasks import enqueue_after_commit
 from saywell.wallet.events import close_streams_after_commit

@@ -34,16 +34,17 @@ class CloudReflection(Base):
     created_at: Mapped[datetime] = mapped_column(default=get_utc_now)
 
 
-class PendingReflection(Base):
-    """A request whose writer is running. Deleting the row makes the request discard its result."""
+class DeletionMarker(Base):
+    """A recent deletion, kept briefly so that a request that it overtook stores nothing."""
 
-    __tablename__ = "pending_reflections"
+    __tablename__ = "deletion_markers"
 
     id: Mapped[uuid.UUID] = mapped_column(primary_key=True, default=uuid.uuid4)
     user_id: Mapped[uuid.UUID] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), index=True
     )
-    take_id: Mapped[uuid.UUID]
+    take_id: Mapped[uuid.UUID | None]  # None for the whole history.
+    deleted_at: Mapped[datetime] = mapped_column(default=get_utc_now)
 
 
 class ReflectionReport(Base):

@@ -35,7 +35,10 @@ def create_cloud_reflection(body: dict[str, Any]) -> dict[str, object]:
         observations=[Observation(**observation) for observation in body["observations"]],
         style_hint=body["style_hint"],
     )
-    reflection = service.create_cloud_reflection(user_id, body["ref_id"], body["take_id"], take)
+    reflection = service.create_cloud_reflection(
+        user_id, body["ref_id"], body["take_id"], body["sent_at"], take
+    )
+    db.session.commit()
     return {"reflection": reflection, "wallet": read_wallet(user_id)}
 
 

@@ -53,6 +53,12 @@ class ObservationSchema(BaseSchema):
 class CloudReflectionRequestSchema(BaseSchema):
     ref_id = fields.UUID(required=True)
     take_id = fields.UUID(required=True)
+    sent_at = fields.AwareDateTime(
+        required=True,
+        metadata={
+            "description": "The phone's time. A later history deletion voids the request."
+        },
+    )
     prompt = fields.Nested(ReflectionPromptSchema, required=True)
     language = fields.Enum(Language, by_value=fields.String, required=True)
     transcript = fields.String(required=True, validate=validate.Length(max=MAX_TRANSCRIPT_LENGTH))

@@ -1,23 +1,20 @@
-"""Writing, charging for, reporting and deleting cloud reflections."""
+"""Writing, charging for and reporting cloud reflections."""
 
 import logging
 import uuid
 from dataclasses import asdict, replace
+from datetime import datetime
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from werkzeug.exceptions import NotFound
 
 from saywell.accounts.models import lock_user
 from saywell.adapters import get_adapters
-from saywell.database import db
+from saywell.database import db, get_utc_now
 from saywell.errors import ApiError
-from saywell.reflections.models import (
-    CloudReflection,
-    PendingReflection,
-    ReflectionReport,
-    ReflectionReportReason,
-)
+from saywell.reflections.deletion import refuse_deleted_take
+from saywell.reflections.models import CloudReflection, ReflectionReport, ReflectionReportReason
 from saywell.reflections.words import split_words
 from saywell.reflections.writers.interface import ReflectionText, WriterError, WriterInput
 from saywell.wallet.service import ChargeFinalError, charge_cloud_reflection, is_cloud_charge_due
@@ -28,41 +25,30 @@ MIN_TRANSCRIPT_WORD_COUNT = 25
 
 
 def create_cloud_reflection(
-    user_id: uuid.UUID, ref_id: uuid.UUID, take_id: uuid.UUID, take: WriterInput
+    user_id: uuid.UUID, ref_id: uuid.UUID, take_id: uuid.UUID, sent_at: datetime, take: WriterInput
 ) -> CloudReflection:
     """Return the reflection stored under `ref_id`, first writing and charging for it if needed.
 
-    Commits before and after the writer, which runs with no lock and no connection. The charge
-    shares a transaction with the stored result, so a failure costs nothing.
+    Commits before the writer, which runs with no lock and no connection. The caller commits the
+    charge together with the stored result, so a failure costs nothing.
     """
+    sent_at = min(sent_at, get_utc_now())  # The phone's clock may be ahead.
     if not is_cloud_charge_due(user_id, ref_id):
-        reflection = _get_paid_reflection(user_id, ref_id)
-        db.session.commit()
-        return reflection
+        return _get_paid_reflection(user_id, ref_id)
+    refuse_deleted_take(user_id, take_id, sent_at)
     if len(split_words(take.transcript)) < MIN_TRANSCRIPT_WORD_COUNT:
         raise ApiError(422, "transcript_too_short", "We couldn’t hear enough words to reflect on.")
-    pending_id = uuid.uuid4()
-    db.session.add(PendingReflection(id=pending_id, user_id=user_id, take_id=take_id))
     take = replace(take, sequence_number=_count_reflections(user_id))
     db.session.commit()
-    try:
-        text = _write_reflection(take)
-        lock_user(user_id)
-        if not _delete_pending_reflection(pending_id):
-            raise ApiError(409, "take_deleted", "That take has been deleted.")
-        if charge_cloud_reflection(user_id, ref_id):
-            reflection = CloudReflection(
-                user_id=user_id, ref_id=ref_id, take_id=take_id, **asdict(text)
-            )
-            db.session.add(reflection)
-        else:  # A concurrent request with the same ref_id finished first.
-            reflection = _get_paid_reflection(user_id, ref_id)
-    except ApiError:
-        db.session.rollback()
-        _delete_pending_reflection(pending_id)
-        db.session.commit()
-        raise
-    db.session.commit()
+
+    text = _write_reflection(take)
+
+    lock_user(user_id)
+    refuse_deleted_take(user_id, take_id, sent_at)
+    if not charge_cloud_reflection(user_id, ref_id):
+        return _get_paid_reflection(user_id, ref_id)  # A concurrent retry finished first.
+    reflection = CloudReflection(user_id=user_id, ref_id=ref_id, take_id=take_id, **asdict(text))
+    db.session.add(reflection)
     return reflection
 
 
@@ -82,22 +68,6 @@ def report_reflection(
         .values(reflection_id=reflection_id, reason=reason)
         .on_conflict_do_nothing()
     )
-
-
-def delete_take_reflections(user_id: uuid.UUID, take_id: uuid.UUID) -> None:
-    """Delete a take's reflections, finished or not, and their reports. The caller commits."""
-    _delete_reflections(user_id, take_id=take_id)
-
-
-def delete_user_reflections(user_id: uuid.UUID) -> None:
-    """Delete a user's reflections, finished or not, and their reports. The caller commits."""
-    _delete_reflections(user_id)
-
-
-def _delete_reflections(user_id: uuid.UUID, **filters: uuid.UUID) -> None:
-    lock_user(user_id)  # Waits for a result that is being stored.
-    for model in (PendingReflection, CloudReflection):
-        db.session.execute(delete(model).filter_by(user_id=user_id, **filters))
 
 
 def _get_paid_reflection(user_id: uuid.UUID, ref_id: uuid.UUID) -> CloudReflection:
@@ -121,9 +91,3 @@ def _write_reflection(take: WriterInput) -> ReflectionText:
     except WriterError as error:
         logger.warning("Reflection writer failed: %s", error)
         raise ApiError(502, "writer_failed", "The cloud coach couldn’t finish this one.") from error
-
-
-def _delete_pending_reflection(pending_id: uuid.UUID) -> bool:
-    """Return whether the row still existed."""
-    statement = delete(PendingReflection).filter_by(id=pending_id).returning(PendingReflection.id)
-    return db.session.scalar(statement) is not None

@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from saywell.accounts.models import Tier, lock_user
 from saywell.database import db
 from saywell.errors import ApiError
-from saywell.reflections.service import delete_take_reflections
+from saywell.reflections.deletion import delete_take_reflections
 from saywell.takes.models import Take, TakePurpose
 from saywell.takes.tasks import schedule_audio_deletions
 

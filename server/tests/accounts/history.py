@@ -4,7 +4,7 @@ import uuid
 
 from sqlalchemy import Text, cast, func, select
 
-from saywell.database import Base, db
+from saywell.database import Base, db, get_utc_now
 from tests.community.requests import share_take
 
 MARKER = "violet marmalade lighthouse"
@@ -22,6 +22,7 @@ def post_cloud_reflection(client):
     body = {
         "refId": str(uuid.uuid4()),
         "takeId": str(uuid.uuid4()),
+        "sentAt": get_utc_now().isoformat(),
         "prompt": {"text": f"Pitch the {MARKER}.", "kind": "pitch"},
         "language": "en",
         "transcript": TRANSCRIPT,

@@ -38,7 +38,7 @@ def client(app):
 def test_history_deletion_leaves_only_the_account_and_its_billing(client):
     delete_history(client)
     expected = {"users", "wallets", "token_ledger", "charges", "entitlements", "history_deletions"}
-    assert set(dump_database()) == expected
+    assert set(dump_database()) == expected | {"deletion_markers"}
 
 
 def test_history_deletion_empties_the_bucket(client, audio_store):
@@ -104,7 +104,13 @@ def test_account_deletion_empties_the_bucket(client, audio_store):
 )
 def test_account_deletion_ends_its_sessions(client, path):
     client.delete("/me")
-    assert client.get(path).status_code == 401
+    response = client.get(path)
+    assert (response.status_code, response.json["error"]["code"]) == (401, "account_deleted")
+
+
+def test_repeated_account_deletion_confirms_the_first(client):
+    client.delete("/me")
+    assert client.delete("/me").json["error"]["code"] == "account_deleted"
 
 
 def test_old_session_does_not_open_a_new_account_of_the_same_person(client):

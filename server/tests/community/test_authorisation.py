@@ -13,6 +13,7 @@ from tests.clients import create_client
 from tests.community.requests import create_listener, get_audio, get_feed, post_block, share_take
 from tests.factories import create_user
 from tests.moderation.factories import create_cloud_reflection
+from tests.reflections.helpers import build_reflection_body
 from tests.takes.audio import AUDIO
 from tests.takes.requests import build_take_body
 
@@ -29,30 +30,6 @@ LISTENER_ROUTES = {
     "POST /reports",
     "POST /blocks",
 }
-
-
-def build_cloud_request(ids):
-    return {
-        "refId": ids["refId"],
-        "takeId": ids["takeId"],
-        "prompt": {"text": "Tell the story of a wrong turn.", "kind": "tell"},
-        "language": "en",
-        "transcript": "We took a wrong turn near the lake and found a small farm. " * 5,
-        "durationSec": 70,
-        "metrics": {
-            "wpm": 140,
-            "pauseCount": 2,
-            "longestPauseSec": 1.2,
-            "energyDb": -24,
-            "fillerCount": 0,
-            "fillers": {},
-        },
-        "observations": [
-            {"kind": "pace", "role": role, "text": "Your pace stayed even."}
-            for role in ("worked", "pattern", "tryNext", "surprise")
-        ],
-        "styleHint": "default",
-    }
 
 
 def build_purchase(ids):
@@ -76,7 +53,10 @@ def build_cases(ids):
             {"json": {"item": "device_reflection", "refId": str(uuid.uuid4())}},
         ),
         "POST /entitlements/verify": (403, {"json": build_purchase(ids)}),
-        "POST /reflections/cloud": (200, {"json": build_cloud_request(ids)}),
+        "POST /reflections/cloud": (
+            200,
+            {"json": build_reflection_body(ids["refId"], takeId=ids["takeId"])},
+        ),
         "POST /reflections/{reflectionId}/reports": (404, {"json": {"reason": "other"}}),
         "POST /takes": (404, {"json": build_take_body(id=ids["takeId"], purpose="cloud")}),
         "PUT /takes/{takeId}/audio": (404, {"data": AUDIO, "content_type": "audio/mp4"}),

@@ -3,6 +3,7 @@ import uuid
 from dataclasses import replace
 from pathlib import Path
 
+from saywell.database import get_utc_now
 from saywell.prompts.pool import PromptKind
 from saywell.reflections.writers.interface import StyleHint, WriterInput
 
@@ -32,6 +33,7 @@ def build_reflection_body(ref_id=REF_ID, **overrides):
     return {
         "refId": str(ref_id),
         "takeId": str(TAKE_ID),
+        "sentAt": get_utc_now().isoformat(),
         "prompt": {"text": answer["prompt"], "kind": answer["kind"]},
         "language": "en",
         "transcript": answer["transcript"],
