@@ -1,6 +1,6 @@
 """The application factory."""
 
-from flask import Flask
+from flask import Flask, Response
 from flask_smorest import Api
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -45,7 +45,14 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     init_console(app)
     register_routes(app)
     register_error_handlers(app)
+    app.after_request(forbid_caching)
     return app
+
+
+def forbid_caching(response: Response) -> Response:
+    """iOS would keep tokens and reflections in its HTTP cache, unencrypted and past a deletion."""
+    response.headers.setdefault("Cache-Control", "no-store")
+    return response
 
 
 def register_routes(app: Flask) -> Api:

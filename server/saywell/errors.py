@@ -42,6 +42,13 @@ class InvalidSessionError(ApiError):
         super().__init__(401, "invalid_session", "Please sign in again.")
 
 
+class AccountDeletedError(ApiError):
+    """The session is authentic but its user is gone. The app erases its data on this code."""
+
+    def __init__(self) -> None:
+        super().__init__(401, "account_deleted", "This account has been deleted.")
+
+
 class PaidTierRequiredError(ApiError):
     def __init__(self) -> None:
         super().__init__(403, "paid_tier_required", "Cloud reflections come with a paid plan.")

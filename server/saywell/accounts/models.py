@@ -7,7 +7,7 @@ from sqlalchemy import ForeignKey, select
 from sqlalchemy.orm import Mapped, mapped_column
 
 from saywell.database import Base, db, get_utc_now
-from saywell.errors import InvalidSessionError
+from saywell.errors import AccountDeletedError
 
 
 class Tier(StrEnum):
@@ -61,7 +61,7 @@ def lock_user(user_id: uuid.UUID) -> User:
     """Lock the user's row until the transaction ends, and return its current values.
 
     This one lock serialises a user's ledger writes, tier changes and deletions. Take it before
-    any other row lock. Raises InvalidSessionError when the account has been deleted.
+    any other row lock. Raises AccountDeletedError when the account has been deleted.
     """
     user = db.session.scalar(
         select(User)
@@ -70,5 +70,5 @@ def lock_user(user_id: uuid.UUID) -> User:
         .execution_options(populate_existing=True)
     )
     if user is None:
-        raise InvalidSessionError
+        raise AccountDeletedError
     return user

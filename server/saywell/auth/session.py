@@ -14,7 +14,7 @@ from sqlalchemy import bindparam, select
 
 from saywell.accounts.models import User
 from saywell.database import db, fetch_rows
-from saywell.errors import InvalidSessionError
+from saywell.errors import AccountDeletedError, InvalidSessionError
 
 SESSION_LIFETIME = timedelta(days=60)
 SESSION_RENEWAL_AGE = timedelta(days=1)
@@ -50,11 +50,11 @@ def authenticate_request() -> None:
     g.user_id = uuid.UUID(get_jwt()["sub"])
     view = current_app.view_functions[str(request.endpoint)]
     if not hasattr(view, "skips_user_lookup") and not fetch_rows(USER_QUERY, user_id=g.user_id):
-        raise InvalidSessionError
+        raise AccountDeletedError
 
 
 def skip_user_lookup(view: View) -> View:
-    """Mark a view whose own query raises InvalidSessionError when the account is deleted."""
+    """Mark a view whose own query raises AccountDeletedError when the account is deleted."""
     view.skips_user_lookup = True  # type: ignore[attr-defined]
     return view
 
@@ -66,7 +66,7 @@ def get_current_user_id() -> uuid.UUID:
 def get_current_user() -> User:
     user = db.session.get(User, get_current_user_id())
     if user is None:
-        raise InvalidSessionError
+        raise AccountDeletedError
     return user
 
 

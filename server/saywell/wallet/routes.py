@@ -47,7 +47,7 @@ def stream_wallet() -> Response:
     response = Response(
         generate_events(queue, first_event, expires_at=get_jwt()["exp"]),
         mimetype="text/event-stream",
-        headers={"Cache-Control": "no-cache", "X-Accel-Buffering": "no"},
+        headers={"Cache-Control": "no-cache, no-store", "X-Accel-Buffering": "no"},
     )
     response.call_on_close(partial(hub.unsubscribe, channel, queue))
     return response

@@ -11,7 +11,7 @@ from sqlalchemy import bindparam, select
 
 from saywell.accounts.models import ReflectionMode, Tier, User, lock_user
 from saywell.database import db, fetch_rows, get_utc_now
-from saywell.errors import ApiError, InvalidSessionError, PaidTierRequiredError
+from saywell.errors import AccountDeletedError, ApiError, PaidTierRequiredError
 from saywell.wallet.events import publish_after_commit
 from saywell.wallet.models import Charge, LedgerReason, TokenLedger, Wallet
 from saywell.wallet.prices import COSTS, MONTHLY_GRANTS, PACKS, Item
@@ -55,7 +55,7 @@ def read_wallet(user_id: uuid.UUID) -> WalletSnapshot:
     """Return the wallet. When the monthly grant is due, apply it and commit first."""
     rows = fetch_rows(WALLET_QUERY, user_id=user_id)
     if not rows:
-        raise InvalidSessionError
+        raise AccountDeletedError
     if rows[0].last_grant_month >= _get_current_month():
         return build_snapshot(rows[0], rows[0].tier)
     wallet = _lock_wallet(user_id)

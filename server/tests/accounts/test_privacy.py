@@ -86,6 +86,10 @@ def test_marker_is_not_in_the_bucket(client, audio_store):
     assert MARKER.encode() not in stored_audio
 
 
+def test_reflection_may_not_be_cached(client):
+    assert post_cloud_reflection(client).headers["Cache-Control"] == "no-store"
+
+
 def test_request_log_holds_no_content_or_id(client, user, logs):
     post_cloud_reflection(client)
     (line,) = logs.text.splitlines()

@@ -48,7 +48,7 @@ def test_token_signed_with_another_secret_is_refused(app, user):
 
 def test_unused_session_expires(client):
     with time_machine.travel(get_utc_now() + SESSION_LIFETIME + timedelta(minutes=1)):
-        assert client.get("/me").status_code == 401
+        assert client.get("/me").json["error"]["code"] == "invalid_session"
 
 
 def test_new_session_is_not_renewed(client):

@@ -6,7 +6,7 @@ from sqlalchemy import select
 
 from saywell.community.models import ReportReason
 from saywell.database import db
-from saywell.errors import InvalidSessionError
+from saywell.errors import AccountDeletedError
 from saywell.moderation.models import ActionKind, ModerationAction
 from saywell.moderation.service import report_take
 from tests.community.requests import (
@@ -62,7 +62,7 @@ def test_reports_of_deleted_accounts_do_not_count(client, share):
 
 
 def test_account_deleted_after_authentication_cannot_report(share):
-    with pytest.raises(InvalidSessionError):
+    with pytest.raises(AccountDeletedError):
         report_take(uuid.uuid4(), uuid.UUID(share["id"]), ReportReason.SPAM)
 
 

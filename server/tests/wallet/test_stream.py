@@ -31,7 +31,7 @@ def test_first_event_is_the_current_wallet(response):
 
 
 def test_stream_is_neither_cached_nor_buffered(response):
-    assert response.headers["Cache-Control"] == "no-cache"
+    assert response.headers["Cache-Control"] == "no-cache, no-store"
     assert response.headers["X-Accel-Buffering"] == "no"
 
 
