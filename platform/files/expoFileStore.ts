@@ -20,7 +20,7 @@ const LOW_SPACE_BYTE_COUNT = 20_000_000;
 // The document directory changes with app updates on iOS, so it is resolved on every call.
 const getFile = (path: string): File => new File(Paths.document, path);
 
-function deleteIfPresent(entry: File | Directory): void {
+export function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 

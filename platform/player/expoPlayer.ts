@@ -31,14 +31,22 @@ function releasePlayer(player: AudioPlayer): void {
 
 function createPlayback(player: AudioPlayer, onStatus: (status: PlaybackStatus) => void): Playback {
   let isReleased = false;
+  let isPaused = true;
   let hasEnded = false;
+
+  function pausePlayer(): void {
+    isPaused = true;
+    if (!isReleased) player.pause();
+  }
 
   const subscription = player.addListener('playbackStatusUpdate', (status) => {
     // `didJustFinish` is set on one event only.
-    hasEnded = status.didJustFinish || (hasEnded && !status.playing);
+    hasEnded ||= status.didJustFinish;
     // Android keeps `playWhenReady` at the end, so a later seek would start playback.
-    if (status.didJustFinish) player.pause();
-    onStatus({ isPlaying: status.playing && !hasEnded, positionSec: status.currentTime, hasEnded });
+    if (status.didJustFinish) pausePlayer();
+    // expo-audio resumes on foreground and after a call, even if `pause` was called meanwhile.
+    else if (status.playing && isPaused) pausePlayer();
+    onStatus({ isPlaying: status.playing && !isPaused, positionSec: status.currentTime, hasEnded });
   });
 
   async function seekTo(positionSec: number): Promise<void> {
@@ -49,18 +57,17 @@ function createPlayback(player: AudioPlayer, onStatus: (status: PlaybackStatus) 
   }
 
   function startPlayer(): void {
-    if (!isReleased) player.play();
+    if (!isReleased && !isPaused) player.play();
   }
 
   return {
     seekTo,
     play() {
+      isPaused = false;
       if (hasEnded) void seekTo(0).then(startPlayer);
       else startPlayer();
     },
-    pause() {
-      if (!isReleased) player.pause();
-    },
+    pause: pausePlayer,
     release() {
       if (isReleased) return;
       isReleased = true;

@@ -3,16 +3,11 @@ import { AppState, type NativeEventSubscription } from 'react-native';
 
 import type { FileStore } from '../files/FileStore';
 import { releaseRecordingMode } from './audioMode';
+import { convertMeteringToLevel, isInputMuted } from './metering';
 import type { Recording, RecordingStatus } from './Recorder';
 
-/** Metering at or below this level is drawn as silence. */
-const METERING_FLOOR_DB = -55;
 export const PAUSE_CHECK_INTERVAL_MS = 100;
-
-function convertMeteringToLevel(meteringDb = METERING_FLOOR_DB): number {
-  const level = 1 - meteringDb / METERING_FLOOR_DB;
-  return Number.isFinite(level) ? Math.min(1, Math.max(0, level)) : 0;
-}
+export const MUTED_INPUT_TIMEOUT_SEC = 3;
 
 /**
  * One recording on a started expo-audio recorder.
@@ -24,6 +19,8 @@ export class ExpoRecording implements Recording {
   private isPaused = false;
   private hasFailed = false;
   private durationSec = 0;
+  /** `durationSec` at the last unmuted input. Null until input arrives after a start or resume. */
+  private lastInputSec: number | null = null;
   private finishedUri: Promise<string> | null = null;
   private uri: string | null;
   private readonly pauseTimer = setInterval(() => this.enforcePause(), PAUSE_CHECK_INTERVAL_MS);
@@ -36,8 +33,9 @@ export class ExpoRecording implements Recording {
     // Read now: after a media services reset, `recorder.uri` names a new, empty file.
     this.uri = recorder.uri;
     this.subscriptions = [
-      recorder.addListener('recordingStatusUpdate', ({ hasError, mediaServicesDidReset }) => {
-        if (hasError || mediaServicesDidReset) this.markFailed();
+      recorder.addListener('recordingStatusUpdate', ({ isFinished }) => {
+        // An error, a media services reset, or iOS closing the file after an interruption.
+        if (isFinished) this.markFailed();
       }),
       AppState.addEventListener('change', (state) => {
         if (state === 'background') this.isPaused = true;
@@ -66,6 +64,7 @@ export class ExpoRecording implements Recording {
     // On Android, `record` throws while the recorder is running.
     if (!this.recorder.isRecording) this.recorder.record();
     this.isPaused = false;
+    this.lastInputSec = null;
   }
 
   finish(): Promise<string> {
@@ -84,9 +83,11 @@ export class ExpoRecording implements Recording {
     const status = this.recorder.getStatus();
     // `durationMillis` drops to 0 after a failure.
     this.durationSec = Math.max(this.durationSec, status.durationMillis / 1000);
-    if (status.mediaServicesDidReset) this.markFailed();
     // An iOS call stops the input without an event.
     if (!this.recorder.isRecording) this.isPaused = true;
+    if (!isInputMuted(status.metering)) this.lastInputSec = this.durationSec;
+    const mutedSec = this.durationSec - (this.lastInputSec ?? this.durationSec);
+    if (mutedSec >= MUTED_INPUT_TIMEOUT_SEC) this.isPaused = true;
     this.enforcePause();
     return this.isPaused ? 0 : convertMeteringToLevel(status.metering);
   }

@@ -1,10 +1,11 @@
+/** `undetermined` means that a request would show the system's dialog. */
 export type MicrophonePermission = 'granted' | 'denied' | 'undetermined';
 
 export interface RecordingStatus {
   /** False when paused, by the app or by an interruption such as a call. */
   isRecording: boolean;
   durationSec: number;
-  /** Input level in 0..1, for the live waveform only. */
+  /** Average input power in 0..1, where 0 is -55 dBFS or less. For live feedback only. */
   level: number;
   /** True after a system audio failure; the recording can be finished but not resumed. */
   hasFailed: boolean;

@@ -2,7 +2,6 @@ import {
   AudioModule,
   type AudioRecorder,
   getRecordingPermissionsAsync,
-  type PermissionResponse,
   type RecordingOptions,
   RecordingPresets,
   requestRecordingPermissionsAsync,
@@ -29,9 +28,16 @@ function getRecordingOptions(): RecordingOptions {
   };
 }
 
-function convertPermission({ granted, status }: PermissionResponse): MicrophonePermission {
+async function getPermission(): Promise<MicrophonePermission> {
+  const { granted, canAskAgain } = await getRecordingPermissionsAsync();
   if (granted) return 'granted';
-  return status === 'undetermined' ? 'undetermined' : 'denied';
+  // Android reports an expired "Only this time" grant as status=denied, with canAskAgain=true.
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+async function requestPermission(): Promise<MicrophonePermission> {
+  const { granted } = await requestRecordingPermissionsAsync();
+  return granted ? 'granted' : 'denied';
 }
 
 export function createExpoRecorder(
@@ -40,8 +46,8 @@ export function createExpoRecorder(
   RecorderClass: AudioRecorderClass = AudioModule.AudioRecorder,
 ): Recorder {
   return {
-    getPermission: async () => convertPermission(await getRecordingPermissionsAsync()),
-    requestPermission: async () => convertPermission(await requestRecordingPermissionsAsync()),
+    getPermission,
+    requestPermission,
     openSystemSettings: () => Linking.openSettings(),
 
     async startRecording() {

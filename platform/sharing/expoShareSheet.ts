@@ -2,23 +2,34 @@ import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+import { deleteIfPresent } from '../files/expoFileStore';
 import type { ShareSheet } from './ShareSheet';
 
-/** Keeps one copy beside the temporary file, until the next share or `clearTemporaryFiles`. */
-async function createRetainedCopy(uri: string): Promise<string> {
+/** How long the receiving app has to read an export after the share sheet closes. */
+export const COPY_RETENTION_MS = 5 * 60_000;
+
+let deletionTimer: ReturnType<typeof setTimeout> | undefined;
+
+/**
+ * On Android, `shareAsync` can resolve before the receiving app has read the file, so that app gets
+ * a copy. The copy is beside the temporary file, where `clearTemporaryFiles` also deletes it.
+ */
+async function shareCopy(uri: string, mimeType: string): Promise<void> {
   const file = new File(uri);
   const directory = new Directory(file.parentDirectory, 'shared');
-  if (directory.exists) directory.delete();
+  clearTimeout(deletionTimer);
+  deleteIfPresent(directory);
   directory.create();
-  const copy = new File(directory, file.name);
-  await file.copy(copy);
-  return copy.uri;
+  try {
+    const copy = new File(directory, file.name);
+    await file.copy(copy);
+    await shareAsync(copy.uri, { mimeType });
+  } finally {
+    deletionTimer = setTimeout(() => deleteIfPresent(directory), COPY_RETENTION_MS);
+  }
 }
 
 export const expoShareSheet: ShareSheet = {
-  async shareFile(uri, mimeType) {
-    // On Android, `shareAsync` can resolve before the receiving app has read the file.
-    const sharedUri = Platform.OS === 'android' ? await createRetainedCopy(uri) : uri;
-    await shareAsync(sharedUri, { mimeType });
-  },
+  shareFile: (uri, mimeType) =>
+    Platform.OS === 'android' ? shareCopy(uri, mimeType) : shareAsync(uri, { mimeType }),
 };

@@ -2,9 +2,9 @@ const HEADER_BYTE_COUNT = 44;
 const BYTES_PER_SAMPLE = 2;
 const PCM_FORMAT = 1;
 
-/** Encodes mono samples in -1..1 as a 16-bit PCM WAV file. */
-export function encodeWav(samples: Float32Array, sampleRate: number): Uint8Array {
-  const dataByteCount = samples.length * BYTES_PER_SAMPLE;
+/** Encodes mono samples in -1..1 as a 16-bit PCM WAV file, followed by `silenceSec` of zeros. */
+export function encodeWav(samples: Float32Array, sampleRate: number, silenceSec = 0): Uint8Array {
+  const dataByteCount = (samples.length + silenceSec * sampleRate) * BYTES_PER_SAMPLE;
   const bytes = new Uint8Array(HEADER_BYTE_COUNT + dataByteCount);
   const header = new DataView(bytes.buffer);
   const encoder = new TextEncoder();

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
 
 import type { Language, Transcript } from '@/analysis/types';
 
@@ -9,9 +10,12 @@ import type { FileStore } from '../files/FileStore';
 import { encodeWav } from './encodeWav';
 import { rankLocales } from './locales';
 import { RecognitionError, recognizeFile } from './recognizeFile';
+import { retryAfterBackground } from './retryAfterBackground';
 import type { Transcriber } from './Transcriber';
 
 const WAV_FILE_NAME = 'transcription.wav';
+/** Android finalises an utterance only after silence, and a take can end in mid-sentence. */
+const TRAILING_SILENCE_SEC = 2;
 
 /** Words that an English model would otherwise replace with similar English ones. */
 const CONTEXTUAL_STRINGS: Record<Language, string[]> = {
@@ -19,7 +23,7 @@ const CONTEXTUAL_STRINGS: Record<Language, string[]> = {
   hinglish: ['matlab', 'achha', 'haan', 'toh'],
 };
 
-/** Android 12 and older report no locales. iOS reports every supported locale as installed. */
+/** Android reports no locales before version 13, or without an on-device recogniser. */
 async function getLocales(
   language: Language,
 ): Promise<{ supported: string[]; installed: string[] }> {
@@ -51,7 +55,7 @@ export function createExpoTranscriber(files: FileStore, errorReporter: ErrorRepo
 
     const uri = await files.writeTemporaryFile(
       WAV_FILE_NAME,
-      encodeWav(samples, DECODED_SAMPLE_RATE),
+      encodeWav(samples, DECODED_SAMPLE_RATE, TRAILING_SILENCE_SEC),
     );
     try {
       for (const locale of installed) {
@@ -69,10 +73,10 @@ export function createExpoTranscriber(files: FileStore, errorReporter: ErrorRepo
 
   return {
     async getModelStatus(language) {
-      if (!ExpoSpeechRecognitionModule.supportsOnDeviceRecognition()) return 'unavailable';
       const { supported, installed } = await getLocales(language);
       if (installed.length > 0) return 'ready';
-      return supported.length > 0 ? 'downloadable' : 'unavailable';
+      // iOS has no download call.
+      return Platform.OS === 'android' && supported.length > 0 ? 'downloadable' : 'unavailable';
     },
 
     async downloadModel(language) {
@@ -83,7 +87,10 @@ export function createExpoTranscriber(files: FileStore, errorReporter: ErrorRepo
 
     async transcribe(samples, language) {
       try {
-        return await recognizerMutex.runExclusive(() => recognizeSamples(samples, language));
+        // Both systems can suspend or refuse recognition in the background.
+        return await recognizerMutex.runExclusive(() =>
+          retryAfterBackground(() => recognizeSamples(samples, language)),
+        );
       } catch (error) {
         errorReporter.reportError(error);
         return null;

@@ -12,8 +12,12 @@ export const IDLE_TIMEOUT_MS = 30_000;
 /** How long to wait for `end` after an error, which iOS does not always follow with one. */
 export const END_TIMEOUT_MS = 2_000;
 
-/** These also arrive after trailing silence, when the text so far is complete. */
-const SILENCE_CODES: ExpoSpeechRecognitionErrorCode[] = ['no-speech', 'speech-timeout'];
+/** Whether an error only marks the end of the audio, so that the text so far is complete. */
+function isEndOfAudio(code: ExpoSpeechRecognitionErrorCode, builder: TranscriptBuilder): boolean {
+  // Android sends `client` when the stream closes while an utterance is open.
+  if (code === 'client') return builder.getTranscript().text !== '';
+  return code === 'no-speech' || code === 'speech-timeout';
+}
 
 export class RecognitionError extends Error {
   override name = 'RecognitionError';
@@ -62,7 +66,7 @@ export function recognizeFile(
         restartTimer(abortRecognition, IDLE_TIMEOUT_MS);
       }),
       ExpoSpeechRecognitionModule.addListener('error', ({ error }) => {
-        if (!SILENCE_CODES.includes(error)) failure ??= new RecognitionError(error);
+        if (!isEndOfAudio(error, builder)) failure ??= new RecognitionError(error);
         restartTimer(settle, END_TIMEOUT_MS);
       }),
       ExpoSpeechRecognitionModule.addListener('end', settle),

@@ -27,6 +27,8 @@ function checkIosProject(projectDirectory: string): void {
   // expo-dev-client adds the local network key and removes it from release builds.
   const usageKeys = infoPlist.match(/NS(?!LocalNetwork)\w+UsageDescription/g);
   assert.deepEqual(usageKeys?.sort(), EXPECTED_IOS_USAGE_KEYS);
+  // Two plugins write the microphone key, and one of them has a generic default.
+  assert.match(infoPlist, /NSMicrophoneUsageDescription<\/key>\s*<string>Saywell records/);
   assert.doesNotMatch(infoPlist, /UIBackgroundModes/);
   assert.match(infoPlist, /NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
   assert.match(readProjectFile('Saywell.entitlements'), /com\.apple\.developer\.applesignin/);

@@ -30,6 +30,16 @@ test('produces AES-256-GCM as nonce, ciphertext and tag', async () => {
   expect(`${decipher.update(sealed.slice(12, -16))}${decipher.final()}`).toBe('my own words');
 });
 
+test('drops the unused end of an oversized output buffer', async () => {
+  const key = await cipher.generateKey();
+  const sealed = await cipher.encrypt(PLAINTEXT, key);
+  jest
+    .spyOn(jest.requireMock('expo-crypto/build/aes/ExpoCryptoAES').default, 'decryptAsync')
+    .mockResolvedValueOnce(Uint8Array.of(...PLAINTEXT, ...new Uint8Array(16)));
+
+  expect(await cipher.decrypt(sealed, key)).toEqual(PLAINTEXT);
+});
+
 test('rejects a wrong key', async () => {
   const sealed = await cipher.encrypt(PLAINTEXT, await cipher.generateKey());
 

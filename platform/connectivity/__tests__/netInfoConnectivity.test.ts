@@ -1,9 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
 
+import { emitAppState } from '../../lifecycle/__tests__/emitAppState';
 import { createNetInfoConnectivity } from '../netInfoConnectivity';
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
+  refresh: jest.fn(),
   addEventListener: jest.fn(),
 }));
 
@@ -26,4 +28,12 @@ test('reports changes only', () => {
   [true, false, false, true].forEach(emitState);
 
   expect(listener.mock.calls).toEqual([[false], [true]]);
+});
+
+test('reads the state again on foreground', () => {
+  createNetInfoConnectivity();
+
+  emitAppState('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

@@ -8,6 +8,9 @@ import * as Sentry from '@sentry/react-native';
 import type { ErrorReporter } from '../ErrorReporter';
 import { createSentryReporter } from '../sentryReporter';
 
+// Importing the SDK starts a cleanup interval, which would keep the test process alive.
+jest.mock('@sentry/react-native/dist/js/utils/AsyncExpiringMap');
+
 const MARKER = 'purple walrus confession';
 
 /** The preset's `fetch` does no I/O, so the SDK's transport gets one over node:http. */

@@ -1,11 +1,10 @@
-import { type AudioStatus, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { type AudioStatus, createAudioPlayer } from 'expo-audio';
 
+import { applyAudioMode } from '../../recorder/audioMode';
 import { expoPlayer, LOAD_TIMEOUT_MS } from '../expoPlayer';
 
-jest.mock('expo-audio', () => ({
-  createAudioPlayer: jest.fn(),
-  setAudioModeAsync: jest.fn(async () => {}),
-}));
+jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn() }));
+jest.mock('../../recorder/audioMode');
 jest.useFakeTimers();
 
 const URI = 'file:///cache/take.m4a';
@@ -30,18 +29,12 @@ function installNativePlayer({ isLoaded = true, playing = false } = {}) {
   return native;
 }
 
-test('plays through the speaker in silent mode, with recording off', async () => {
+test('applies the audio mode on load', async () => {
   installNativePlayer();
 
   await expoPlayer.loadAudio(URI, jest.fn());
 
-  expect(setAudioModeAsync).toHaveBeenLastCalledWith(
-    expect.objectContaining({
-      allowsRecording: false,
-      playsInSilentMode: true,
-      shouldRouteThroughEarpiece: false,
-    }),
-  );
+  expect(applyAudioMode).toHaveBeenCalled();
 });
 
 test('seeks with zero tolerance', async () => {
@@ -76,6 +69,30 @@ test('plays from the start after the end', async () => {
   expect(native.play).toHaveBeenCalledTimes(1);
 });
 
+test('reports the position during playback', async () => {
+  const native = installNativePlayer();
+  const onStatus = jest.fn();
+  (await expoPlayer.loadAudio(URI, onStatus)).play();
+
+  native.emitStatus({ didJustFinish: false, playing: true, currentTime: 5 });
+
+  expect(onStatus).toHaveBeenLastCalledWith({ isPlaying: true, positionSec: 5, hasEnded: false });
+});
+
+test('stays paused when the library resumes it on foreground', async () => {
+  const native = installNativePlayer();
+  const onStatus = jest.fn();
+  const playback = await expoPlayer.loadAudio(URI, onStatus);
+  playback.play();
+  playback.pause();
+  native.pause.mockClear();
+
+  native.emitStatus({ didJustFinish: false, playing: true });
+
+  expect(native.pause).toHaveBeenCalledTimes(1);
+  expect(onStatus.mock.lastCall[0].isPlaying).toBe(false);
+});
+
 test('stops the audio on release', async () => {
   const native = installNativePlayer({ playing: true });
   const playback = await expoPlayer.loadAudio(URI, jest.fn());
@@ -86,7 +103,7 @@ test('stops the audio on release', async () => {
   expect(native.release).toHaveBeenCalledTimes(1);
 });
 
-test('leaves the native player alone after release', async () => {
+test('does not call the native player after release', async () => {
   const native = installNativePlayer();
   const playback = await expoPlayer.loadAudio(URI, jest.fn());
   playback.release();

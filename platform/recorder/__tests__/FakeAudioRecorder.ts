@@ -48,7 +48,7 @@ export class FakeAudioRecorder {
   getStatus(): object {
     if (this.isReleased) throw new Error('Cannot use a shared object that was released');
     const { isCounting, durationMillis, metering } = this;
-    return { isRecording: isCounting, durationMillis, metering, mediaServicesDidReset: false };
+    return { isRecording: isCounting, durationMillis, metering };
   }
 
   addListener(name: string, listener: (event: object) => void): { remove(): void } {
@@ -60,7 +60,7 @@ export class FakeAudioRecorder {
     this.pause();
     this.durationMillis = 0;
     this.uri = new File(Paths.cache, 'replacement.m4a').uri;
-    this.emitStatus({ hasError: false, mediaServicesDidReset: true });
+    this.emitStatus({ isFinished: true, hasError: false, mediaServicesDidReset: true });
   }
 
   emitStatus(status: object): void {

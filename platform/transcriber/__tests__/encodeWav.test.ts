@@ -15,3 +15,9 @@ test('clips samples outside -1..1', () => {
 
   expect([...new Int16Array(wav.buffer, 44)]).toEqual([0, 16_383, 32_767, -32_767]);
 });
+
+test('appends silence', () => {
+  const wav = encodeWav(Float32Array.of(1), 3, 1);
+
+  expect([...new Int16Array(wav.buffer, 44)]).toEqual([32_767, 0, 0, 0]);
+});

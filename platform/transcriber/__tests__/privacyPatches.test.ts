@@ -25,6 +25,12 @@ describe('the installed expo-speech-recognition', () => {
     );
   });
 
+  test('reports a locale as installed on iOS only when it has an on-device model', () => {
+    expect(readInstalledSource('ios/ExpoSpeechRecognitionModule.swift')).toMatch(
+      /let installedLocales = supportedLocales\.filter \{[^}]+supportsOnDeviceRecognition == true/,
+    );
+  });
+
   test('logs no results on Android', () => {
     expect(kotlin).toContain('private fun log(message: String) = Unit');
     expect(kotlin.match(/\bLog\.\w\(.*/g)).toEqual([
