@@ -107,9 +107,10 @@ describe('Community', () => {
     await openTab('Community');
   }
 
-  function getDownloadedIds() {
+  /** Distinct, because playing cached audio revalidates it with a second request. */
+  function getRequestedAudioIds() {
     const requests = services.server.getRequests('GET /public-takes/{publicTakeId}/audio');
-    return requests.map(({ url }) => url.split('/').at(-2));
+    return [...new Set(requests.map(({ url }) => url.split('/').at(-2)))];
   }
 
   test('shows a skeleton while loading', async () => {
@@ -174,7 +175,7 @@ describe('Community', () => {
     await openFeed(3);
     await pressControl('Play Voice 1001');
 
-    expect(getDownloadedIds()).toEqual([items[0].id, items[1].id]);
+    expect(getRequestedAudioIds()).toEqual([items[0].id, items[1].id]);
   });
 
   test('pauses on a change of tab', async () => {

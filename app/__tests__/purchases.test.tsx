@@ -8,6 +8,7 @@ import {
   enterText,
   getButton,
   pressControl,
+  renderReflection,
   renderSignedInApp,
   runAndFlush,
   setUpScreenTests,
@@ -25,12 +26,11 @@ describe('Rewrite', () => {
 
   /** The take costs 10 of the initial 150 tokens before `wallet` is applied. */
   async function openRewrite(wallet: Partial<Wallet> = {}) {
-    services = await renderSignedInApp(async (app) => {
+    services = await renderReflection(async (app) => {
       const takeId = await app.saveTake();
       rewrite = (await app.account.takes.getDetail(takeId))!.rewrite!;
       app.server.getUser().updateWallet(wallet);
     });
-    await pressControl(/^Your take today/);
     await pressControl('Try it like this');
   }
 

@@ -33,6 +33,7 @@ export function setUpScreenTests(): void {
 /** A phone cannot render a string outside `<Text>`, but the test renderer accepts one. */
 function findStringsOutsideText(node: ReturnType<typeof screen.toJSON> | string): string[] {
   if (typeof node === 'string') return [node];
+  if (Array.isArray(node)) return node.flatMap(findStringsOutsideText);
   if (node === null || node.type === 'Text') return [];
   return (node.children ?? []).flatMap(findStringsOutsideText);
 }
@@ -72,6 +73,15 @@ export async function renderSignedInApp(
   await flushWork();
   app.session.dispose();
   await renderApp(services);
+  return services;
+}
+
+/** Opens the latest take that `prepare` stored; by default one of 70 s. */
+export async function renderReflection(
+  prepare = (app: TestApp): Promise<unknown> => app.saveTake(),
+): Promise<TestServices> {
+  const services = await renderSignedInApp(prepare);
+  await pressControl(/^Your take today/);
   return services;
 }
 
