@@ -15,10 +15,10 @@ const errorBodySchema = z.object({ error: z.object({ code: z.string(), message: 
 /** The session of one user, as the client sees it. */
 export interface ApiCredentials {
   getToken(): string;
-  /** Called after each successful response; `renewedToken` is its X-Session-Token header. */
-  onAccepted(renewedToken: string | null): void;
+  /** Called with the X-Session-Token header of a successful response. */
+  onRenewed(token: string): void;
   /** Called after a 401 to a request that carried the current token. */
-  onRejected(): void;
+  onRejected(error: ApiError): void;
   /** Aborts every request when the user signs out. */
   signal: AbortSignal;
 }
@@ -72,14 +72,16 @@ export class ApiClient {
     );
 
     if (response.status >= 200 && response.status < 300) {
-      this.credentials?.onAccepted(response.headers?.get('X-Session-Token') ?? null);
+      const renewedToken = response.headers?.get('X-Session-Token');
+      if (renewedToken) this.credentials?.onRenewed(renewedToken);
       return data as Data;
     }
-    if (response.status === 401 && token === this.credentials?.getToken()) {
-      this.credentials?.onRejected();
-    }
     const details = errorBodySchema.safeParse(error).data?.error;
-    throw new ApiError(response.status, details?.code, details?.message);
+    const apiError = new ApiError(response.status, details?.code, details?.message);
+    if (response.status === 401 && token === this.credentials?.getToken()) {
+      this.credentials?.onRejected(apiError);
+    }
+    throw apiError;
   }
 
   async uploadAudio(
@@ -124,7 +126,7 @@ async function runWithTimeout<Result>(
 
   const controller = new AbortController();
   const abortRequest = () => controller.abort();
-  const abortion = new Promise<never>((_resolve, reject) => {
+  const abortPromise = new Promise<never>((_resolve, reject) => {
     controller.signal.addEventListener('abort', reject);
   });
   let timer = setTimeout(abortRequest, timeoutMs);
@@ -135,7 +137,7 @@ async function runWithTimeout<Result>(
   parentSignals.forEach((signal) => signal.addEventListener('abort', abortRequest));
 
   try {
-    return await Promise.race([abortion, run(controller.signal, restartTimeout)]);
+    return await Promise.race([abortPromise, run(controller.signal, restartTimeout)]);
   } catch {
     abortRequest();
     throw new OfflineError();

@@ -1,4 +1,9 @@
+import { DiskFullError } from '@/platform/files/FileStore';
+
+export const DISK_FULL_MESSAGE = 'Your phone is out of space. Free some up, then try again.';
 const GENERIC_MESSAGE = 'Something went wrong. Please try again.';
+/** The code of a response without the API's error body, such as a proxy's error page. */
+const UNEXPECTED_RESPONSE_CODE = 'unexpected_response';
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 
 /** An error whose `message` is a plain sentence that a screen can show. */
@@ -22,7 +27,7 @@ export class OfflineError extends UserFacingError {
 export class ApiError extends UserFacingError {
   constructor(
     readonly status: number,
-    code = 'unexpected_response',
+    code = UNEXPECTED_RESPONSE_CODE,
     message = GENERIC_MESSAGE,
   ) {
     super(code, message);
@@ -30,13 +35,22 @@ export class ApiError extends UserFacingError {
 }
 
 export function getErrorMessage(error: unknown): string {
+  if (error instanceof DiskFullError) return DISK_FULL_MESSAGE;
   return error instanceof UserFacingError ? error.message : GENERIC_MESSAGE;
 }
 
-/** True when repeating the request cannot succeed. A 401 can, after the user signs in again. */
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
+/**
+ * True when repeating the request cannot succeed. A 401 can, after the user signs in again, and so
+ * can a request that a proxy refused before it reached the API.
+ */
 export function isPermanentRefusal(error: unknown): error is ApiError {
   return (
     error instanceof ApiError &&
+    error.code !== UNEXPECTED_RESPONSE_CODE &&
     error.status >= 400 &&
     error.status < 500 &&
     !RETRYABLE_CLIENT_STATUSES.includes(error.status)

@@ -17,9 +17,7 @@ export function createCommunity(
     async openAudio(publicTakeId) {
       return createTemporaryFile(services, await audioCache.getAudio(publicTakeId));
     },
-    prefetchAudio(publicTakeId) {
-      void audioCache.getAudio(publicTakeId);
-    },
+    prefetchAudio: (publicTakeId) => audioCache.prefetchAudio(publicTakeId),
     async reportTake(publicTakeId, reason) {
       await postReport(api, publicTakeId, reason);
       audioCache.evictAudio(publicTakeId);

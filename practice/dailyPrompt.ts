@@ -22,7 +22,7 @@ export function getBundledPrompt(localDate: string): Prompt {
 
 export async function loadDailyPrompts(context: AccountContext): Promise<DailyPrompts> {
   const schema = dailyPromptCacheSchema.nullable();
-  const cache = await PersistedValue.load(context.storage, PATHS.dailyPrompt, schema, null);
+  const cache = await PersistedValue.load(context.storage, [PATHS.dailyPrompt], schema, null);
 
   function getDailyPrompt(localDate: string): Prompt {
     return cache.value?.date === localDate ? cache.value.prompt : getBundledPrompt(localDate);

@@ -31,7 +31,7 @@ export async function loadHistory(
         () => false,
       );
       await storage.deleteFiles(HISTORY_DIRECTORY);
-      // On a full disk the write succeeds only after the files have made room.
+      // On a full disk the write succeeds only after the files are deleted.
       if (!isKeyWritten) await writeKey();
       await outbox.enqueue(...rows.flatMap(getFinalDebitEntries), {
         type: 'deleteHistory',
@@ -42,8 +42,20 @@ export async function loadHistory(
     clearCaches();
   }
 
-  const interruptedKey = await storage.readRow(PATHS.historyDeletion, z.string());
-  if (interruptedKey) await deleteHistory(interruptedKey);
+  async function deleteAll(): Promise<void> {
+    try {
+      await deleteHistory(services.cipher.generateUuid());
+    } catch (error) {
+      // The user sees this failure. Repeating it at launch would delete takes recorded since.
+      await storage.deleteRow(PATHS.historyDeletion);
+      throw error;
+    }
+  }
 
-  return { store, deleteAll: () => deleteHistory(services.cipher.generateUuid()) };
+  // A corrupt row, which reads as undefined, also marks an interrupted deletion.
+  const interruptedKey = await storage.readRow(PATHS.historyDeletion, z.string());
+  if (interruptedKey !== null)
+    await deleteHistory(interruptedKey ?? services.cipher.generateUuid());
+
+  return { store, deleteAll };
 }

@@ -14,8 +14,11 @@ import type { ServerWallet } from '@/sync/serverWallet';
 import type { AccountPurchases } from './account';
 import type { PurchaseOutcome } from './types';
 
-/** Refusals after which no account can ever be credited, so the transaction is finished. */
-const FINAL_REFUSAL_CODES = ['purchase_refunded', 'purchase_expired', 'purchase_invalid'];
+/**
+ * Refusals after which nothing is owed, so the transaction is finished. `purchase_invalid` is not
+ * one: the store may not know a new transaction yet, and Google Play refunds only unfinished ones.
+ */
+const FINAL_REFUSAL_CODES = ['purchase_refunded', 'purchase_expired'];
 
 /** The store keeps a transaction until it is finished, which happens only after its credit. */
 export class Purchases implements AccountPurchases {

@@ -2,12 +2,12 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { ApiClient } from '@/api/client';
-import { ApiError } from '@/api/errors';
+import { type ApiError, hasErrorCode } from '@/api/errors';
 import { postSession } from '@/api/services/authService';
 import { deleteRemoteAccount } from '@/api/services/profileService';
 import type { ApiSession } from '@/api/types';
 import type { Services } from '@/platform/Services';
-import { migrateStorage } from '@/storage/migrations';
+import { isFreshInstall, migrateStorage } from '@/storage/migrations';
 import type { SessionRecord } from '@/storage/schemas';
 import { readSessionRecord, writeSessionRecord } from '@/storage/sessionRecord';
 import { deleteUserStorage } from '@/storage/userStorage';
@@ -41,6 +41,9 @@ interface ActiveSession {
   handle: AccountHandle;
 }
 
+/** Any other 401 leaves it unknown whether the account exists. */
+const isAccountDeleted = (error: unknown): boolean => hasErrorCode(error, 'account_deleted');
+
 export function createSession(services: Services): Session {
   return new SessionGate(services);
 }
@@ -59,8 +62,11 @@ class SessionGate implements Session {
       this.store.setState({ status: 'loading' }, true);
       try {
         await this.runOptionalStep('clearFiles', () => this.services.files.clearTemporaryFiles());
+        const { secureStore } = this.services;
+        // The iOS keychain outlives an uninstall, but the profile arrives only with a sign-in.
+        if (await isFreshInstall(this.services)) await writeSessionRecord(secureStore, null);
         await migrateStorage(this.services);
-        const record = await readSessionRecord(this.services.secureStore);
+        const record = await readSessionRecord(secureStore);
         if (!record) this.store.setState({ status: 'signedOut' }, true);
         else if (record.deletion === 'confirmed') await this.eraseAccount(record);
         else this.activateSession(await this.openSession(record));
@@ -86,18 +92,11 @@ class SessionGate implements Session {
       const session = this.active;
       if (!session) return;
       session.handle.api.assertOnline();
-      const wasRequested = session.record.deletion === 'requested';
+      // If the response is lost, `handleRejection` finishes the deletion.
       await this.updateRecord(session, { deletion: 'requested' });
-      try {
-        await deleteRemoteAccount(session.handle.api);
-      } catch (error) {
-        // After any other failure the account may be gone; the next response will tell.
-        if (!(error instanceof ApiError) || error.status !== 401) throw error;
-        if (!wasRequested) {
-          await this.updateRecord(session, { deletion: 'none' });
-          throw error;
-        }
-      }
+      await deleteRemoteAccount(session.handle.api).catch((error: unknown) => {
+        if (!isAccountDeleted(error)) throw error;
+      });
       await this.eraseAccount(session.record);
     });
 
@@ -126,8 +125,8 @@ class SessionGate implements Session {
     const { userId } = record;
     const handle = await openAccount(this.services, userId, {
       getToken: () => (this.active?.record.userId === userId ? this.active.record : record).token,
-      onAccepted: (renewedToken) => this.handleAcceptance(userId, renewedToken),
-      onRejected: () => this.handleRejection(userId),
+      onRenewed: (token) => this.handleRenewal(userId, token),
+      onRejected: (error) => this.handleRejection(userId, error),
     });
     return { record, handle };
   }
@@ -139,20 +138,13 @@ class SessionGate implements Session {
     session.handle.resumeWork();
   }
 
-  /** An accepted token also shows that a requested deletion did not happen. */
-  private handleAcceptance(userId: string, renewedToken: string | null): void {
-    this.queueTransition(userId, async (session) => {
-      if (!renewedToken && session.record.deletion === 'none') return;
-      await this.updateRecord(session, {
-        token: renewedToken ?? session.record.token,
-        deletion: 'none',
-      });
-    });
+  private handleRenewal(userId: string, token: string): void {
+    this.queueTransition(userId, (session) => this.updateRecord(session, { token }));
   }
 
-  private handleRejection(userId: string): void {
+  private handleRejection(userId: string, error: ApiError): void {
     this.queueTransition(userId, async ({ record, handle }) => {
-      if (record.deletion === 'requested') return this.eraseAccount(record);
+      if (record.deletion !== 'none' && isAccountDeleted(error)) return this.eraseAccount(record);
       this.store.setState({ status: 'signedIn', account: handle.account, isExpired: true }, true);
     });
   }

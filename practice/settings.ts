@@ -30,7 +30,7 @@ export async function loadSettings(
 ): Promise<Settings> {
   const settings = await PersistedValue.load(
     storage,
-    PATHS.settings,
+    [PATHS.settings],
     settingsSchema,
     DEFAULT_SETTINGS,
   );

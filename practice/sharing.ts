@@ -11,6 +11,9 @@ import { QUEUED_UPLOAD } from '@/sync/uploadQueue';
 import type { AccountSharing } from './account';
 import { getExistingRow } from './takes/takeErrors';
 
+const isModerated = ({ shareState }: TakeRow): boolean =>
+  shareState === 'hidden' || shareState === 'removed';
+
 function assertShareable(row: TakeRow): void {
   if (row.prompt.isCustom) {
     throw new UserFacingError(
@@ -18,7 +21,7 @@ function assertShareable(row: TakeRow): void {
       'Your own prompts have no feed, so this take can’t be shared.',
     );
   }
-  if (row.shareState === 'hidden' || row.shareState === 'removed') {
+  if (isModerated(row)) {
     throw new UserFacingError(
       'take_moderated',
       'This take was taken down after reports, so it can’t be shared again.',
@@ -33,12 +36,12 @@ function assertShareable(row: TakeRow): void {
 function getUnsharedChanges(row: TakeRow): TakeChanges {
   return {
     // A take that moderation hid or removed can never be shared again.
-    shareState: row.shareState === 'hidden' || row.shareState === 'removed' ? 'removed' : 'private',
+    shareState: isModerated(row) ? 'removed' : 'private',
     uploadState: row.mode === 'cloud' ? row.uploadState : 'none',
   };
 }
 
-const isOnServer = ({ shareState }: TakeRow): boolean =>
+const hasRemoteShare = ({ shareState }: TakeRow): boolean =>
   shareState === 'live' || shareState === 'hidden';
 
 export class Sharing implements AccountSharing {
@@ -66,7 +69,7 @@ export class Sharing implements AccountSharing {
   unshareTake = async (takeId: string): Promise<void> => {
     await this.cancelPublishing(takeId);
     const row = getExistingRow(this.repository, takeId);
-    if (isOnServer(row) && row.publicTakeId) await this.unsharePublicTake(row.publicTakeId);
+    if (hasRemoteShare(row) && row.publicTakeId) await this.unsharePublicTake(row.publicTakeId);
   };
 
   unsharePublicTake = (publicTakeId: string): Promise<void> =>
@@ -111,7 +114,7 @@ export class Sharing implements AccountSharing {
   ): Promise<void> {
     return this.outbox.runExclusive(async () => {
       await sendRequest();
-      for (const row of this.repository.getLoadedRows().filter(isOnServer).filter(isAffected)) {
+      for (const row of this.repository.getLoadedRows().filter(hasRemoteShare).filter(isAffected)) {
         await this.repository.updateTake(row.id, getUnsharedChanges);
       }
     });
@@ -125,7 +128,7 @@ export class Sharing implements AccountSharing {
       if (share && share.status !== row.shareState) {
         const changes = { shareState: share.status, publicTakeId: share.id };
         await this.repository.updateTake(row.id, changes);
-      } else if (!share && isOnServer(row)) {
+      } else if (!share && hasRemoteShare(row)) {
         await this.repository.updateTake(row.id, getUnsharedChanges);
       }
     }

@@ -10,6 +10,11 @@ export type Migration = (services: StorageServices) => Promise<void>;
 /** `MIGRATIONS[i]` converts format version `i + 1` to `i + 2`. */
 const MIGRATIONS: Migration[] = [];
 
+/** True until the first `migrateStorage` after an installation. */
+export async function isFreshInstall({ keyValueStore }: StorageServices): Promise<boolean> {
+  return (await keyValueStore.getItem(FORMAT_VERSION_KEY)) === null;
+}
+
 /** Brings stored data to the current format. Rejects, changing nothing, for a newer format. */
 export async function migrateStorage(
   services: StorageServices,

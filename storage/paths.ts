@@ -6,6 +6,7 @@ export const PATHS = {
   settings: 'settings',
   wallet: 'wallet',
   outbox: 'outbox',
+  outboxBackup: 'outboxBackup',
   dailyPrompt: 'dailyPrompt',
   /** Inside the history directory, so that it disappears together with the last rows. */
   historyDeletion: `${HISTORY_DIRECTORY}/deletion`,

@@ -11,20 +11,22 @@ export class PersistedValue<Value> {
 
   private constructor(
     private readonly storage: UserStorage,
-    private readonly path: string,
+    private readonly paths: string[],
     value: Value,
   ) {
     this.store = createStore(() => value);
   }
 
-  /** An absent or corrupt row gives `defaultValue`. */
+  /** `paths` are the row and its backups. Loads the first valid one, otherwise `defaultValue`. */
   static async load<Value>(
     storage: UserStorage,
-    path: string,
+    paths: string[],
     schema: z.ZodType<Value>,
     defaultValue: Value,
   ): Promise<PersistedValue<Value>> {
-    return new PersistedValue(storage, path, (await storage.readRow(path, schema)) ?? defaultValue);
+    const copies = await storage.readRows(paths, schema);
+    const storedValue = copies.find((copy) => copy !== null && copy !== undefined);
+    return new PersistedValue(storage, paths, storedValue ?? defaultValue);
   }
 
   get value(): Value {
@@ -36,8 +38,13 @@ export class PersistedValue<Value> {
     return this.mutex.runExclusive(async () => {
       const nextValue = getNextValue(this.value);
       if (nextValue === this.value) return;
-      await this.storage.writeRow(this.path, nextValue);
+      const [path, ...backupPaths] = this.paths;
+      await this.storage.writeRow(path, nextValue);
       this.store.setState(nextValue, true);
+      // The update is committed. A backup that cannot be written catches up with the next one.
+      await Promise.allSettled(
+        backupPaths.map((backup) => this.storage.writeRow(backup, nextValue)),
+      );
     });
   }
 }

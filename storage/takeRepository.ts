@@ -156,7 +156,7 @@ export class TakeRepository {
         await this.index.markActive(take);
       };
       await prepareDeletion().catch(async () => {
-        // On a full disk those writes succeed only after the audio has made room.
+        // On a full disk those writes succeed only after the audio is deleted.
         await this.storage.deleteFile(getTakeFilePath(takeId, 'audio'));
         await prepareDeletion();
       });
@@ -179,8 +179,9 @@ export class TakeRepository {
     });
   }
 
-  isReadable(take: StoredTake): boolean {
-    return take.prompt !== null && take.row?.keyId === this.storage.keyId;
+  /** True for a take encrypted with an earlier key, as after a restore to another phone. */
+  isKeyMissing({ row }: StoredTake): boolean {
+    return row !== null && row.keyId !== this.storage.keyId;
   }
 
   /** Rejects with `CorruptDataError` when the audio is missing or corrupt. */
@@ -213,8 +214,8 @@ export class TakeRepository {
     await this.index.load();
     const { activeTakes } = this.index;
     const rows = await this.readRows(activeTakes);
-    for (const [position, reference] of activeTakes.entries()) {
-      const row = rows[position];
+    for (const [rowIndex, reference] of activeTakes.entries()) {
+      const row = rows[rowIndex];
       if (row === null) {
         await this.eraseTake(reference);
         continue;
@@ -234,8 +235,8 @@ export class TakeRepository {
   private async loadTakes(references: TakeReference[]): Promise<void> {
     const rows = await this.readRows(references);
     await Promise.all(
-      references.map(async ({ id, ordinal }, position) => {
-        const row = rows[position] ?? null;
+      references.map(async ({ id, ordinal }, rowIndex) => {
+        const row = rows[rowIndex] ?? null;
         this.loadedTakes.set(id, { id, ordinal, row, prompt: row && (await this.readPrompt(row)) });
       }),
     );

@@ -37,7 +37,9 @@ export class Outbox {
 
   static async load(context: AccountContext, serverWallet: ServerWallet): Promise<Outbox> {
     const schema = z.array(outboxEntrySchema);
-    const entries = await PersistedValue.load(context.storage, PATHS.outbox, schema, []);
+    // No other row can rebuild an unsent deletion, so the entries are stored twice.
+    const paths = [PATHS.outbox, PATHS.outboxBackup];
+    const entries = await PersistedValue.load(context.storage, paths, schema, []);
     return new Outbox(context, serverWallet, entries);
   }
 

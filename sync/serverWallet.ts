@@ -13,7 +13,7 @@ export class ServerWallet {
 
   static async load({ storage }: AccountContext): Promise<ServerWallet> {
     return new ServerWallet(
-      await PersistedValue.load(storage, PATHS.wallet, walletSchema.nullable(), null),
+      await PersistedValue.load(storage, [PATHS.wallet], walletSchema.nullable(), null),
     );
   }
 

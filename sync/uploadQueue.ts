@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { ApiError, isPermanentRefusal } from '@/api/errors';
+import { ApiError, hasErrorCode, isPermanentRefusal } from '@/api/errors';
 import { postShare } from '@/api/services/shareService';
 import { postTake, putTakeAudio } from '@/api/services/takeService';
 import { CorruptDataError, StaleWriteError } from '@/storage/errors';
@@ -13,7 +13,7 @@ import { BackgroundTask } from './backgroundTask';
 import type { Outbox } from './outbox';
 import { reportFailure } from './reportFailure';
 
-export const UPLOAD_RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
+const UPLOAD_RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
 const MAX_RETRY_DELAY_MS = Math.max(...UPLOAD_RETRY_DELAYS_MS);
 
 /** Row changes that put a take in the queue with all of its retries. */
@@ -77,7 +77,8 @@ export class UploadQueue {
   private async cancelCloudUploads(): Promise<void> {
     if (this.isCloudMode()) return;
     for (const { id, mode, uploadState } of this.repository.getLoadedRows()) {
-      if (mode !== 'cloud' || uploadState !== 'queued') continue;
+      const isUnfinished = uploadState === 'queued' || uploadState === 'error';
+      if (mode !== 'cloud' || !isUnfinished) continue;
       await this.repository.updateTake(id, (row) => ({
         mode: 'device',
         uploadState: row.shareState === 'publishing' ? row.uploadState : 'none',
@@ -155,7 +156,7 @@ export class UploadQueue {
     const { clock, errorReporter } = this.context.services;
     reportFailure(errorReporter, 'uploadTake', error);
     return this.repository.updateTake(takeId, ({ uploadFailureCount }) => {
-      if (error instanceof ApiError && error.code === 'take_moderated') {
+      if (hasErrorCode(error, 'take_moderated')) {
         return { uploadState: 'none', shareState: 'removed' };
       }
       const isFinal =

@@ -1,5 +1,6 @@
 import { createTestServices, type TestServices } from '@/dev/testing/createTestServices';
 import { advanceTime, installFakeTimers } from '@/dev/testing/fakeTimers';
+import { DiskFullError } from '@/platform/files/FileStore';
 
 import { ApiClient, type ApiCredentials, REQUEST_TIMEOUT_MS } from '../client';
 import { ApiError, getErrorMessage, isPermanentRefusal } from '../errors';
@@ -16,7 +17,7 @@ beforeEach(() => {
   controller = new AbortController();
   credentials = {
     getToken: jest.fn(() => 'token'),
-    onAccepted: jest.fn(),
+    onRenewed: jest.fn(),
     onRejected: jest.fn(),
     signal: controller.signal,
   };
@@ -109,9 +110,21 @@ test('an upload that resolves with an error status rejects', async () => {
 test('only a 4xx other than 401, 408 and 429 is a permanent refusal', () => {
   const statuses = [400, 401, 402, 404, 408, 409, 429, 500, 503];
 
-  const permanentStatuses = statuses.filter((status) => isPermanentRefusal(new ApiError(status)));
+  const permanentStatuses = statuses.filter((status) =>
+    isPermanentRefusal(new ApiError(status, 'any_code')),
+  );
 
   expect(permanentStatuses).toEqual([400, 402, 404, 409]);
+});
+
+test('the 404 page of a proxy is not a permanent refusal', async () => {
+  respondWith(new Response('404 page not found', { status: 404 }));
+
+  expect(isPermanentRefusal(await fetchError())).toBe(false);
+});
+
+test('a full disk has its own message', () => {
+  expect(getErrorMessage(new DiskFullError('byteCount=1'))).toContain('out of space');
 });
 
 test('the message of an internal error is not shown', () => {

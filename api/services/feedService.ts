@@ -19,6 +19,21 @@ export async function fetchFeedAudio(api: ApiClient, publicTakeId: string): Prom
   return new Uint8Array(buffer);
 }
 
+/** Requests one byte. Rejects with code `take_not_found` once the take has left the feed. */
+export async function assertFeedAudioAvailable(
+  api: ApiClient,
+  publicTakeId: string,
+): Promise<void> {
+  await api.sendRequest(({ init }) =>
+    api.http.GET('/public-takes/{publicTakeId}/audio', {
+      ...init,
+      headers: { ...init.headers, Range: 'bytes=0-0' },
+      params: { path: { publicTakeId } },
+      parseAs: 'arrayBuffer',
+    }),
+  );
+}
+
 export async function postReport(
   api: ApiClient,
   publicTakeId: string,

@@ -126,8 +126,9 @@ export class InMemoryApi implements ApiState {
       return createResponse(this.createSession(body as IdentityCredential));
     }
     const user = this.userByToken.get(headers.authorization?.replace('Bearer ', ''));
-    if (!user || ![...this.users.values()].includes(user)) {
-      return createErrorResponse(401, 'invalid_session', 'Please sign in again.');
+    if (!user) return createErrorResponse(401, 'invalid_session', 'Please sign in again.');
+    if (![...this.users.values()].includes(user)) {
+      return createErrorResponse(401, 'account_deleted', 'This account has been deleted.');
     }
     if (route === 'GET /wallet/stream') return createWalletStream(user, signal);
 

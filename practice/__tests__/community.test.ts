@@ -17,7 +17,9 @@ beforeEach(async () => {
 });
 
 const countDownloads = (publicTakeId: string) =>
-  app.server.getRequests(AUDIO_ROUTE).filter(({ url }) => url.includes(`/${publicTakeId}/`)).length;
+  app.server
+    .getRequests(AUDIO_ROUTE)
+    .filter(({ url, headers }) => url.includes(`/${publicTakeId}/`) && !headers.range).length;
 
 test('feed audio opens as a local .m4a file', async () => {
   const { uri } = await community.openAudio('first');
@@ -32,6 +34,14 @@ test('prefetched audio is downloaded once', async () => {
   await community.openAudio('first');
 
   expect(countDownloads('first')).toBe(1);
+});
+
+test('cached audio does not play after its take is hidden', async () => {
+  await community.openAudio('first');
+
+  app.server.failRoute(AUDIO_ROUTE, 404, 'take_not_found');
+
+  await expect(community.openAudio('first')).rejects.toMatchObject({ code: 'take_not_found' });
 });
 
 test('a failed prefetch is tried again on play', async () => {

@@ -181,6 +181,16 @@ describe('all history', () => {
     expect(app.balance).toBe(150);
   });
 
+  test('spares a take that was recorded after a failed deletion', async () => {
+    jest.spyOn(app.services.files, 'deleteDirectory').mockRejectedValueOnce(new Error('EIO'));
+    await expect(deleteAll()).rejects.toThrow('EIO');
+    const takeId = await app.saveTake();
+
+    await app.relaunch();
+
+    expect(app.takes).toMatchObject([{ id: takeId, status: 'reflected' }]);
+  });
+
   test('can be deleted on a full disk', async () => {
     await app.saveTake();
     fillDisk();
@@ -188,58 +198,5 @@ describe('all history', () => {
     await deleteAll();
 
     expect(app.findStoredPaths('/history/')).toEqual([]);
-  });
-});
-
-describe('the account', () => {
-  test('is removed with its key, rows and files', async () => {
-    const { userId } = app.account;
-    await app.saveTake();
-
-    await app.session.deleteAccount();
-
-    expect(app.session.store.getState().status).toBe('signedOut');
-    expect(app.findStoredPaths(userId)).toEqual([]);
-  });
-
-  test('needs a connection', async () => {
-    await app.setOnline(false);
-
-    await expect(app.session.deleteAccount()).rejects.toThrow('Needs a connection.');
-  });
-
-  test('stays on the phone when an expired session is refused', async () => {
-    await app.saveTake();
-    app.server.expireSessions();
-
-    await expect(app.session.deleteAccount()).rejects.toMatchObject({ status: 401 });
-    await app.relaunch();
-
-    expect(app.takes).toHaveLength(1);
-  });
-
-  test('stays on the phone when a failed deletion is followed by an expiry', async () => {
-    await app.saveTake();
-    app.server.failRoute('DELETE /me');
-    await app.session.deleteAccount().catch(() => undefined);
-    await app.relaunch();
-
-    app.server.expireSessions();
-    await app.relaunch();
-
-    expect(app.takes).toHaveLength(1);
-  });
-
-  test('is erased by a second attempt after the response was lost', async () => {
-    const repairRoute = app.server.interceptRoute('DELETE /me', (forward) => {
-      forward();
-      throw new TypeError('Network request failed');
-    });
-    await app.session.deleteAccount().catch(() => undefined);
-    repairRoute();
-
-    await app.session.deleteAccount();
-
-    expect(app.findStoredPaths('')).toEqual(['formatVersion']);
   });
 });

@@ -107,6 +107,14 @@ describe('a signed-in user', () => {
     expect(getState(app).status).toBe('signedOut');
   });
 
+  test('is signed out by a reinstall that keeps the secure store', async () => {
+    app.services.keyValueStore.items.clear();
+
+    await app.relaunch();
+
+    expect(getState(app).status).toBe('signedOut');
+  });
+
   test('finds an analysis that signing out interrupted finished at the next sign-in', async () => {
     jest.spyOn(app.services.decoder, 'decodeAudio').mockReturnValueOnce(new Promise(() => {}));
     await app.saveTake();

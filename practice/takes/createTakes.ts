@@ -17,7 +17,7 @@ import type { TakeAnalyzer } from './takeAnalyzer';
 import type { TakeDependencies } from './takeDependencies';
 import { createTakeError, getExistingRow } from './takeErrors';
 
-/** The server hears nothing about a take that never left the phone. A corrupt row may have. */
+/** No deletion is sent for a take that never left the phone. A take with a corrupt row may have. */
 function getDeletionEntries({ id, row }: StoredTake): OutboxEntry[] {
   const debitEntries = row ? getFinalDebitEntries(row) : [];
   const isOnServer = !row || row.isRegistered || row.isCloudRequested;

@@ -55,7 +55,7 @@ export class TakeAnalyzer {
       const take = repository.getTake(id);
       if (signal.aborted || !take?.row) continue;
       const isPending = take.row.status === 'recorded' || take.row.status === 'analysing';
-      if (isPending && take.prompt && repository.isReadable(take)) {
+      if (isPending && take.prompt && !repository.isKeyMissing(take)) {
         await this.completeTake(take.row, take.prompt).catch((error: unknown) =>
           this.recordFailure(id, error),
         );

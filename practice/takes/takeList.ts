@@ -31,6 +31,11 @@ function createSummary(take: StoredTake, fallbackCreatedAt: string): TakeSummary
   };
 }
 
+/** An unavailable take cannot be uploaded, so it offers no upload Retry. */
+function markUnavailable(summary: TakeSummary, failureMessage: string): TakeSummary {
+  return { ...summary, status: 'unavailable', failureMessage, uploadState: 'none' };
+}
+
 /** The state that screens read, derived from the repository and the upload queue. */
 export class TakeList {
   readonly store = createStore<TakesState>(() => ({
@@ -127,8 +132,11 @@ export class TakeList {
   }
 
   private addTransientState(take: StoredTake, summary: TakeSummary): TakeSummary {
-    if (!this.repository.isReadable(take) || this.corruptTakeIds.has(take.id)) {
-      return { ...summary, status: 'unavailable', failureMessage: FAILURE_MESSAGES.unavailable };
+    if (this.repository.isKeyMissing(take)) {
+      return markUnavailable(summary, FAILURE_MESSAGES.missing_key);
+    }
+    if (!take.prompt || this.corruptTakeIds.has(take.id)) {
+      return markUnavailable(summary, FAILURE_MESSAGES.unavailable);
     }
     const isUploading =
       summary.uploadState === 'queued' && this.uploadQueue.store.getState()?.takeId === take.id;

@@ -28,6 +28,11 @@ async function corruptFile(path: string): Promise<void> {
   await app.relaunch();
 }
 
+async function removeEncryptionKey(): Promise<void> {
+  app.services.secureStore.items.delete(`encryptionKey.${app.account.userId}`);
+  await app.relaunch();
+}
+
 describe('one take', () => {
   test('with a corrupt row is unavailable, and the other is not', async () => {
     await corruptRow(getTakeRowPath(olderId));
@@ -91,6 +96,26 @@ describe('other rows', () => {
     expect(app.takes.map((take) => take.id)).toEqual([newerId, olderId]);
   });
 
+  test.each([PATHS.outbox, PATHS.outboxBackup])('a corrupt %s loses no request', async (path) => {
+    await app.shareTake(newerId);
+    await app.setOnline(false);
+    await app.saveTake();
+    await app.account.history.deleteAll();
+    await corruptRow(path);
+
+    await app.setOnline(true);
+
+    expect(app.server.getUser().shares.size).toBe(0);
+    expect(app.server.getUser().wallet.balance).toBe(120);
+  });
+
+  test('an interrupted history deletion with a corrupt key finishes', async () => {
+    await corruptRow(PATHS.historyDeletion);
+
+    expect(app.findStoredPaths('/history/')).toEqual([]);
+    expect(app.server.getRequests('DELETE /me/history')).toHaveLength(1);
+  });
+
   test('a corrupt wallet is fetched again', async () => {
     await corruptRow(PATHS.wallet);
 
@@ -122,11 +147,42 @@ describe('the encryption key', () => {
   });
 
   test('is replaced when absent, and only the older takes are unavailable', async () => {
-    app.services.secureStore.items.delete(`encryptionKey.${app.account.userId}`);
-    await app.relaunch();
+    await removeEncryptionKey();
 
     await app.saveTake();
 
     expect(getStatuses()).toEqual(['reflected', 'unavailable', 'unavailable']);
+  });
+});
+
+describe('a take whose key is absent', () => {
+  test('is listed with its prompt and the reason before it is opened', async () => {
+    await removeEncryptionKey();
+
+    expect(app.takes[0]).toMatchObject({
+      prompt: TEST_PROMPT,
+      status: 'unavailable',
+      failureMessage: expect.stringContaining('the phone that recorded it'),
+    });
+  });
+
+  test('offers no upload retry', async () => {
+    app.server.holdRoute('POST /takes');
+    await app.shareTake(newerId);
+
+    await removeEncryptionKey();
+
+    expect(app.takes[0].uploadState).toBe('none');
+  });
+
+  test('can be deleted, with its share', async () => {
+    await app.shareTake(newerId);
+    await removeEncryptionKey();
+
+    await app.account.takes.deleteTake(newerId);
+    await flushWork();
+
+    expect(app.findStoredPaths(newerId)).toEqual([]);
+    expect(app.server.getUser().shares.size).toBe(0);
   });
 });

@@ -154,6 +154,17 @@ test('leaving cloud mode cancels the uploads that are waiting', async () => {
   expect(countAttempts()).toBe(0);
 });
 
+test('leaving cloud mode cancels an upload that has failed', async () => {
+  app.server.failRoute(AUDIO_ROUTE);
+  await app.saveTake();
+  await exhaustRetries();
+
+  await app.account.settings.setReflectionMode('device');
+  await flushWork();
+
+  expect(app.takes[0].uploadState).toBe('none');
+});
+
 test('no plaintext file remains after a failed upload', async () => {
   app.server.failRoute(AUDIO_ROUTE);
 
