@@ -51,6 +51,7 @@ const shareSheet: ShareSheet = {
     link.click();
     URL.revokeObjectURL(link.href);
   },
+  async deleteSharedCopy() {},
 };
 
 export function createBrowserServices(settings: DevSettingsStore): DeviceServices {

@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { DiskFullError, type FileStore } from './FileStore';
 
-const TEMPORARY_DIRECTORY_NAME = 'saywell';
+export const TEMPORARY_DIRECTORY_NAME = 'saywell';
 /** Where expo-audio records on iOS and on Android. */
 const RECORDER_DIRECTORY_NAMES = ['ExpoAudio', 'Audio'];
 

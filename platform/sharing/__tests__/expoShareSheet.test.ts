@@ -42,6 +42,14 @@ test('gives a later export its own full retention period', async () => {
   expect(laterFile.exists).toBe(Platform.OS === 'android');
 });
 
+test('deletes the copy on request', async () => {
+  const file = await exportFile('take.m4a');
+
+  await expoShareSheet.deleteSharedCopy();
+
+  expect(file.exists).toBe(false);
+});
+
 test('leaves no copy of an earlier export', async () => {
   const earlierFile = await exportFile('first.m4a');
 
