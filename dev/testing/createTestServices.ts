@@ -132,6 +132,7 @@ export function createTestServices(overrides: Partial<TestServices> = {}): TestS
         const text = Buffer.from(await files.readTemporaryFile(uri)).toString();
         services.shareSheet.sharedFiles.push({ uri, mimeType, text });
       },
+      async deleteSharedCopy() {},
     },
     ...overrides,
   };

@@ -1,3 +1,4 @@
+import { deferNextCall } from '@/dev/testing/deferCall';
 import { advanceTime, installFakeTimers } from '@/dev/testing/fakeTimers';
 import { flushWork, TestApp } from '@/dev/testing/testApp';
 
@@ -48,11 +49,24 @@ describe('one take', () => {
   test('is also removed from the copy that the share sheet keeps of an export', async () => {
     const takeId = await app.saveTake();
     await app.account.takes.exportAll();
-    await app.services.files.writeTemporaryFile('shared/export.txt', Uint8Array.of(1));
+    const deleteSharedCopy = jest.spyOn(app.services.shareSheet, 'deleteSharedCopy');
 
     await app.account.takes.deleteTake(takeId);
 
-    expect(app.services.files.temporaryFiles.size).toBe(0);
+    expect(deleteSharedCopy).toHaveBeenCalledTimes(1);
+  });
+
+  test('deleted after an export spares the running analysis of another take', async () => {
+    const exportedId = await app.saveTake();
+    await app.account.takes.exportAudio(exportedId);
+    const releaseDecoder = deferNextCall(app.services.decoder, 'decodeAudio');
+    const analysedId = await app.saveTake();
+
+    await app.account.takes.deleteTake(exportedId);
+    releaseDecoder();
+    await flushWork();
+
+    expect(app.takes).toMatchObject([{ id: analysedId, status: 'reflected' }]);
   });
 
   test('that never left the phone causes no request', async () => {

@@ -10,12 +10,12 @@ import { QUEUED_UPLOAD } from '@/sync/uploadQueue';
 import type { AccountSharing, AccountTakes } from '../account';
 import type { TakeDetail } from '../types';
 import { getFinalDebitEntries } from './debits';
-import { exportAllTakes, exportTakeAudio } from './takeExport';
 import { revealRewrite } from './revealRewrite';
 import { saveTake } from './saveTake';
 import type { TakeAnalyzer } from './takeAnalyzer';
 import type { TakeDependencies } from './takeDependencies';
 import { createTakeError, getExistingRow } from './takeErrors';
+import { exportAllTakes, exportTakeAudio } from './takeExport';
 
 /** No deletion is sent for a take that never left the phone. A take with a corrupt row may have. */
 function getDeletionEntries({ id, row }: StoredTake): OutboxEntry[] {
@@ -32,8 +32,6 @@ export function createTakes(
   const { api, outbox, repository, services, storage, takeList } = dependencies;
   /** Saves in progress by recording URI, so that a double tap stores one take. */
   const pendingSaves = new Map<string, Promise<string>>();
-  /** On Android the share sheet keeps a plaintext copy of the last export among temporary files. */
-  let hasExportCopy = false;
 
   async function loadTakes(takeCount?: number): Promise<void> {
     if (!repository.hasMore) return;
@@ -64,6 +62,7 @@ export function createTakes(
     loadAll: () => loadTakes(Infinity),
     getDetail,
     revealRewrite: (takeId) => revealRewrite(dependencies, takeId),
+    exportAll: () => exportAllTakes(dependencies),
 
     async saveTake(input) {
       const save = pendingSaves.get(input.recordingUri) ?? saveTake(dependencies, input);
@@ -88,13 +87,7 @@ export function createTakes(
       return createTemporaryFile(services, await readAudio(takeId));
     },
 
-    exportAll() {
-      hasExportCopy = true;
-      return exportAllTakes(dependencies);
-    },
-
     async exportAudio(takeId) {
-      hasExportCopy = true;
       const { createdAt } = getExistingRow(repository, takeId);
       await exportTakeAudio(dependencies, await readAudio(takeId), createdAt);
     },
@@ -106,8 +99,7 @@ export function createTakes(
 
     async deleteTake(takeId) {
       await repository.deleteTake(takeId, (take) => outbox.enqueue(...getDeletionEntries(take)));
-      if (hasExportCopy) await services.files.clearTemporaryFiles();
-      hasExportCopy = false;
+      await services.shareSheet.deleteSharedCopy();
       await takeList.refresh();
     },
 
