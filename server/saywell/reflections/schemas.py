@@ -55,9 +55,7 @@ class CloudReflectionRequestSchema(BaseSchema):
     take_id = fields.UUID(required=True)
     sent_at = fields.AwareDateTime(
         required=True,
-        metadata={
-            "description": "The phone's time. A later history deletion voids the request."
-        },
+        metadata={"description": "The phone's time. A later history deletion voids the request."},
     )
     prompt = fields.Nested(ReflectionPromptSchema, required=True)
     language = fields.Enum(Language, by_value=fields.String, required=True)

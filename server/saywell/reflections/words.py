@@ -10,10 +10,10 @@ WORD_PATTERN = re.compile(rf"[$₹£€]?{_LETTER}+(?:(?:['’-]|(?<=\d)[.,:](?=
 SENTENCE_END_PATTERN = re.compile(r"[.?!！।…“”\"«»]")
 
 
-def normalise_word(word: str) -> str:
+def normalize_word(word: str) -> str:
     return unicodedata.normalize("NFKC", word).casefold().replace("’", "'")
 
 
 def split_words(text: str) -> list[str]:
     """Return the normalised words of `text`."""
-    return [normalise_word(word) for word in WORD_PATTERN.findall(text)]
+    return [normalize_word(word) for word in WORD_PATTERN.findall(text)]

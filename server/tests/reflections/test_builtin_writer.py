@@ -1,5 +1,6 @@
 import re
 from dataclasses import astuple
+from itertools import product
 
 import pytest
 from hypothesis import given, settings
@@ -7,7 +8,9 @@ from hypothesis import strategies as st
 
 from saywell.prompts.pool import PromptKind
 from saywell.reflections.tone import find_violation
-from saywell.reflections.writers.builtin.writer import BuiltinWriter
+from saywell.reflections.writers.builtin.implicit_cues import IMPLICIT_CUES_BY_MOVE
+from saywell.reflections.writers.builtin.move_copy import GAP_COPY_BY_MOVE
+from saywell.reflections.writers.builtin.writer import MAX_PART_LENGTH, BuiltinWriter
 from saywell.reflections.writers.interface import Observation, ObservationRole, StyleHint
 from tests.reflections.helpers import ANSWERS, build_take
 
@@ -48,7 +51,7 @@ def extend_answer(name, before="", after=""):
         ("complete_pitch", "the need, the offer, the payoff and an ask"),
         ("complete_story", "a setting, a turn, a feeling and an ending"),
         ("lesson_without_recap", "first, lower the seat"),
-        ("hinglish_argument", "“mujhe lagta hai har do saal mein job change karna sahi hai”"),
+        ("hinglish_argument", "“isliye main bolunga ki change karna wise hai”"),
         ("devanagari_story", "“उस दिन से मैं हर सवाल पूछता हूँ”"),
     ],
 )
@@ -59,7 +62,7 @@ def test_strength_names_the_structure_of_the_prompt_kind(name, expected):
 @pytest.mark.parametrize("name", ["complete_case", "complete_pitch", "complete_story"])
 def test_unpunctuated_transcript_yields_the_same_structure(name):
     def get_summary(reflection):
-        return re.search(r"easy to follow: [^.]+", reflection.worked)[0]
+        return re.search(r"Your \w+ has [^.]+", reflection.worked)[0]
 
     unpunctuated = write_reflection(name, transcript=remove_punctuation(name))
 
@@ -72,7 +75,13 @@ def test_unpunctuated_transcript_yields_the_same_structure(name):
         ("late_position", "“I believe attitude matters more than skill”", "Say that line first"),
         ("argument_without_reason", "didn't hear a because", "after “I think it is worth it”"),
         ("lesson_without_steps", "words that set an order", "how many steps"),
-        ("lesson_without_recap", "a closing line", "last ten seconds"),
+        ("case_without_ask", "turn to the listener", "one small thing the listener can do"),
+        ("argument_without_position", "words that take a side", "Open with your position"),
+        ("one_sided_argument", "the other side", "best objection"),
+        ("pitch_without_need", "a problem or a wish", "what the listener is missing"),
+        ("story_without_feeling", "name a feeling", "what you felt"),
+        ("self_introduction", "yourself 11 times, and your listener not at all", "For you…"),
+        ("unsignposted_case", "You open with “Cooking is one of those skills", "last sentence"),
         ("trailing_case", "“that's about it”", "Choose your last sentence"),
         ("chained_story", "“and then” five times", "Swap two of those links"),
         ("complete_case", "“Last month I took the sleeper from Pune”", "very first line"),
@@ -100,7 +109,7 @@ def test_habit_is_quoted(before, expected):
 
 
 def test_opening_that_uses_the_prompt_is_credited():
-    assert "“overnight train” in your opening" in write_reflection("complete_case").worked
+    assert "met the prompt" in write_reflection("complete_case").worked
 
 
 def test_answer_to_a_different_prompt_is_noticed():
@@ -129,10 +138,47 @@ def test_implied_move_is_not_called_missing():
 
 @pytest.mark.parametrize(
     "name",
-    ["conversational_case", "conversational_pitch", "conversational_story", "hinglish_pitch"],
+    [
+        "conversational_case",
+        "conversational_pitch",
+        "conversational_story",
+        "hinglish_pitch",
+        "unsignposted_case",
+        "unsignposted_argument",
+        "unsignposted_lesson",
+        "unsignposted_pitch",
+        "explanation",
+    ],
 )
 def test_complete_answer_without_signposts_is_not_told_a_part_is_missing(name):
-    assert "didn't hear" not in write_reflection(name).pattern
+    pattern = write_reflection(name).pattern
+
+    assert [move for move, copy in GAP_COPY_BY_MOVE.items() if copy.absence in pattern] == []
+
+
+def test_every_move_that_can_be_called_missing_has_copy():
+    assert GAP_COPY_BY_MOVE.keys() == IMPLICIT_CUES_BY_MOVE.keys()
+
+
+def test_speech_of_an_object_is_not_a_second_voice():
+    transcript = extend_answer("lesson_without_steps", after="The button said continue to pay.")
+
+    assert "button" not in write_reflection("lesson_without_steps", transcript=transcript).surprise
+
+
+@pytest.mark.parametrize("note_length", [60, 120, 200])
+def test_every_part_fits_a_phone_card(note_length):
+    observations = [Observation("pace", role, "x" * note_length) for role in ObservationRole]
+
+    part_lengths = [
+        len(part)
+        for name, sequence_number in product(ANSWERS, range(4))
+        for part in astuple(
+            write_reflection(name, observations=observations, sequence_number=sequence_number)
+        )
+    ]
+
+    assert max(part_lengths) <= MAX_PART_LENGTH
 
 
 def test_concession_is_not_taken_for_the_position():
@@ -141,6 +187,23 @@ def test_concession_is_not_taken_for_the_position():
 
 def test_line_criticised_as_late_is_not_also_praised():
     assert "I believe attitude" not in write_reflection("late_position").worked
+
+
+@pytest.mark.parametrize(("opening", "is_quoted"), [("We pack", True), ("Uh, um, we pack", False)])
+def test_long_sentence_is_quoted_only_from_a_fluent_opening(opening, is_quoted):
+    sentence = f"{opening} the bags early, and we go{' past one farm after another' * 7}."
+    transcript = extend_answer("unsignposted_lesson", after=sentence)
+
+    pattern = write_reflection("unsignposted_lesson", transcript=transcript).pattern
+
+    assert ("runs a long way" in pattern) is is_quoted
+
+
+def test_quotation_does_not_start_in_the_middle_of_a_clause():
+    opening = "Members, you know, are tired of the long wait for boards."
+    transcript = extend_answer("pitch_without_need", opening)
+
+    assert "tired of" not in write_reflection("pitch_without_need", transcript=transcript).worked
 
 
 def test_line_with_filled_pauses_is_not_quoted():
@@ -188,7 +251,7 @@ def test_concise_reflection_is_shorter(name):
     def get_length(style_hint):
         return len("".join(astuple(write_reflection(name, style_hint=style_hint))))
 
-    assert get_length(StyleHint.CONCISE) < 0.85 * get_length(StyleHint.DEFAULT)
+    assert get_length(StyleHint.CONCISE) < get_length(StyleHint.DEFAULT)
 
 
 @pytest.mark.parametrize(

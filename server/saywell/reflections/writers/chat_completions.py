@@ -35,7 +35,7 @@ STRUCTURE_BY_KIND = {
     PromptKind.TELL: "a setting, a turn, a vivid moment and an ending",
 }
 LENGTH_BY_STYLE = {
-    StyleHint.DEFAULT: "two or three sentences",
+    StyleHint.DEFAULT: "two short sentences, 40 words at most",
     StyleHint.CONCISE: "one short, concrete sentence",
 }
 SYSTEM_PROMPT = """\

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from saywell.reflections.words import SENTENCE_END_PATTERN, WORD_PATTERN, normalise_word
+from saywell.reflections.words import SENTENCE_END_PATTERN, WORD_PATTERN, normalize_word
 from saywell.reflections.writers.builtin import vocabulary
 
 ABBREVIATIONS = frozenset({"mr", "mrs", "ms", "dr", "rs", "st", "vs"})
@@ -27,7 +27,7 @@ def parse_words(text: str) -> list[Word]:
     matches = list(WORD_PATTERN.finditer(text))
     next_offsets = [match.start() for match in matches[1:]] + [len(text)]
     return [
-        Word(normalise_word(match[0]), match.start(), match.end(), text[match.end() : next_offset])
+        Word(normalize_word(match[0]), match.start(), match.end(), text[match.end() : next_offset])
         for match, next_offset in zip(matches, next_offsets, strict=False)
     ]
 

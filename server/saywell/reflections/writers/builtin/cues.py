@@ -14,14 +14,18 @@ TRAILING_CUES = compile_cues(
     r"or something|i guess|bas (?:itna|yahi)(?: hi)?|बस (?:इतना|यही)(?: ही)?",
 )
 CHAIN_CUES = compile_cues(r"and then|aur phir|और फिर")
-NEXT_STEP_CUES = compile_cues(r"then|next|second|after that|finally|phir|uske baad|फिर|उसके बाद")
+NEXT_STEP_CUES = compile_cues(
+    r"then|next|second|after that|finally|^(?:now|when|once)|phir|uske baad|फिर|उसके बाद"
+)
 POSSIBLE_SPEECH_CUES = compile_cues(
     r"said|says?|told|ask(?:ed|s)|answered|replied|shouted|(?:was|goes) like|kaha|bol\S+|कहा|बोल\S+"
 )
 SPEECH_CUES = compile_cues(
-    r"(?:he|she|they|my \S+|the \S+) (?:just )?(?:said|shouted|whispered|told me|asked me)",
+    r"(?:he|she|they|my \S+|the (?:man|woman|\S+er|doctor)) (?:just )?"
+    r"(?:said|shouted|whispered|told me|asked me)",
     r"\S+ ne (?:kaha|bola)|(?:usne|unhone) (?:kaha|bola)|\S+ ने कहा|(?:उसने|उन्होंने) कहा",
 )
+LISTENER_CUES = compile_cues(r"you(?! know)|your|yourself|you'\w+|we|us|our|let's")
 NUMBER_CUES = compile_cues(NUMBER, r"one|half|double|twice|dozen|million|lakh|crore")
 FIGURE_CUES = compile_cues(
     rf"(?:{NUMBER} ){{1,3}}(?:percent|rupees|dollars|pounds|lakh|crore|million|minutes|hours"

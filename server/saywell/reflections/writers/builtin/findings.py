@@ -8,7 +8,14 @@ from saywell.reflections.writers.builtin.transcript import Span
 
 Alternative = TypeVar("Alternative")
 
-COUNT_WORDS = {2: "twice", 3: "three times", 4: "four times", 5: "five times", 6: "six times"}
+COUNT_WORDS = {
+    1: "once",
+    2: "twice",
+    3: "three times",
+    4: "four times",
+    5: "five times",
+    6: "six times",
+}
 
 
 @dataclass(frozen=True)

@@ -10,13 +10,18 @@ from saywell.reflections.writers.builtin.moves import Move
 
 
 @dataclass(frozen=True)
-class MoveCopy:
+class StrengthCopy:
     noun: str
     # Completes "You …", in front of a quotation.
     action: str
     benefits: tuple[str, ...]
-    # Completes "I didn't hear …".
+
+
+@dataclass(frozen=True)
+class GapCopy:
+    # Completes "I didn't hear …". It names the wording, since the move itself may be implied.
     absence: str
+    # Each stays true when the move is implied.
     costs: tuple[str, ...]
     tips: tuple[str, ...]
 
@@ -29,260 +34,183 @@ GENRE_BY_KIND = {
     PromptKind.TELL: "story",
 }
 
-COPY_BY_MOVE = {
-    Move.CLAIM: MoveCopy(
+STRENGTH_COPY_BY_MOVE = {
+    Move.CLAIM: StrengthCopy(
         "a position",
         "said where you stand",
+        ("It gives every other line a job.", "The rest has something to support."),
+    ),
+    Move.REASON: StrengthCopy(
+        "a reason",
+        "gave a reason",
+        ("A doubter has something to weigh.", "That turns an opinion into a case."),
+    ),
+    Move.EXAMPLE: StrengthCopy(
+        "an example",
+        "made it concrete",
+        ("People keep what they can picture.", "It gives us something to see."),
+    ),
+    Move.ASK: StrengthCopy(
+        "an ask",
+        "asked for something",
+        ("The next step is clear.", "Agreement has somewhere to go."),
+    ),
+    Move.COUNTERPOINT: StrengthCopy(
+        "the other side",
+        "gave the other side a hearing",
+        ("That makes you easier to trust.", "A doubter feels heard."),
+    ),
+    Move.CONCLUSION: StrengthCopy(
+        "a takeaway",
+        "drew it together",
+        ("You chose what we remember.", "It is clear what to carry away."),
+    ),
+    Move.STEPS: StrengthCopy(
+        "a first step",
+        "showed where to begin",
+        ("A beginner can start right there.", "Someone could follow along."),
+    ),
+    Move.PITFALL: StrengthCopy(
+        "a warning",
+        "pointed out what to watch for",
+        ("That is advice from experience.", "It saves a beginner one failure."),
+    ),
+    Move.NEED: StrengthCopy(
+        "the need",
+        "named the need",
+        ("A felt problem makes people listen.", "It gives us a reason to care."),
+    ),
+    Move.OFFER: StrengthCopy(
+        "the offer",
+        "put the offer plainly",
+        ("A listener could pass that on.", "Nobody has to guess what it is."),
+    ),
+    Move.BENEFIT: StrengthCopy(
+        "the payoff",
+        "spelled out the payoff",
+        ("It says what is in it for us.", "People say yes to what changes."),
+    ),
+    Move.SETTING: StrengthCopy(
+        "a setting",
+        "set the scene",
+        ("A listener can step in with you.", "It tells us a story is coming."),
+    ),
+    Move.TURN: StrengthCopy(
+        "a turn",
+        "marked the turn",
+        ("A change keeps people listening.", "The listener wants to hear the rest."),
+    ),
+    Move.FEELING: StrengthCopy(
+        "a feeling",
+        "let us in on how it felt",
+        ("It shows what was at stake.", "Feelings are what people remember."),
+    ),
+    Move.ENDING: StrengthCopy(
+        "an ending",
+        "said where it left you",
+        ("It shows why the story matters.", "The story arrives somewhere."),
+    ),
+}
+
+# One entry for each move in `IMPLICIT_CUES_BY_MOVE`.
+GAP_COPY_BY_MOVE = {
+    Move.CLAIM: GapCopy(
+        "words that take a side, such as I think or the best",
         (
-            "A listener who knows your position can tell what every other line is for.",
-            "That gives the rest of the take something to support.",
-        ),
-        "a line that says outright what you believe",
-        (
-            "The listener is left to work out your position from the details.",
-            "Without it, good points arrive with nothing to attach to.",
+            "Even when your side shows, saying it outright saves a listener the work.",
+            "A listener may sense where you stand, and one plain line makes them sure.",
         ),
         (
             "Open with your position in ten words or fewer, then explain it.",
             "Before you record, finish this sentence aloud and make it your first: I believe…",
         ),
     ),
-    Move.REASON: MoveCopy(
-        "a reason",
-        "gave a reason",
+    Move.REASON: GapCopy(
+        "a because after your position",
         (
-            "A reason gives someone who disagrees something to weigh.",
-            "Saying why is what turns an opinion into a case.",
-        ),
-        "a because, or another word that ties a reason to your point",
-        (
-            "Facts can do a reason's job, but then the listener has to make the link.",
-            "The listener is left to work out which of your points is the one that decides it.",
+            "Your points may well be reasons, and that word shows which one decides it.",
+            "Facts can do a reason's job, and that word makes the link for the listener.",
         ),
         (
-            "Follow your main point with the word because, and give only your strongest reason.",
-            "Imagine a friend asking why after your first sentence. Answer them in your second.",
+            "Follow your main point with the word because, and your strongest reason.",
+            "Imagine a friend asking why after your first sentence. Answer in your second.",
         ),
     ),
-    Move.EXAMPLE: MoveCopy(
-        "an example",
-        "made it concrete",
-        (
-            "One case that people can picture stays with them longer than a general point.",
-            "That gives the listener something to see as well as something to follow.",
-        ),
-        "a particular case: one person, one day or one number",
+    Move.EXAMPLE: GapCopy(
+        "a particular person, day or number",
         (
             "General points are easy to agree with and easy to forget.",
             "The listener gets the idea, with no picture to keep it in.",
         ),
         (
             "Add one real case in two sentences: who it was, and what happened.",
-            "After your main point, say for example, and name something you saw yourself.",
+            "Say for example, and name something you saw yourself.",
         ),
     ),
-    Move.ASK: MoveCopy(
-        "an ask",
-        "asked for something",
+    Move.ASK: GapCopy(
+        "you turn to the listener near the end",
         (
-            "The listener leaves knowing what to do next.",
-            "An ask near the end gives agreement somewhere to go.",
-        ),
-        "a request near the end",
-        (
-            "Someone could agree with every word and still not know what to do next.",
-            "The listener may be won over, with nothing to say yes to.",
+            "Someone could agree and still not know what to do next.",
+            "They may be won over, with nothing to say yes to.",
         ),
         (
             "End on one small thing the listener can do this week, then stop.",
             "Decide your last line before you record, and make it a request with a day in it.",
         ),
     ),
-    Move.COUNTERPOINT: MoveCopy(
-        "the other side",
-        "gave the other side a hearing",
+    Move.COUNTERPOINT: GapCopy(
+        "a but or an although to bring in the other side",
         (
-            "Naming the objection yourself makes your own view easier to trust.",
-            "A doubtful listener relaxes once they hear their own thought said aloud.",
-        ),
-        "a nod to the other side",
-        (
-            "A listener who disagrees spends the take waiting for their objection.",
-            "The strongest objection stays in the listener's head, unanswered.",
+            "Even a fair nod to it can slip past without that signal.",
+            "Someone who disagrees listens for that word, to know they were heard.",
         ),
         (
             "Give the best objection one fair sentence, then answer it in one more.",
             "Halfway through, start a line with some people say, and then reply to them.",
         ),
     ),
-    Move.CONCLUSION: MoveCopy(
-        "a takeaway",
-        "drew it together",
-        (
-            "People tend to keep the last thing they hear, and you chose what that would be.",
-            "That tells the listener which part to carry away.",
-        ),
-        "a closing line that gathers it up",
-        (
-            "Your last detail becomes the thing people remember, in place of your main point.",
-            "The listener has to decide for themselves what mattered most.",
-        ),
-        (
-            "Keep the last ten seconds for your main point, said again in fewer words.",
-            "Finish with one sentence that starts: If you remember one thing…",
-        ),
-    ),
-    Move.STEPS: MoveCopy(
-        "a first step",
-        "showed where to begin",
-        (
-            "With the steps in order, a beginner always knows where they are.",
-            "A clear starting point lets someone follow along as you speak.",
-        ),
+    Move.STEPS: GapCopy(
         "words that set an order, such as first, next and last",
         (
-            "A beginner gets all the pieces and has to work out where to start.",
-            "Someone new to this has to decide alone which part comes first.",
+            "Even when the order is there, those words help a beginner keep count.",
+            "They tell someone new to this how far along they are.",
         ),
         (
             "Say how many steps there are, three at most, then count them off as you go.",
             "Hang the lesson on three words: first, then, finally.",
         ),
     ),
-    Move.PITFALL: MoveCopy(
-        "a warning",
-        "pointed out what to watch for",
+    Move.NEED: GapCopy(
+        "a problem or a wish named outright",
         (
-            "That is the kind of advice people only get from someone who has done it.",
-            "Knowing where it goes wrong saves a beginner their first failure.",
-        ),
-        "where a beginner tends to go wrong",
-        (
-            "The learner knows the way when all goes well, and no more than that.",
-            "That is often the part they can't find out alone.",
+            "A listener may infer it, and hearing it named makes them want the answer.",
+            "Even an obvious need lands harder when it is said.",
         ),
         (
-            "Name the mistake you made when you were learning this, and how to spot it.",
-            "Add one sentence that starts: The usual mistake is…",
-        ),
-    ),
-    Move.NEED: MoveCopy(
-        "the need",
-        "named the need",
-        (
-            "People listen differently to an idea once they feel the problem.",
-            "That gives the listener a reason to want what you are offering.",
-        ),
-        "the need that this meets",
-        (
-            "The listener hears what is on offer before they have a reason to want it.",
-            "An answer sounds more valuable once its question has been asked.",
-        ),
-        (
-            "Spend your first two sentences on what the listener is missing today.",
+            "Before the offer, say in one line what the listener is missing today.",
             "Open with one person and what they need, and only then bring in your offer.",
         ),
     ),
-    Move.OFFER: MoveCopy(
-        "the offer",
-        "put the offer plainly",
+    Move.BENEFIT: GapCopy(
+        "words for what gets better, such as saves, faster or you can",
         (
-            "A listener could repeat that to someone who wasn't in the room.",
-            "Nobody has to guess what is being proposed.",
-        ),
-        "one line that says what you are offering",
-        (
-            "A listener would find it hard to pass the idea on.",
-            "The listener has to assemble the offer from its parts.",
-        ),
-        (
-            "Say what it is and who it is for in one sentence, within your first twenty seconds.",
-            "Give the offer a sentence of its own that starts: My idea is…",
-        ),
-    ),
-    Move.BENEFIT: MoveCopy(
-        "the payoff",
-        "spelled out the payoff",
-        (
-            "That answers the question every listener has: what is in it for me?",
-            "People say yes to what changes for them, and you told them.",
-        ),
-        "what gets better for the listener",
-        (
-            "They learn what it is and have to work out why it matters to them.",
-            "A description informs people, and a payoff is what moves them.",
+            "A listener may work it out, and hearing it said is what moves them.",
+            "Even an obvious payoff lands harder when it is said.",
         ),
         (
             "After the offer, add one line that starts: Which means you…",
             "Put one number on the payoff: minutes saved, money kept or people helped.",
         ),
     ),
-    Move.SETTING: MoveCopy(
-        "a setting",
-        "set the scene",
+    Move.FEELING: GapCopy(
+        "you name a feeling",
         (
-            "A time or a place lets the listener step into the story with you.",
-            "That tells people a story is coming, and they settle in for it.",
-        ),
-        "an opening that puts us in one time and place",
-        (
-            "The listener follows what happens without knowing where to picture it.",
-            "The listener has no scene to picture while you talk.",
-        ),
-        (
-            "Start with when, where and who was there, all in one sentence.",
-            "Pick one day, and open with where you were standing.",
-        ),
-    ),
-    Move.TURN: MoveCopy(
-        "a turn",
-        "marked the turn",
-        (
-            "The moment when something changes is what keeps people listening.",
-            "From there the listener wants to know how it comes out.",
-        ),
-        "a but or a suddenly to mark where things change",
-        (
-            "With no signal, the moment that matters can slip by like any other.",
-            "Without a turn, a story can sound like a list of what happened.",
-        ),
-        (
-            "Find the second when things changed. Pause before it, and start with: But then…",
-            "Say what you expected to happen, and then what happened in its place.",
-        ),
-    ),
-    Move.FEELING: MoveCopy(
-        "a feeling",
-        "let us in on how it felt",
-        (
-            "That tells the listener what was at stake for you.",
-            "People follow events, and they remember how it felt.",
-        ),
-        "how it felt at the time",
-        (
-            "The listener sees what happened and has to guess what it was like for you.",
-            "The events are there, and the stakes are left to the imagination.",
+            "The events may show it, and one plain line brings a listener closer.",
+            "A listener can guess it from the events, and likes to hear it from you.",
         ),
         (
             "At the biggest moment, add one line on what you felt or thought right then.",
             "Stop the action once, and say what your hands or your stomach were doing.",
-        ),
-    ),
-    Move.ENDING: MoveCopy(
-        "an ending",
-        "said where it left you",
-        (
-            "That tells the listener why this story was worth telling.",
-            "The story arrives somewhere, and the listener can feel it close.",
-        ),
-        "what the story left you with",
-        (
-            "The events finish, and the listener is still waiting for why they mattered.",
-            "It stops more than it ends, so the meaning is left to the listener.",
-        ),
-        (
-            "Close with one sentence that starts: Since then…",
-            "Choose your last line first: the one thing you do or see differently now.",
         ),
     ),
 }

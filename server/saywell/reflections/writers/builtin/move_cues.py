@@ -1,20 +1,18 @@
-"""The phrases that signal each rhetorical move, in English and Hindi.
+"""The explicit cues of each rhetorical move, in English and Hindi.
 
-`explicit` cues are precise enough to tell the speaker that the move was made. `possible` cues are
-not, but they stop the writer from saying that the move is missing.
+A cue here is precise enough to tell the speaker that the move was made.
 """
 
 import re
 from dataclasses import dataclass
 
 from saywell.reflections.writers.builtin.moves import Move
-from saywell.reflections.writers.builtin.transcript import compile_cues
+from saywell.reflections.writers.builtin.transcript import TAKE_START, compile_cues
 
 
 @dataclass(frozen=True)
 class MoveCues:
-    explicit: re.Pattern[str]
-    possible: re.Pattern[str]
+    pattern: re.Pattern[str]
     # The range of positions, as fractions of the words, in which a cue counts.
     earliest_position: float = 0.0
     latest_position: float = 1.0
@@ -24,19 +22,23 @@ NUMBER = (
     r"(?:[$₹£€]?\d\S*|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|fifteen"
     r"|(?:twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety)(?:-\S+)?|hundred|thousand)"
 )
-_PAST_TIME = (
+PAST_TIME = (
     r"(?:last (?:year|month|week|weekend|summer|winter|night|diwali|\w{3,6}day)"
     rf"|(?:{NUMBER}|a|a few|a couple of|many|some) (?:years?|months?|weeks?|days) (?:ago|back))"
 )
 _ANECDOTE_OPENERS = (
-    rf"{_PAST_TIME} (?:i|we|my|our)",
+    rf"{PAST_TIME} (?:i|we|my|our)",
     rf"when i was (?:{NUMBER}|a|in|at|about|young|little)",
     r"ek baar (?:main|maine|mere|meri|hum)|pichh?le (?:saal|mahine|hafte)|saal pehle",
     r"एक बार (?:मैं|मैंने|मेरे|मेरी|हम)|पिछले (?:साल|महीने|हफ्ते|हफ़्ते)|साल पहले",
 )
-_EMOTION = (
+EMOTION = (
     r"(?:nervous|scared|afraid|terrified|embarrassed|ashamed|proud|relieved|angry|furious|excited"
     r"|shocked|guilty|lonely|helpless|grateful|happy|sad|worried|upset|stupid|awful|terrible)"
+)
+IMPERATIVE = (
+    r"^(?:just |now |then )?(?:put|take|add|pour|open|pick|choose|hold|write|stand|get|grab|go|come"
+    r"|book|call|buy|keep|let|give|make|set|turn|find|cut|mix|press|place|send|bring|leave|stop)"
 )
 
 CUES_BY_MOVE = {
@@ -50,15 +52,10 @@ CUES_BY_MOVE = {
             r"i(?:'d| would) (?:choose|pick|rather)",
             r"(?:you|we|everyone|everybody|people) (?:really |all )?(?:should|ought to|must)",
             r"i (?:think|feel) (?:\S+ ){1,7}(?:should|better|best|worth|matters?|wrong|important)",
+            r"is (?:a waste of|overrated|underrated|a (?:bad|good|terrible) idea)|^i want you to",
             r"i (?:prefer|disagree|recommend)|matters more|is better than|are better than",
             r"mujhe lagta hai|mere (?:hisaab|hisab|khayal) se|mera man+a hai|\S+n[aie] chahiye",
             r"मुझे लगता है|मेरे (?:हिसाब|ख्याल) से|मेरा मानना है|\S+न[ाीे] चाहिए",
-        ),
-        compile_cues(
-            r"definitely|absolutely|has to|ask(?:ing)?|please",
-            r"would you|give me|wondering|deserves?",
-            r"i (?:\S+ )?(?:think|feel|say|want|agree|love)|i'd|should(?:n't)?|need to|have to",
-            r"better|best|worth|for me|let's|^(?:yes|no)|chahiye|behtar|चाहिए|बेहतर",
         ),
     ),
     Move.REASON: MoveCues(
@@ -66,28 +63,16 @@ CUES_BY_MOVE = {
             r"because|(?:the|one|another|my) (?:\S+ )?reason (?:is|why)",
             r"k(?:yu|yo|yun|yon)ki|wajah (?:yeh? )?hai|क्योंकि|क्यूंकि|वजह (?:यह |ये )?है",
         ),
-        compile_cues(
-            r"if|otherwise|gives?|makes?|lets?|helps?|saves?|agar|warna|अगर",
-            r"since|reasons?|why|means|so that|therefore|due to|cause|that way|^(?:first|second)",
-            r"so (?:you|we|it|they)|is+i?liye|wajah|taaki|इसलिए|इसीलिए|वजह|ताकि",
-        ),
     ),
     Move.EXAMPLE: MoveCues(
         compile_cues(
             r"^my (?:friend|brother|sister|cousin|colleague|neighbour|manager|uncle|aunt)",
             r"in (?:19|20)\d\d|yesterday|take my \S+|i once|one time (?:i|we|my)|a friend of mine",
-            r"^like i (?:told|had|was|went|saw)",
+            r"^like i (?:told|had|was|went|saw)|(?:another|one|an) example is",
             r"for (?:example|instance)|let's say|^(?:imagine|suppose|say you)|i remember",
             r"maan (?:lo|lijiye)|example ke liye|jaise ki|मान (?:लो|लीजिए)|उदाहरण के लिए|जैसे कि",
+            r"ek din (?:main|maine|mer[aie])|एक दिन (?:मैं|मैंने|मेर[ाीे])",
             *_ANECDOTE_OPENERS,
-        ),
-        compile_cues(
-            r"i (?:have|\w+ed)|i've|like|twice|said|say",
-            r"such as|example|imagine|picture|once|one time|yesterday|ago|when i|like a|think of",
-            r"my (?:\S+ )?(?:friend|brother|sister|mother|mom|mum|father|dad|cousin|colleague)",
-            r"i (?:was|had|went|saw|tried|used to)|jaise|maine|जैसे|मैंने",
-            _PAST_TIME,
-            NUMBER,
         ),
     ),
     Move.ASK: MoveCues(
@@ -95,19 +80,14 @@ CUES_BY_MOVE = {
             r"(?:would|could|can) you (?:be willing|give|help|try|join|come|write|consider)",
             r"^give me|i(?:'d| would) love (?:for )?you to|all i(?:'m| am)? ask(?:ing)? is",
             r"do me a favou?r|how about (?:we|you)|why (?:don't (?:we|you)|not try)",
+            r"^come (?:over|with|along|and|to)|^let me (?:do|try|have|run)|i'd like \S+ minutes",
             r"shall we|chal(?:o|iye)",
             r"i(?:'m| am) asking|i (?:ask|urge|invite) you|i(?:'d like| want| need) you to|my ask",
             r"please|can we|^(?:let's|just try|try|join|give (?:it|me|us) a|sign up|will you)",
             r"(?:i'm|i am|we're|we are) (?:now )?looking for",
             r"(?:try|shuru|start) (?:karo|kijiye)|(?:karke|kar ke) dekh(?:o|iye)",
+            r"dijiye|दीजिए",
             r"करके (?:देखो|देखिए)|(?:शुरू|ट्राई|कोशिश) (?:करो|कीजिए)",
-        ),
-        compile_cues(
-            r"i need|i hope|you to|do it|buy|pick|choose|hire|चलो",
-            r"try|please|ask(?:ing)?|tomorrow|today|tonight|this week(?:end)?|next time|join|let's",
-            r"(?:can|could|would|will) you|you should|all i need",
-            r"start|go|give|call|book|come",
-            r"karo|\S+iye|aaj|kal|करो|\S+िए|आज|कल",
         ),
         earliest_position=0.55,
     ),
@@ -117,13 +97,11 @@ CUES_BY_MOVE = {
             r"(?:some|many|other) people (?:\S+ )?(?:say|think|argue|feel|believe|prefer|worry)",
             r"you (?:might|may|could) (?:say|think|argue|worry)|on the other hand|to be fair",
             r"i (?:admit|accept)|admittedly|it's true that|critics|i know (?:some|what you)",
+            r"will tell you that|(?:have|has) a point",
+            r"you(?:'re| are) probably (?:worried|thinking)",
+            r"aap (?:kahenge|sochenge)|आप (?:कहेंगे|सोचेंगे)",
             r"log (?:kehte|kahte|bolte|sochte|kahenge)|d(?:u|oo)sri taraf",
             r"लोग (?:कहते|बोलते|सोचते|कहेंगे)|दूसरी तरफ",
-        ),
-        compile_cues(
-            r"but|lekin|magar|लेकिन|मगर",
-            r"although|though|however|of course|granted|other side|people say|downside|whereas",
-            r"^(?:sure|yes|while)|i (?:agree|understand)|halanki|maana|हालांकि|माना",
         ),
     ),
     Move.CONCLUSION: MoveCues(
@@ -133,10 +111,6 @@ CUES_BY_MOVE = {
             r"bottom line|the (?:main|key) (?:thing|point)|(?:so|just) remember|^remember",
             r"is+i?liye|yaad rakh(?:o|na|iye)|इसलिए|इसीलिए|याद (?:रखो|रखना|रखिए)",
         ),
-        compile_cues(
-            r"has to|that's|better|best|should",
-            r"so|overall|therefore|in the end|that's how|finally|for me|remember|toh|तो",
-        ),
         earliest_position=0.75,
     ),
     Move.STEPS: MoveCues(
@@ -144,10 +118,7 @@ CUES_BY_MOVE = {
             r"(?:has|are) (?:two|three|four) (?:parts|steps|rules|things)|the first thing",
             r"^first(?:ly)?|first (?:step|you)|step (?:one|1)|^(?:start|begin) (?:by|with)",
             r"sabse pe?a?hle|सबसे पहले",
-        ),
-        compile_cues(
-            r"start|begin|before|once|after",
-            r"first|second|next|then|after that|steps?|pehle|phir|baad|पहले|फिर|बाद",
+            rf"{TAKE_START}{IMPERATIVE}",
         ),
         latest_position=0.7,
     ),
@@ -156,7 +127,6 @@ CUES_BY_MOVE = {
             r"think of (?:\S+ ){1,3}(?:as|like)|(?:works|a bit|exactly|is just) like (?:a|an)",
             r"the same way (?:that|you|a)|ki tarah|की तरह",
         ),
-        compile_cues(r"like|jaise|जैसे"),
     ),
     Move.PITFALL: MoveCues(
         compile_cues(
@@ -164,23 +134,15 @@ CUES_BY_MOVE = {
             r"(?:common|biggest|usual|one) mistake|be careful|watch out|^(?:don't|never|avoid)",
             r"make sure|the trick is|dhyan rakh(?:o|na|iye)|galti|ध्यान (?:रखो|रखना|रखिए)|गलती",
         ),
-        compile_cues(
-            r"shouldn't|not|can't|forget|warning",
-            r"don't|do not|never|avoid|mistakes?|wrong|otherwise|careful|too|mat|warna|मत",
-        ),
     ),
     Move.NEED: MoveCues(
         compile_cues(
             r"there(?:'s| is) no(?:where| place| way)|(?:takes?|costs?) (?:forever|too)",
             r"(?:you|people|we) (?:\S+ )?have to (?:wait|take|walk|travel|drive|queue|pay)",
-            r"(?:the|a|our|biggest|real) problem|struggles? (?:to|with)|tired of|frustrat\S+",
+            r"(?:our|biggest|real) problem|the problem (?:is|was|with)",
+            r"struggles? (?:to|with)|tired of|frustrat\S+",
             r"(?:we|you|people|they) (?:\S+ )?(?:waste|lose)|(?:is|gets|are) (?:wasted|thrown)",
             r"problem (?:yeh? )?hai|dikkat|pareshani|दिक्कत|परेशानी|समस्या",
-        ),
-        compile_cues(
-            r"have to|has to|without|miss\S*|lack\S*|stuck|slow|expensive|don't|doesn't|not|only",
-            r"problems?|issues?|needs?|hard|difficult|can't|no|nobody|never|too|every|wast\S+",
-            r"right now|have you ever|looking for|nahin?|mushkil|नहीं|मुश्किल",
         ),
         latest_position=0.7,
     ),
@@ -193,11 +155,6 @@ CUES_BY_MOVE = {
             r"i(?:'m| am) an? (?:\S+ ){0,2}(?:analyst|engineer|developer|designer|teacher|manager)",
             r"what i bring|(?:mera|hamara) (?:idea|plan|solution)|(?:मेरा|हमारा) (?:आइडिया|सुझाव)",
         ),
-        compile_cues(
-            r"main|मैं|this is|it's|is a",
-            r"idea|solution|plan|offer|called|introduc\S+|here's|let's|should|app|service|product",
-            r"(?:i|we) (?:can|will|would|could|want|am)|i'm|i'll|we'll|i'd|hum|हम",
-        ),
     ),
     Move.BENEFIT: MoveCues(
         compile_cues(
@@ -206,12 +163,8 @@ CUES_BY_MOVE = {
             r"(?:which|that|this) means (?:you|we)|so (?:that )?you (?:can|never|don't)",
             r"you(?:'ll| will) (?:get|gain) (?:a|an|more|your)|the benefit",
             rf"(?:cuts?|reduce[sd]?|increase[sd]?|grew|raise[sd]?) (?:\S+ ){{1,3}}by {NUMBER}",
+            rf"(?:went up|went down|dropped|fell|rose|grew) by (?:{NUMBER}|half)",
             r"fa+yda|bach(?:ega|egi|enge)|फायदा|फ़ायदा|बचेगा|बचेंगे",
-        ),
-        compile_cues(
-            r"will|would|cheap|easy|quick|love|enjoy|\S+(?:oge|ega|egi|enge)|\S+(?:ोगे|ेगा|ेगी|ेंगे)",
-            r"sav\S+|helps?|faster|cheaper|easier|better|more|less|fewer|benefits?|free|means",
-            r"you(?:'ll| can| will| get)|aasa+n|sasta|आसान|सस्ता",
         ),
     ),
     Move.SETTING: MoveCues(
@@ -219,15 +172,12 @@ CUES_BY_MOVE = {
             r"(?:this|it) (?:happened|was) (?:at|in|on|during|when|back)|at my first|back in \S+",
             r"^(?:i was|we were) (?:on|in|at) (?:a|an|the|my)",
             r"lived (?:\S+ ){0,2}(?:next|downstairs|upstairs|across|opposite)|i grew up",
-            _PAST_TIME,
+            PAST_TIME,
             *_ANECDOTE_OPENERS,
             r"in (?:19|20)\d\d|it was (?:my first|a \S+ (?:morning|evening|night|day|afternoon))",
             r"(?:in|on|during) my (?:first|second|final|last) (?:year|day|week|job|month)",
+            rf"i was (?:around|about|only|just) {NUMBER}|^it was (?:raining|snowing|midnight|late)",
             r"jab main|bachpan mein|जब मैं|बचपन में",
-        ),
-        compile_cues(
-            r"(?:at|in|on|to) (?:my|the|our|a)|lived|happened",
-            r"when|once|ago|was|were|years?|day|morning|night|college|school|tha|thi|था|थी|थे",
         ),
         latest_position=0.35,
     ),
@@ -239,36 +189,24 @@ CUES_BY_MOVE = {
             r"^(?:then )?one day",
             r"achanak|tabhi|lekin phir|ek din|अचानक|तभी|लेकिन फिर|एक दिन",
         ),
-        compile_cues(
-            r"when|then|phir|फिर",
-            r"but|until|however|reali[sz]ed|instead|except|lekin|par|magar|लेकिन|मगर",
-        ),
         earliest_position=0.1,
         latest_position=0.85,
     ),
     Move.FEELING: MoveCues(
         compile_cues(
             r"i (?:just )?went (?:cold|red|blank|numb)|i couldn't (?:believe|breathe|sleep)",
-            rf"i (?:was|felt|got) (?:so |really |very |completely |a bit )?{_EMOTION}",
+            rf"i (?:was|felt|got) (?:so |really |very |completely |a bit )?{EMOTION}",
             r"i (?:panicked|froze|cried)|my (?:heart|hands|stomach) (?:was|were|sank|dropped)",
             r"dar (?:lag|gaya|gayi)|ghabra|sharam|khushi hui|डर (?:लग|गया|गई)|घबरा|शर्म|खुशी हुई",
-        ),
-        compile_cues(
-            r"miss\S*|think of|thought|shak\S+|tears|heart|fear|joy|surprised|amazing|horrible",
-            rf"{_EMOTION}|felt|feel\S*|laugh\S*|cr(?:y|ied|ying)|lov\S+|hat\S+|smil\S+|panic\S*",
-            r"laga|khush|gussa|लगा|खुश|गुस्सा",
         ),
     ),
     Move.ENDING: MoveCues(
         compile_cues(
             r"now i (?:always|never)|i still (?:think|remember|have|keep)",
-            r"i(?:'ll| will) never forget",
+            r"i(?:'ll| will) never forget|^(?:these days|whenever) i|the lesson (?:is|was)",
             r"since (?:then|that day)|ever since|from (?:that day|then on)|to this day|in the end",
             r"i (?:learned|learnt)|taught me|looking back",
             r"us din (?:se|ke baad)|tab se|maine seekha|aaj bhi|उस दिन (?:से|के बाद)|तब से|मैंने सीखा",
-        ),
-        compile_cues(
-            r"now|still|today|finally|eventually|lesson|reali[sz]ed|never|always|ab|aaj|अब|आज",
         ),
         earliest_position=0.65,
     ),

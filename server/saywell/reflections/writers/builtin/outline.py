@@ -7,6 +7,7 @@ from saywell.prompts.pool import PromptKind
 from saywell.reflections.words import split_words
 from saywell.reflections.writers.builtin import vocabulary
 from saywell.reflections.writers.builtin.cues import NEXT_STEP_CUES
+from saywell.reflections.writers.builtin.implicit_cues import IMPLICIT_CUES_BY_MOVE
 from saywell.reflections.writers.builtin.move_cues import CUES_BY_MOVE
 from saywell.reflections.writers.builtin.moves import EXPECTED_MOVES, Move
 from saywell.reflections.writers.builtin.transcript import Span, Transcript
@@ -24,9 +25,7 @@ class Outline:
     kind: PromptKind
     # The first quotable line of each move that has an explicit cue.
     lines: dict[Move, Span]
-    # The moves that have an explicit cue, quotable or not.
-    signalled_moves: set[Move]
-    # The first cue of any strength for each move. A move without one is missing.
+    # The first cue, explicit or implicit, of each move that has one.
     first_cues: dict[Move, Span]
     # Each occurrence of each content word, by stem.
     occurrences: dict[str, list[Span]]
@@ -40,7 +39,12 @@ class Outline:
 
     @property
     def missing_moves(self) -> list[Move]:
-        return [move for move in EXPECTED_MOVES[self.kind] if move not in self.first_cues]
+        """The expected moves whose absence can be told from the words, and that have no cue."""
+        return [
+            move
+            for move in EXPECTED_MOVES[self.kind]
+            if move in IMPLICIT_CUES_BY_MOVE and move not in self.first_cues
+        ]
 
     @property
     def prompt_echoes(self) -> list[Span]:
@@ -63,14 +67,11 @@ def build_outline(text: str, prompt_text: str, kind: PromptKind) -> Outline:
     transcript = Transcript(text)
     lines: dict[Move, Span] = {}
     first_cues: dict[Move, Span] = {}
-    signalled_moves: set[Move] = set()
     # A line serves one move, and the expected moves choose first.
     for move in dict.fromkeys((*EXPECTED_MOVES[kind], *Move)):
-        explicit_cues, possible_cues = _find_move_cues(transcript, move)
-        if cues := explicit_cues + possible_cues:
-            first_cues[move] = min(cues, key=lambda cue: cue.start)
-        if explicit_cues:
-            signalled_moves.add(move)
+        explicit_cues, all_cues = _find_move_cues(transcript, move)
+        if all_cues:
+            first_cues[move] = min(all_cues, key=lambda cue: cue.start)
         for line in filter(None, map(transcript.find_line, explicit_cues)):
             # In "You should enjoy it. But…" the first line concedes; it is not the position.
             is_concession = transcript.get_words(Span(line.end, line.end + 1)) == ["but"]
@@ -90,7 +91,6 @@ def build_outline(text: str, prompt_text: str, kind: PromptKind) -> Outline:
         prompt_text,
         kind,
         lines,
-        signalled_moves,
         first_cues,
         occurrences,
         [*dict.fromkeys(prompt_stems)],
@@ -115,23 +115,24 @@ def get_stem(word: str) -> str:
 
 
 def _find_move_cues(transcript: Transcript, move: Move) -> tuple[list[Span], list[Span]]:
-    """Return the explicit and the possible cues for `move`."""
+    """Return the explicit cues of `move`, and all the cues that may indicate it."""
     move_cues = CUES_BY_MOVE[move]
 
     def is_in_range(cue: Span) -> bool:
         position = transcript.get_position(cue)
         return move_cues.earliest_position <= position <= move_cues.latest_position
 
-    explicit_cues = transcript.find_cues(move_cues.explicit)
     # An explicit cue outside its usual range may still be the move.
-    possible_cues = [*explicit_cues, *filter(is_in_range, transcript.find_cues(move_cues.possible))]
-    explicit_cues = [*filter(is_in_range, explicit_cues)]
+    all_cues = transcript.find_cues(move_cues.pattern)
+    explicit_cues = [*filter(is_in_range, all_cues)]
+    if implicit_pattern := IMPLICIT_CUES_BY_MOVE.get(move):
+        all_cues += filter(is_in_range, transcript.find_cues(implicit_pattern))
     if move is Move.STEPS:
         next_steps = transcript.find_cues(NEXT_STEP_CUES)
         explicit_cues = [
             cue for cue in explicit_cues if any(step.start > cue.start for step in next_steps)
         ]
-    return explicit_cues, possible_cues
+    return explicit_cues, all_cues
 
 
 def _index_content_words(transcript: Transcript) -> dict[str, list[Span]]:

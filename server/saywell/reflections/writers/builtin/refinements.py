@@ -1,18 +1,26 @@
-"""The next step for a take that already makes every move of its kind."""
+"""The next step for a take with no gap. Each states a fact that the transcript bears out."""
 
 from itertools import pairwise
 
 from saywell.prompts.pool import PromptKind
-from saywell.reflections.writers.builtin.cues import NUMBER_CUES, POSSIBLE_SPEECH_CUES
-from saywell.reflections.writers.builtin.findings import Finding, Gap, Wording
+from saywell.reflections.writers.builtin import vocabulary
+from saywell.reflections.writers.builtin.cues import (
+    LISTENER_CUES,
+    NUMBER_CUES,
+    POSSIBLE_SPEECH_CUES,
+)
+from saywell.reflections.writers.builtin.findings import Finding, Gap, Wording, format_count
 from saywell.reflections.writers.builtin.move_copy import GENRE_BY_KIND
 from saywell.reflections.writers.builtin.moves import Move
-from saywell.reflections.writers.builtin.outline import Outline
+from saywell.reflections.writers.builtin.outline import Outline, is_content_word
 from saywell.reflections.writers.builtin.transcript import Span
 
 MIN_BURIED_POSITION = 0.25
 MIN_LONG_SENTENCE_WORD_COUNT = 35
-SENTENCE_OPENING_WORD_COUNT = 5
+MIN_SELF_COUNT = 6
+MIN_SELF_TO_LISTENER_RATIO = 3
+MIN_OPENING_CONTENT_WORD_COUNT = 3
+EDGE_FRACTION = 0.2
 # The move that would make the most arresting opening, and what to call it.
 HOOK_BY_KIND = {
     PromptKind.PERSUADE: (Move.EXAMPLE, "example"),
@@ -24,9 +32,39 @@ HOOK_BY_KIND = {
 
 
 def find_refinement(outline: Outline, wording: Wording) -> Gap | None:
-    finders = (_find_single_voice, _find_buried_hook, _find_missing_figure, _find_long_sentence)
+    finders = (
+        _find_self_focus,
+        _find_single_voice,
+        _find_buried_hook,
+        _find_missing_figure,
+        _find_long_sentence,
+        _find_missing_callback,
+    )
     gaps = [*filter(None, (find(outline, wording) for find in finders))]
     return wording.choose(*gaps) if gaps else None
+
+
+def _find_self_focus(outline: Outline, wording: Wording) -> Gap | None:
+    transcript = outline.transcript
+    self_count = sum(word.text in vocabulary.FIRST_PERSON_WORDS for word in transcript.words)
+    listener_count = len(transcript.find_cues(LISTENER_CUES))
+    if (
+        outline.kind not in (PromptKind.PERSUADE, PromptKind.PITCH)
+        or transcript.is_hindi  # Hindi can address the listener with a verb ending alone.
+        or self_count < max(MIN_SELF_COUNT, MIN_SELF_TO_LISTENER_RATIO * listener_count)
+    ):
+        return None
+    return Gap(
+        Finding(
+            f"You mention yourself {format_count(self_count)}, and your listener "
+            f"{format_count(listener_count) if listener_count else 'not at all'}.",
+            "People are moved most by what changes for them.",
+        ),
+        wording.choose(
+            "Take your strongest line about yourself, and follow it with one that starts: For you…",
+            "Make your first sentence about the listener, and bring yourself in after it.",
+        ),
+    )
 
 
 def _find_single_voice(outline: Outline, wording: Wording) -> Gap | None:
@@ -34,7 +72,7 @@ def _find_single_voice(outline: Outline, wording: Wording) -> Gap | None:
         return None
     return Gap(
         Finding(
-            "The story has all its parts, and I didn't hear anyone in it speak.",
+            "I didn't hear anyone in the story speak.",
             "One line of dialogue turns a report of a moment into the moment itself.",
         ),
         wording.choose(
@@ -53,11 +91,10 @@ def _find_buried_hook(outline: Outline, wording: Wording) -> Gap | None:
     return Gap(
         Finding(
             wording.choose(
-                f"The {genre} has every part, with the {noun} some way in: {quotation}.",
-                f"The {genre} is complete, and it keeps the {noun} for later: {quotation}.",
+                f"Your {genre} saves its {noun} for later: {quotation}.",
+                f"The {genre} is well under way before its {noun} arrives: {quotation}.",
             ),
-            "People decide in the first few seconds how closely to listen, and that line could "
-            "win them.",
+            "People decide in the first few seconds how closely to listen.",
             [line],
         ),
         wording.choose(
@@ -74,7 +111,7 @@ def _find_missing_figure(outline: Outline, wording: Wording) -> Gap | None:
         return None
     return Gap(
         Finding(
-            f"The {GENRE_BY_KIND[outline.kind]} has all its parts, and I didn't hear a number.",
+            f"I didn't hear a number in your {GENRE_BY_KIND[outline.kind]}.",
             "The listener has to guess how big, how long or how often.",
         ),
         wording.choose(
@@ -90,16 +127,43 @@ def _find_long_sentence(outline: Outline, wording: Wording) -> Gap | None:
     sentence = max((Span(*bounds) for bounds in pairwise([0, *ends])), key=len, default=Span(0, 0))
     if not transcript.is_punctuated or len(sentence) < MIN_LONG_SENTENCE_WORD_COUNT:
         return None
-    opening = Span(sentence.start, sentence.start + SENTENCE_OPENING_WORD_COUNT)
+    opening = transcript.find_line(Span(sentence.start, sentence.start + 1))
+    if opening is None:
+        return None
     return Gap(
         Finding(
-            f"The parts are all there, and the sentence that starts {transcript.quote(opening)} "
-            "runs a long way before it lands.",
+            f"The sentence that starts {transcript.quote(opening)} runs a long way.",
             "By its end, a listener may have lost hold of how it began.",
             [opening],
         ),
         wording.choose(
             "Say that sentence again as three short ones, with a breath after each.",
             "Give each idea in that sentence a full stop of its own.",
+        ),
+    )
+
+
+def _find_missing_callback(outline: Outline, wording: Wording) -> Gap | None:
+    """Return a gap when the take's first and last parts share no content word."""
+    transcript = outline.transcript
+    opening = transcript.find_line(Span(0, 1))
+    has_callback = any(
+        transcript.get_position(spans[0]) < EDGE_FRACTION
+        and transcript.get_position(spans[-1]) > 1 - EDGE_FRACTION
+        for spans in outline.occurrences.values()
+    )
+    if opening is None or has_callback or not transcript.is_punctuated:
+        return None
+    if sum(map(is_content_word, transcript.get_words(opening))) < MIN_OPENING_CONTENT_WORD_COUNT:
+        return None
+    return Gap(
+        Finding(
+            f"You open with {transcript.quote(opening)}, and end without its key words.",
+            "An echo tells a listener that you have arrived.",
+            [opening],
+        ),
+        wording.choose(
+            "Bring one word from that first line back in your last sentence.",
+            "Close by answering your first line, in some of the same words.",
         ),
     )

@@ -16,6 +16,8 @@ MAX_UNPUNCTUATED_QUOTE_WORD_COUNT = 13
 MAX_WORDS_PER_SENTENCE = 60
 # Marks the start of a clause in the text that cues are matched against.
 CLAUSE_MARK = "|"
+# Anchors a cue to the first word, which follows a space, the mark and a space.
+TAKE_START = r"(?<=\A.{3})"
 
 
 @dataclass(frozen=True)
@@ -72,7 +74,13 @@ class Transcript:
         start = self.clauses[clause_index].start
         while start < cue.start and self.words[start].text in vocabulary.LEAD_INS:
             start += 1
-        for line_start in (start, cue.start):
+        # In mid-clause, a cue starts a quotation only if it could start a sentence.
+        is_cue_opener = (
+            self.words[cue.start].text in vocabulary.SUBJECTS | vocabulary.CLAUSE_OPENERS
+        )
+        follows_comma = "," in self.words[cue.start - 1].separator
+        can_start_at_cue = is_cue_opener or follows_comma or not self.is_punctuated
+        for line_start in (start, cue.start) if can_start_at_cue else (start,):
             line = self._extend_line(line_start, cue)
             if line and self._is_fluent(line):
                 return line

@@ -6,7 +6,6 @@ from saywell.reflections.tone import QUOTATION_PATTERN, find_violation
 from saywell.reflections.words import split_words
 from saywell.reflections.writers.builtin.findings import Finding, Wording
 from saywell.reflections.writers.builtin.gaps import find_gap
-from saywell.reflections.writers.builtin.move_copy import GENRE_BY_KIND
 from saywell.reflections.writers.builtin.outline import build_outline
 from saywell.reflections.writers.builtin.strengths import (
     describe_prompt_fit,
@@ -22,9 +21,12 @@ from saywell.reflections.writers.interface import (
     WriterInput,
 )
 
+# About seven lines on a phone. A part's optional sentences are dropped to stay within it.
+MAX_PART_LENGTH = 260
+
 # For a take that yields no finding and comes with no usable observation.
 FALLBACK_WORKED = "You kept the answer going from start to finish, which takes practice."
-FALLBACK_PATTERN = "They share a short time, so the best of them gets little room to stand out."
+FALLBACK_PATTERN = "Your points share a short time, so the best one has little room to stand out."
 FALLBACK_TIP = "Pick the part you like most and give it twice the time, trimming the rest."
 
 
@@ -58,15 +60,11 @@ class _Draft:
             self.outline, self.wording, self.used_spans, self.is_concise
         ) or find_fullest_line(self.outline, self.wording, self.used_spans)
         prompt_fit = describe_prompt_fit(self.outline, self.wording)
-        if strength:
-            content = self._render_finding(strength)
-            if prompt_fit and not self.is_concise:
-                content = f"{prompt_fit} {content}"
-        elif prompt_fit:
-            content = prompt_fit
-        else:
+        content = self._render_finding(strength) if strength else prompt_fit
+        if content is None:
             return self.delivery_notes.get(ObservationRole.WORKED, FALLBACK_WORKED)
-        return self._append_delivery_note(content, ObservationRole.WORKED)
+        text = self._append_delivery_note(content, ObservationRole.WORKED)
+        return self._extend_text(text, f"{prompt_fit} {text}") if strength and prompt_fit else text
 
     def _compose_pattern_and_tip(self) -> tuple[str, str]:
         if gap := find_gap(self.outline, self.wording):
@@ -74,9 +72,7 @@ class _Draft:
             return self._append_delivery_note(content, ObservationRole.PATTERN), gap.tip
         pattern = self.delivery_notes.get(ObservationRole.PATTERN)
         tip = self.delivery_notes.get(ObservationRole.TRY_NEXT)
-        if not pattern or not tip:
-            pattern, tip = FALLBACK_PATTERN, FALLBACK_TIP
-        return f"Your {GENRE_BY_KIND[self.outline.kind]} has all its parts. {pattern}", tip
+        return (pattern, tip) if pattern and tip else (FALLBACK_PATTERN, FALLBACK_TIP)
 
     def _compose_surprise(self) -> str:
         if surprise := find_surprise(self.outline, self.wording, self.used_spans):
@@ -89,13 +85,17 @@ class _Draft:
 
     def _render_finding(self, finding: Finding) -> str:
         self.used_spans += finding.spans
-        return finding.fact if self.is_concise else f"{finding.fact} {finding.effect}"
+        return self._extend_text(finding.fact, f"{finding.fact} {finding.effect}")
 
     def _append_delivery_note(self, content: str, role: ObservationRole) -> str:
         note = self.delivery_notes.get(role)
-        if self.is_concise or not note or _repeats_quotation(note, content):
+        if not note or _repeats_quotation(note, content):
             return content
-        return f"{content}\n\n{note}"
+        return self._extend_text(content, f"{content}\n\n{note}")
+
+    def _extend_text(self, text: str, extended_text: str) -> str:
+        """Return `extended_text` if the style hint and the length limit allow it, else `text`."""
+        return text if self.is_concise or len(extended_text) > MAX_PART_LENGTH else extended_text
 
 
 def _repeats_quotation(note: str, content: str) -> bool:
