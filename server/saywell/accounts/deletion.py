@@ -7,7 +7,7 @@ from sqlalchemy import delete, update
 from saywell.accounts.models import HistoryDeletion, User, lock_user
 from saywell.auth.models import PendingRevocation
 from saywell.auth.tasks import revoke_apple_tokens
-from saywell.billing.service import anonymise_entitlements
+from saywell.billing.service import anonymize_entitlements
 from saywell.database import db
 from saywell.reflections.deletion import delete_user_reflections
 from saywell.takes.service import delete_user_takes
@@ -28,7 +28,7 @@ def delete_account(user_id: uuid.UUID) -> None:
     """Delete the user, which ends their sessions. Only anonymous billing rows stay."""
     user = lock_user(user_id)
     _delete_content(user_id)
-    anonymise_entitlements(user_id)
+    anonymize_entitlements(user_id)
     db.session.execute(
         update(TokenLedger).where(TokenLedger.user_id == user_id).values(user_id=None, ref_id=None)
     )

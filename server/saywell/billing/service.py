@@ -59,7 +59,7 @@ def verify_purchase(
     return Outcome.CREDITED if is_credited else Outcome.ALREADY_CREDITED
 
 
-def anonymise_entitlements(user_id: uuid.UUID) -> None:
+def anonymize_entitlements(user_id: uuid.UUID) -> None:
     """Detach the user's purchases and stop checking them. The caller commits."""
     db.session.execute(
         update(Entitlement).filter_by(user_id=user_id).values(user_id=None, next_check_at=None)

@@ -61,7 +61,7 @@ def recheck_purchase(entitlement_id: str) -> None:
     if entitlement is None or entitlement.user_id is None:
         return
     try:
-        _synchronise_purchase(entitlement, entitlement.user_id)
+        _synchronize_purchase(entitlement, entitlement.user_id)
     except ApiError as error:
         logger.info("Entitlement id=%s changed owner during its check: %s", entitlement_id, error)
 
@@ -104,7 +104,7 @@ def _enqueue_refunds(store: Store, purchase_keys: list[str]) -> None:
     db.session.commit()
 
 
-def _synchronise_purchase(entitlement: Entitlement, holder_id: uuid.UUID) -> None:
+def _synchronize_purchase(entitlement: Entitlement, holder_id: uuid.UUID) -> None:
     store, checked_at = entitlement.store, get_utc_now()
     try:
         verifier = get_store_verifier(store)

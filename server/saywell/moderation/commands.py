@@ -15,7 +15,7 @@ moderators_cli = AppGroup("moderators", help="Manage the accounts of the moderat
 
 def parse_email(value: str) -> str:
     try:
-        return validate.Email()(staff.normalise_email(value))
+        return validate.Email()(staff.normalize_email(value))
     except ValidationError as error:
         raise click.BadParameter(f"{value!r} is not an email address") from error
 

@@ -14,7 +14,7 @@ from werkzeug import Response
 
 from saywell.config import get_settings
 from saywell.extensions import limiter
-from saywell.moderation.staff import normalise_email
+from saywell.moderation.staff import normalize_email
 
 FAILURE_WINDOW_MINUTES = 15
 # A client is a known browser, or else an address.
@@ -42,7 +42,7 @@ def _create_serializer() -> URLSafeTimedSerializer:
 
 
 def _get_submitted_email() -> str:
-    return normalise_email(request.form.get("email", ""))
+    return normalize_email(request.form.get("email", ""))
 
 
 def _find_browser_id() -> str | None:

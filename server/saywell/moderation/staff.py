@@ -9,17 +9,17 @@ from saywell.database import db
 from saywell.moderation.models import Moderator
 
 
-def normalise_email(email: str) -> str:
+def normalize_email(email: str) -> str:
     return email.strip().lower()
 
 
 def find_moderator(email: str) -> Moderator | None:
-    return db.session.scalar(select(Moderator).where(Moderator.email == normalise_email(email)))
+    return db.session.scalar(select(Moderator).where(Moderator.email == normalize_email(email)))
 
 
 def create_moderator(email: str, password: str) -> Moderator:
     moderator = Moderator(
-        email=normalise_email(email), password_hash=generate_password_hash(password)
+        email=normalize_email(email), password_hash=generate_password_hash(password)
     )
     db.session.add(moderator)
     return moderator

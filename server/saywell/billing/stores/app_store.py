@@ -69,11 +69,11 @@ class AppStoreVerifier:
         path = f"/transactions/{transaction_id}"
         response = self._send_request(PRODUCTION_URL + path)
         # App Review buys in the sandbox, and production answers 401 until the first release.
-        is_unauthorised = response.status_code == HTTPStatus.UNAUTHORIZED
-        if is_unauthorised or _get_error_code(response) == TRANSACTION_NOT_FOUND_CODE:
+        is_unauthorized = response.status_code == HTTPStatus.UNAUTHORIZED
+        if is_unauthorized or _get_error_code(response) == TRANSACTION_NOT_FOUND_CODE:
             sandbox_response = self._send_request(SANDBOX_URL + path)
             # After a 401, the sandbox's "not found" does not show that production lacks it.
-            if sandbox_response.ok or not is_unauthorised:
+            if sandbox_response.ok or not is_unauthorized:
                 return SANDBOX_URL, _parse_body(sandbox_response)
         return PRODUCTION_URL, _parse_body(response)
 
