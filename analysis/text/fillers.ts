@@ -14,6 +14,11 @@ interface Candidate {
 
 const UM_PATTERN = /^(u+h*m+|erm+|उम्म?)$/;
 const UH_PATTERN = /^(u+h+|er|उह)$/;
+/** Hindi recognisers write English words in Devanagari. */
+const YOU_KNOW_SPELLINGS = new Map([
+  ['you', 'know'],
+  ['यू', 'नो'],
+]);
 const ENGLISH_CANDIDATES = new Map<string, Candidate>([
   ['basically', { filler: 'basically', wordCount: 1 }],
   ['बेसिकली', { filler: 'basically', wordCount: 1 }],
@@ -30,7 +35,8 @@ function findCandidate(tokens: Token[], index: number, language: Language): Cand
   if (UH_PATTERN.test(word) && !(word === 'er' && tokens[index - 1]?.normalized === 'the')) {
     return { filler: 'uh', wordCount: 1 };
   }
-  if (word === 'you' && trailingPunctuation === '' && tokens[index + 1]?.normalized === 'know') {
+  const nextWord = tokens[index + 1]?.normalized ?? '';
+  if (trailingPunctuation === '' && YOU_KNOW_SPELLINGS.get(word) === nextWord) {
     return { filler: 'you know', wordCount: 2, isFiller: isFillerYouKnow };
   }
   const hindiFiller = language === 'hinglish' ? findHindiFillerSpelling(word) : null;

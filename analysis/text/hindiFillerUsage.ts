@@ -7,26 +7,28 @@ import {
   HINDI_PRONOUNS,
 } from '@/analysis/text/hindiLexicon';
 import { createWordSet, INTERJECTIONS, SUBJECT_PRONOUNS } from '@/analysis/text/lexicon';
-import type { WordContext } from '@/analysis/text/wordContext';
+import { isSetOffByCommas, type WordContext } from '@/analysis/text/wordContext';
 
 export type HindiFiller = 'matlab' | 'achha' | 'haan' | 'toh';
 
 // "to" is excluded from the spellings of "toh" because it is the English word.
 const SPELLING_PATTERNS: [HindiFiller, RegExp][] = [
   ['matlab', /^(ma?ta?la?b|मतलब)$/],
-  ['achha', /^(a+c+h*c?h+a+|acca|अच्छा)$/],
+  ['achha', /^(a+c+h*c?h+a+|अच्छा)$/],
   ['haan', /^(ha+n|haa*|हाँ|हां|हा)$/],
   ['toh', /^(to+h+|tho|तो)$/],
 ];
 
-const MEANING_MODIFIERS = createWordSet('ka se kya koi kuch का से क्या कोई कुछ');
+const MEANING_MODIFIERS = createWordSet(
+  'ka se kya koi kuch asli sahi seedha का से क्या कोई कुछ असली सही सीधा',
+);
 const SOFTWARE_PRECEDERS = createWordSet('in using use used with learn learned learnt');
 const SOFTWARE_FOLLOWERS = createWordSet(
-  'code script scripts software toolbox simulink programming mein में',
+  'code script scripts software toolbox simulink programming seekha sikha mein में',
 );
 const DEGREE_WORDS = createWordSet(`
-  bahut bohot bahot bohat bhot kaafi kafi sabse itna kitna ekdum zyada jyada thoda ek kuch koi
-  बहुत काफ़ी काफी सबसे इतना कितना एकदम ज़्यादा थोड़ा एक कुछ कोई`);
+  bahut bohot bahot bohat bhot kaafi kafi sabse itna kitna ekdum zyada jyada thoda ek kuch koi se
+  बहुत काफ़ी काफी सबसे इतना कितना एकदम ज़्यादा थोड़ा एक कुछ कोई से`);
 const PREDICATE_WORDS = createWordSet(
   HINDI_AUXILIARIES,
   `nahi nahin nhi laga lagta lagti lagega lgta lga hua hota raha rahega kiya khasa sa
@@ -36,9 +38,18 @@ const COMMON_HEAD_NOUNS = createWordSet(`
   idea kaam din time option tarika insaan aadmi khana sawal question point plan experience
   आइडिया काम दिन तरीका इंसान आदमी खाना सवाल`);
 const AFFIRMATION_WORDS = createWordSet(`
-  bola boli bol kaha keh kar ya bilkul sahi zaroor jarur agree
+  bola boli bol kaha keh kar ya bilkul sahi zaroor jarur
   बोला बोली बोल कहा कह कर या बिल्कुल सही ज़रूर`);
+const AGREEMENT_WORDS = createWordSet('agree sahmat sehmat सहमत');
 const CONDITIONAL_OPENERS = createWordSet('agar agr yadi jab if अगर यदि जब');
+/** Words that open a summary or a new topic more often than the result of the previous clause. */
+const TOPIC_OPENERS = createWordSet(
+  CONDITIONAL_OPENERS,
+  'basically overall mera mere meri chalo chaliye मेरा मेरे मेरी चलो चलिए',
+);
+const OPINION_VERB_PATTERN = /^(lagta|think|kahung[ai]|लगता|कह[ूु][ँं]ग[ाी])$/;
+/** Endings of the habitual and future forms, which close a clause without an auxiliary. */
+const VERB_ENDING_PATTERN = /..(t[ai]|eg[ai]|enge|त[ाी]|ेग[ाी]|ेंगे)$/;
 
 /** Returns the canonical spelling of `word`, or null when it is not a Hinglish filler word. */
 export function findHindiFillerSpelling(word: string): HindiFiller | null {
@@ -89,19 +100,29 @@ function isFillerAchha(context: WordContext): boolean {
   // In "achha phone hai", the auxiliary closes a predicate that "achha" opens.
   if (!precedesClause && HINDI_AUXILIARIES.has(context.secondNext))
     return /^(th(ee|i)k|ठीक)$/.test(next);
-  return precedesClause || isClauseInitial(context);
+  // In "achha teacher milna", an infinitive takes the noun that "achha" modifies.
+  const modifiesObject = /.(na|ना)$/.test(context.secondNext);
+  return precedesClause || (isClauseInitial(context) && !modifiesObject);
 }
 
-/** Literal as the answer "yes": "usne haan bola", "haan bilkul", "haan, I agree". */
+/** Literal as the answer "yes": "usne haan bola", "haan bilkul", "haan, main sahmat hoon". */
 function isFillerHaan(context: WordContext, spelling: string): boolean {
-  const { previous, next, secondNext } = context;
+  const { previous, next } = context;
   const isLaughter = spelling === 'ha' && (previous === 'ha' || next === 'ha');
-  if (isLaughter || AFFIRMATION_WORDS.has(next) || secondNext === 'agree' || secondNext === 'bhi')
-    return false;
+  const precedesAgreement = context.followingWords.some((word) => AGREEMENT_WORDS.has(word));
+  if (isLaughter || precedesAgreement || AFFIRMATION_WORDS.has(next)) return false;
   if (HINDI_POSTPOSITIONS.has(previous) && !context.hasPunctuationBefore) return false;
   // Inside a clause, the short spellings stand for the auxiliaries "hai" and "hain".
   const isShortSpelling = spelling === 'ha' || spelling === 'han';
-  return !isShortSpelling || isClauseInitial(context) || previous === 'or';
+  return !isShortSpelling || isClauseInitial(context);
+}
+
+/** Without punctuation, "toh" starts a sentence between a finite verb and a topic or an opinion. */
+function opensTopic({ previous, next, followingWords, isUnpunctuated }: WordContext): boolean {
+  const followsClause = HINDI_AUXILIARIES.has(previous) || VERB_ENDING_PATTERN.test(previous);
+  const precedesTopic =
+    TOPIC_OPENERS.has(next) || followingWords.some((word) => OPINION_VERB_PATTERN.test(word));
+  return isUnpunctuated && followsClause && precedesTopic;
 }
 
 /** Literal as "then" in "agar ... toh" and as the emphatic particle in "main toh". */
@@ -114,7 +135,7 @@ function isFillerToh(context: WordContext): boolean {
   if (CONDITIONAL_OPENERS.has(clauseOpener ?? '')) return false;
   const followsDiscourseWord =
     isDiscourseWord(previous) && !HINDI_PRONOUNS.has(context.secondPrevious);
-  return followsDiscourseWord || (context.hasPunctuationBefore && context.hasPunctuationAfter);
+  return followsDiscourseWord || isSetOffByCommas(context) || opensTopic(context);
 }
 
 export const HINDI_FILLER_RULES: Record<

@@ -20,10 +20,10 @@ export const HINDI_POSTPOSITIONS = createWordSet(`
 /** Forms of "hona" (to be) that close a clause. "the" and "hi" are omitted as English homographs. */
 export const HINDI_AUXILIARIES = createWordSet(`
   hai hain h hein hoon hun hu ho tha thi thay hoga hogi honge chahiye
-  है हैं हूँ हूं हो था थी थे होगा होगी होंगे चाहिए`);
+  है हैं हूँ हूं हो था थी थीं थे होगा होगी होंगे चाहिए`);
 
 export const HINDI_CONJUNCTIONS = createWordSet(`
-  aur lekin magar ya kyunki kyonki kyuki isliye agar jab ki phir fir
+  aur or lekin magar ya kyunki kyonki kyuki isliye agar jab ki phir fir
   और लेकिन मगर या क्योंकि इसलिए अगर जब कि फिर`);
 
 export const HINDI_FUNCTION_WORDS = createWordSet(

@@ -8,6 +8,7 @@ import {
   createWordSet,
   DETERMINERS,
   DO_FORMS,
+  FINITE_BE_FORMS,
   INDEFINITE_PRONOUNS,
   INTERJECTIONS,
   isNumber,
@@ -21,7 +22,7 @@ import {
   SUBJECT_PRONOUNS,
   SUBORDINATORS,
 } from '@/analysis/text/lexicon';
-import type { WordContext } from '@/analysis/text/wordContext';
+import { isSetOffByCommas, type WordContext } from '@/analysis/text/wordContext';
 
 const VERB_LICENSERS = createWordSet(
   DO_FORMS,
@@ -30,8 +31,7 @@ const VERB_LICENSERS = createWordSet(
   'i you we they who people',
 );
 const SKIPPED_MODIFIERS = createWordSet(PREVERBAL_ADVERBS, 'not all both kinda sorta kind sort of');
-const PERCEPTION_VERB_PATTERN =
-  /^(feel|felt|look|sound|seem|act|taste|tasti|smell|treat)(s|ed|d|ng|ing)?$/;
+const PERCEPTION_VERB_PATTERN = /^(feel|felt|look|sound|seem|act|taste?|smell|treat)(s|ed|ing)?$/;
 const COMPARISON_HEADS = createWordSet(
   INDEFINITE_PRONOUNS,
   'things thing stuff more less much exactly bit lot not quite',
@@ -54,6 +54,8 @@ const NON_NOMINAL_STARTS = createWordSet(
   PREVERBAL_ADVERBS,
   'so super very too pretty way right not maybe kind sort kinda',
 );
+const WHAT_QUESTION_WORD_COUNT = 5;
+const LY_NOUNS = createWordSet('family italy july assembly supply');
 const COPULAS = createWordSet(BE_FORMS, BE_CONTRACTIONS);
 
 /** "I like Go", "would really like", "you'll like it". */
@@ -62,7 +64,8 @@ function isVerb(context: WordContext): boolean {
   if (context.next === 'to' && !context.hasPunctuationAfter) return true;
   const licenser = context.precedingWords.find((word) => !SKIPPED_MODIFIERS.has(word)) ?? '';
   const hasObjectPronoun = OBJECT_PRONOUNS.has(context.next) && !context.hasPunctuationAfter;
-  return VERB_LICENSERS.has(licenser) || (licenser === 'to' && hasObjectPronoun);
+  const isInfinitive = licenser === 'to' && (hasObjectPronoun || context.secondPrevious === 'used');
+  return VERB_LICENSERS.has(licenser) || isInfinitive;
 }
 
 /** "It sounds like rain", "something like that", "more like a hobby". */
@@ -71,25 +74,31 @@ function followsComparisonHead({ previous, hasPunctuationBefore }: WordContext):
   return PERCEPTION_VERB_PATTERN.test(previous) || COMPARISON_HEADS.has(previous);
 }
 
-/** "like I said", "like that", "like me". */
+/** "like I said", "like I was saying", "like that", "like me". */
 function startsFixedComparison(context: WordContext): boolean {
   const { next, secondNext, hasPunctuationAfter } = context;
   if (hasPunctuationAfter) return false;
   if (SUBJECT_PRONOUNS.has(next) && REPORTING_VERBS.has(secondNext)) return true;
-  if (next === 'i' && secondNext === 'was') return context.precedingWords.length === 0;
+  if (SUBJECT_PRONOUNS.has(next) && context.followingWords[2] === 'saying') return true;
   return ['that', 'this', 'me', 'him', 'us', 'them'].includes(next);
 }
 
-/** "what it is like", "what the city was like". */
+/** "what the city was like", "what is your city like". */
 function endsWhatQuestion({ previous, precedingWords }: WordContext): boolean {
-  return (
-    COPULAS.has(previous) && precedingWords.slice(0, 5).some((word) => /^what('s)?$/.test(word))
-  );
+  const phrase = precedingWords.slice(0, WHAT_QUESTION_WORD_COUNT).reverse().join(' ');
+  return COPULAS.has(previous)
+    ? /\bwhat\b/.test(phrase)
+    : /\bwhat('s| is| was| are| were) (it|(the|your|his|her|their) \S+)$/.test(phrase);
+}
+
+/** "give it a like": a filler cannot end a sentence after an article. */
+function isNoun({ previous, next, hasPunctuationBefore }: WordContext): boolean {
+  return previous === 'a' && next === '' && !hasPunctuationBefore;
 }
 
 /** True when the next word cannot start the noun phrase that the preposition "like" needs. */
 function lacksNominalComplement({ next }: WordContext): boolean {
-  const isAdverbOrParticiple = /^.{3,}(ly|ed)$/.test(next) && next !== 'family';
+  const isAdverbOrParticiple = /^.{3,}(ly|ed)$/.test(next) && !LY_NOUNS.has(next);
   return NON_NOMINAL_STARTS.has(next) || isAdverbOrParticiple;
 }
 
@@ -104,13 +113,11 @@ function isFillerAfterCopula(context: WordContext): boolean {
   return !['a', 'an'].includes(next) && !POSSESSIVES.has(next) && !INDEFINITE_PRONOUNS.has(next);
 }
 
-function isSetOffByCommas(context: WordContext): boolean {
-  return context.hasPunctuationBefore && context.hasPunctuationAfter;
-}
-
 /** ", like I was tired" opens a clause; ", like a maze" gives an example. */
-function opensClause({ next }: WordContext): boolean {
+function opensClause({ next, followingWords }: WordContext): boolean {
+  const hasNounSubject = POSSESSIVES.has(next) && FINITE_BE_FORMS.has(followingWords[2] ?? '');
   return (
+    hasNounSubject ||
     SUBJECT_CONTRACTIONS.has(next) ||
     SUBJECT_PRONOUNS.has(next) ||
     SUBORDINATORS.has(next) ||
@@ -126,7 +133,7 @@ function isMannerClause({ secondNext }: WordContext): boolean {
 export function isFillerLike(context: WordContext): boolean {
   const { previous, next } = context;
   if (isSetOffByCommas(context)) return true;
-  if (isVerb(context) || followsComparisonHead(context)) return false;
+  if (isVerb(context) || isNoun(context) || followsComparisonHead(context)) return false;
   if (startsFixedComparison(context) || endsWhatQuestion(context)) return false;
   if (context.isSentenceInitial || LIKE_INTRODUCERS.has(previous)) return true;
   if (lacksNominalComplement(context)) return true;

@@ -10,6 +10,8 @@ export interface WordContext {
   secondNext: string;
   /** Up to `LOOKBEHIND_WORD_COUNT` earlier words of the sentence, nearest first. */
   precedingWords: string[];
+  /** Up to `LOOKAHEAD_WORD_COUNT` later words of the sentence, nearest first. */
+  followingWords: string[];
   hasPunctuationBefore: boolean;
   hasPunctuationAfter: boolean;
   /** True when only interjections and fillers precede the candidate in its sentence. */
@@ -19,6 +21,7 @@ export interface WordContext {
 }
 
 const LOOKBEHIND_WORD_COUNT = 16;
+const LOOKAHEAD_WORD_COUNT = 4;
 const PUNCTUATION_WINDOW_WORD_COUNT = 40;
 const SENTENCE_OPENERS = createWordSet(
   INTERJECTIONS,
@@ -34,10 +37,13 @@ function collectPrecedingWords(tokens: Token[], startIndex: number): string[] {
   return words;
 }
 
-function getWordAfter(tokens: Token[], index: number): string {
-  return index + 1 < tokens.length && !isSentenceEnd(tokens[index])
-    ? tokens[index + 1].normalized
-    : '';
+function collectFollowingWords(tokens: Token[], endIndex: number): string[] {
+  const words: string[] = [];
+  const stopIndex = Math.min(tokens.length, endIndex + LOOKAHEAD_WORD_COUNT);
+  for (let index = endIndex; index < stopIndex && !isSentenceEnd(tokens[index - 1]); index++) {
+    words.push(tokens[index].normalized);
+  }
+  return words;
 }
 
 function hasPunctuationNear(tokens: Token[], index: number): boolean {
@@ -54,16 +60,21 @@ export function createWordContext(
   endIndex: number,
 ): WordContext {
   const precedingWords = collectPrecedingWords(tokens, startIndex);
-  const next = getWordAfter(tokens, endIndex - 1);
+  const followingWords = collectFollowingWords(tokens, endIndex);
   return {
     previous: precedingWords[0] ?? '',
     secondPrevious: precedingWords[1] ?? '',
-    next,
-    secondNext: next === '' ? '' : getWordAfter(tokens, endIndex),
+    next: followingWords[0] ?? '',
+    secondNext: followingWords[1] ?? '',
     precedingWords,
+    followingWords,
     hasPunctuationBefore: startIndex > 0 && tokens[startIndex - 1].trailingPunctuation !== '',
     hasPunctuationAfter: tokens[endIndex - 1].trailingPunctuation !== '',
     isSentenceInitial: precedingWords.every((word) => SENTENCE_OPENERS.has(word)),
     isUnpunctuated: !hasPunctuationNear(tokens, startIndex),
   };
+}
+
+export function isSetOffByCommas(context: WordContext): boolean {
+  return context.hasPunctuationBefore && context.hasPunctuationAfter;
 }

@@ -3,24 +3,30 @@ import { tokenizeTranscript } from '@/analysis/text/tokenize';
 import type { Language } from '@/analysis/types';
 import { findLines } from '@/reflection/rewrites/lines';
 import { removePadding } from '@/reflection/rewrites/padding';
+import {
+  askAboutDetail,
+  askAboutHindiTime,
+} from '@/reflection/rewrites/strategies/detailQuestions';
 import { pauseBeforeEnding } from '@/reflection/rewrites/strategies/finalPause';
 import {
-  addressListener,
   addSignpost,
   closeWithQuestion,
-  ownOpinion,
+  offerFigure,
+  introduceOpinion,
 } from '@/reflection/rewrites/strategies/framing';
 import {
   askAboutAction,
   askAboutCondition,
   askAboutTopic,
   askForResult,
-  askHow,
-  askWhy,
+  askForMeans,
+  askForReason,
+  softenCommand,
 } from '@/reflection/rewrites/strategies/openQuestions';
-import { askYesOrNo } from '@/reflection/rewrites/strategies/polarQuestion';
+import { askPolarQuestion } from '@/reflection/rewrites/strategies/polarQuestion';
 import {
   focusOnObject,
+  putAnswerFirst,
   putMeansFirst,
   putPointFirst,
   putReasonFirst,
@@ -30,7 +36,12 @@ import {
   swapCondition,
 } from '@/reflection/rewrites/strategies/reordering';
 import { repeatSubject, splitSentence } from '@/reflection/rewrites/strategies/splitting';
-import { makeDirect, makeTighter } from '@/reflection/rewrites/strategies/trimming';
+import {
+  dropRepeatedSubject,
+  trimHedges,
+  trimDisfluencies,
+  strengthenAdjective,
+} from '@/reflection/rewrites/strategies/trimming';
 import type { Line, ScoredVariant, Strategy } from '@/reflection/rewrites/types';
 import type { Rewrite, RewriteVariant } from '@/reflection/types';
 
@@ -42,10 +53,12 @@ interface Candidate {
 
 /** A set takes at most one variant from each family, so its three rewrites differ in kind. */
 const STRATEGY_FAMILIES: Strategy[][] = [
-  [makeDirect, makeTighter],
+  [trimHedges, dropRepeatedSubject, trimDisfluencies],
+  [strengthenAdjective],
   [
     putReasonFirst,
     focusOnObject,
+    putAnswerFirst,
     putMeansFirst,
     putPointFirst,
     swapCondition,
@@ -54,13 +67,24 @@ const STRATEGY_FAMILIES: Strategy[][] = [
     subordinateConcession,
   ],
   [splitSentence, repeatSubject, pauseBeforeEnding],
-  [askWhy, askAboutCondition, askAboutTopic, askAboutAction, askForResult, askHow, askYesOrNo],
-  [ownOpinion, addSignpost, addressListener],
+  [
+    askForReason,
+    askAboutCondition,
+    askAboutTopic,
+    askAboutAction,
+    askForResult,
+    askForMeans,
+    askAboutDetail,
+    askAboutHindiTime,
+    askPolarQuestion,
+    softenCommand,
+  ],
+  [introduceOpinion, addSignpost, offerFigure],
   [closeWithQuestion],
 ];
 const VARIANT_COUNT = 3;
 /** Lines are rewritten in batches of this size, and a later batch only when none gives a set. */
-const BATCH_LINE_COUNT = 8;
+const BATCH_LINE_COUNT = 12;
 /** Two linked clauses allow the most useful rewrites. */
 const LINK_BONUS = 6;
 
@@ -73,13 +97,13 @@ function selectBestVariants(variants: (ScoredVariant | null)[], count: number): 
 function createCandidate(spokenLine: Line): Candidate {
   const { line: trimmedLine, editedPhrases } = removePadding(spokenLine);
   const line = { ...trimmedLine, disfluencies: [...trimmedLine.disfluencies, ...editedPhrases] };
-  const familyWinners = STRATEGY_FAMILIES.flatMap((family) =>
+  const bestPerFamily = STRATEGY_FAMILIES.flatMap((family) =>
     selectBestVariants(
       family.map((strategy) => strategy(line)),
       1,
     ),
   );
-  const variants = selectBestVariants(familyWinners, VARIANT_COUNT);
+  const variants = selectBestVariants(bestPerFamily, VARIANT_COUNT);
   const score = variants.reduce((sum, { value }) => sum + value, line.quality);
   return { originalLine: line.originalText, variants, score };
 }

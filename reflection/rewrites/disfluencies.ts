@@ -1,13 +1,12 @@
 /** Removes fillers, cut-off words and repeats, and normalises the case of what remains. */
 import { detectFillers } from '@/analysis/text/fillers';
-import { FUNCTION_WORDS } from '@/analysis/text/hindiLexicon';
+import { FUNCTION_WORDS, HINDI_AUXILIARIES } from '@/analysis/text/hindiLexicon';
 import {
   BE_CONTRACTIONS,
   BE_FORMS,
   COORDINATORS,
   createWordSet,
   DETERMINERS,
-  ENGLISH_FUNCTION_WORDS,
   FINITE_AUXILIARIES,
   isNumber,
   PREPOSITIONS,
@@ -29,7 +28,8 @@ const PHRASE_CONTINUATIONS = createWordSet(PREPOSITIONS, FINITE_AUXILIARIES, COO
 const PHRASE_ENDINGS = createWordSet('it me him them us there here now too again');
 const COMMON_SENTENCE_STARTS = createWordSet(`
   people last next first second third today tomorrow yesterday tonight one two three four five
-  however overall later good things life time money kids children public social kal aaj`);
+  however overall later good things life time money kids children public social
+  kal aaj roz har wahan yahan subah shaam raat pichhle pichle agle bachpan ghar sabse bas`);
 const COMMON_NOUN_PATTERN = /^.{3,}(ing|ies|ers|ents|ions?|ness|ment|ity|ally|tly|ely)$/;
 const APPROXIMATOR = { text: 'about', normalized: 'about', trailingPunctuation: '' };
 const FULL_FORMS = new Map([
@@ -47,6 +47,14 @@ function isParentheticalIMean(tokens: Token[], index: number): boolean {
   return hasComma(meanToken) || (!isSentenceEnd(meanToken) && !isLiteral);
 }
 
+/** "I mean", "frankly speaking". */
+function startsTwoWordAside(tokens: Token[], index: number): boolean {
+  const isStanceMarker =
+    getWord(tokens, index + 1) === 'speaking' &&
+    /^(frankly|honestly)$/.test(getWord(tokens, index));
+  return isStanceMarker || isParentheticalIMean(tokens, index);
+}
+
 /** "ex- exist": a hyphenated start of the next word. */
 function isCutOffWord(tokens: Token[], index: number): boolean {
   const { trailingPunctuation, normalized } = tokens[index];
@@ -55,14 +63,15 @@ function isCutOffWord(tokens: Token[], index: number): boolean {
 
 /** In "like ten minutes", the filler means "about". */
 function isApproximation(tokens: Token[], index: number): boolean {
-  if (getWord(tokens, index) !== 'like' || /^(about|around)$/.test(getWord(tokens, index - 1)))
+  const previous = getWord(tokens, index - 1);
+  if (getWord(tokens, index) !== 'like' || /^(about|around|an?|the|this|these)$/.test(previous))
     return false;
   const numberIndex = getWord(tokens, index + 1) === 'a' ? index + 2 : index + 1;
   return isNumber(getWord(tokens, numberIndex));
 }
 
 /** Removing "like" from "it is like the sun" or "teams like ours" would change the claim. */
-function mayCompare(tokens: Token[], index: number): boolean {
+function mayBeComparison(tokens: Token[], index: number): boolean {
   if (index === 0 || tokens[index - 1].trailingPunctuation !== '' || hasComma(tokens[index]))
     return false;
   const [previous, next] = [getWord(tokens, index - 1), getWord(tokens, index + 1)];
@@ -74,11 +83,11 @@ function mayCompare(tokens: Token[], index: number): boolean {
 function findFillerIndexes(tokens: Token[], language: Language): Set<number> {
   const indexes = new Set<number>();
   for (const { filler, startIndex, endIndex } of detectFillers(tokens, language)) {
-    if (filler !== 'like' || !mayCompare(tokens, startIndex))
+    if (filler !== 'like' || !mayBeComparison(tokens, startIndex))
       indexes.add(startIndex).add(endIndex - 1);
   }
   tokens.forEach((_, index) => {
-    if (isParentheticalIMean(tokens, index)) indexes.add(index).add(index + 1);
+    if (startsTwoWordAside(tokens, index)) indexes.add(index).add(index + 1);
     else if (isCutOffWord(tokens, index)) indexes.add(index);
   });
   return indexes;
@@ -87,8 +96,8 @@ function findFillerIndexes(tokens: Token[], language: Language): Set<number> {
 /** True when a comma between the two words can only have set off a removed filler. */
 function isPhraseInterior(previous: string, next: string): boolean {
   if (PHRASE_CONTINUATIONS.has(next)) return true;
-  if (PHRASE_ENDINGS.has(previous)) return false;
-  return ENGLISH_FUNCTION_WORDS.has(previous) || findVerb(previous) !== null;
+  if (PHRASE_ENDINGS.has(previous) || HINDI_AUXILIARIES.has(previous)) return false;
+  return FUNCTION_WORDS.has(previous) || findVerb(previous) !== null;
 }
 
 function createWord(token: Token, tokenIndex: number, leadInIndex: number | null): Word {

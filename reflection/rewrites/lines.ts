@@ -6,13 +6,20 @@ import { removeDisfluencies } from '@/reflection/rewrites/disfluencies';
 import { ENGLISH_GRAMMAR } from '@/reflection/rewrites/english/grammar';
 import { HINDI_GRAMMAR } from '@/reflection/rewrites/hindi/grammar';
 import { rateLine } from '@/reflection/rewrites/lineQuality';
-import { type Grammar, segmentWords } from '@/reflection/rewrites/segmentation';
-import type { ClauseLink, Line, Segment, Word } from '@/reflection/rewrites/types';
+import { type Grammar, isSubordinating, segmentWords } from '@/reflection/rewrites/segmentation';
+import type {
+  ClassifiedSegment,
+  ClauseLink,
+  Line,
+  Segment,
+  Word,
+} from '@/reflection/rewrites/types';
 import {
+  containsNegation,
+  countContentWords,
   followsDisfluency,
   getLastWord,
   hasComma,
-  countContentWords,
 } from '@/reflection/rewrites/words';
 
 interface Source {
@@ -29,27 +36,35 @@ const UNTOKENIZED_SYMBOL_PATTERN = /[#*+/<=>@[\]_^~°×÷¥]|\s[&%$£€₹]\s|\
 const CORRELATIVES = createWordSet('toh tho तो');
 
 function isSubordinate(segment: Segment | undefined): boolean {
-  const relation = segment?.connector?.relation;
-  return relation === 'condition' || relation === 'time';
+  return isSubordinating(segment?.connector?.relation);
 }
 
-function isUsable(segment: Segment, grammar: Grammar): boolean {
-  const { words } = segment;
+/** True when `segment` opens with Hindi "toh", which makes the clause before it a condition. */
+function isCorrelative(segment: Segment | undefined): boolean {
+  return segment?.boundaryBefore === 'connector' && CORRELATIVES.has(segment.connector?.word ?? '');
+}
+
+function findMood({ words }: Segment, grammar: Grammar): ClassifiedSegment['mood'] {
   const hasOnlyCommas = words
     .slice(0, -1)
     .every((word) => word.trailingPunctuation === '' || hasComma(word));
-  if (words.length < 2 || words.length > MAX_WORD_COUNT || !hasOnlyCommas) return false;
-  // A question, a quotation or a sentence that trails off is not a statement to rewrite.
-  const isStatement = /^[,.;!।]?$/.test(words[words.length - 1].trailingPunctuation);
-  return isStatement && grammar.isCompleteClause(words);
+  if (words.length < 2 || words.length > MAX_WORD_COUNT || !hasOnlyCommas) return null;
+  // A question, a quotation or a sentence that trails off is not rewritten.
+  if (!/^[,.;!।]?$/.test(words[words.length - 1].trailingPunctuation)) return null;
+  if (grammar.isCompleteClause(words)) return 'statement';
+  return grammar.isCompleteCommand(words) ? 'command' : null;
 }
 
 /** Returns the link between two adjacent segments, or null when they do not form one sentence. */
-function linkSegments(first: Segment, second: Segment): ClauseLink | null {
+function linkSegments(first: ClassifiedSegment, second: ClassifiedSegment): ClauseLink | null {
   const isFronted = isSubordinate(first);
-  const { connector, words } = isFronted ? first : second;
+  const [main, { connector, words, mood }] = isFronted ? [second, first] : [first, second];
   if (second.boundaryBefore === 'sentence' || !connector) return null;
-  if (isFronted && second.connector && !CORRELATIVES.has(second.connector.word)) return null;
+  if (main.mood === null || mood !== 'statement') return null;
+  // A command is not a claim, so it can be neither conceded nor the cause of a result.
+  if (main.mood === 'command' && /^(addition|contrast|result)$/.test(connector.relation))
+    return null;
+  if (isFronted ? second.connector && !isCorrelative(second) : isCorrelative(second)) return null;
   // In "A, and if B, C" the condition belongs to C, and "A, so, well, B" starts a new topic.
   if (!isFronted && second.openers.length > 1) return null;
   if (!isFronted && connector.relation === 'result' && followsDisfluency(words[0])) return null;
@@ -69,51 +84,69 @@ function listDisfluencies(tokens: Token[], keptWords: Word[], connector: string)
 }
 
 function createLine(
-  source: Source,
-  parts: Segment[],
+  { transcript, tokens: allTokens, grammar }: Source,
+  parts: ClassifiedSegment[],
   link: ClauseLink | null,
-  following: Segment | undefined,
+  following: ClassifiedSegment | undefined,
 ): Line | null {
   const words = parts.flatMap((segment) => segment.words);
   if (words.length < MIN_WORD_COUNT || words.length > MAX_WORD_COUNT) return null;
-  if (countContentWords(words) < MIN_CONTENT_WORD_COUNT) return null;
+  if (countContentWords(words) < MIN_CONTENT_WORD_COUNT || isCorrelative(following)) return null;
   const [firstWord, lastWord] = [parts[0].openers[0] ?? words[0], words[words.length - 1]];
-  const { startOffset } = source.tokens[firstWord.leadInIndex];
+  const { startOffset } = allTokens[firstWord.leadInIndex];
   const { endOffset } = lastWord;
-  const hasFullStop = /[.!।]/.test(source.transcript.charAt(endOffset));
-  const originalText = source.transcript.slice(startOffset, endOffset + (hasFullStop ? 1 : 0));
+  const hasFullStop = /[.!।]/.test(transcript.charAt(endOffset));
+  const originalText = transcript.slice(startOffset, endOffset + (hasFullStop ? 1 : 0));
   if (UNTOKENIZED_SYMBOL_PATTERN.test(originalText)) return null;
-  const tokens = source.tokens.slice(firstWord.leadInIndex, lastWord.tokenIndex + 1);
-  const mainClause = parts[link?.isFronted ? 1 : 0].words;
+  const tokens = allTokens.slice(firstWord.leadInIndex, lastWord.tokenIndex + 1);
+  const main = parts[link?.isFronted ? 1 : 0];
   // The last words of an unpunctuated take may be cut off by the end of the recording.
   const endBoundary = following?.boundaryBefore ?? (hasFullStop ? 'sentence' : 'pause');
   // Before another clause, a final "that" is more likely a conjunction than a pronoun.
   if (getLastWord(words) === 'that' && /^(pause|inferred)$/.test(endBoundary)) return null;
+  const ending = { boundary: endBoundary, precedesClause: Boolean(following?.mood) };
   return {
-    locale: source.grammar.getLocale(mainClause),
+    locale: grammar.getLocale(main.words),
     originalText,
     disfluencies: listDisfluencies(
       tokens,
       [...words, ...(link?.isFronted ? parts[1].openers : [])],
       link?.connector ?? '',
     ),
-    mainClause,
+    mainClause: main.words,
+    isCommand: main.mood === 'command',
     link,
-    quality: rateLine(parts, endBoundary, tokens, source.grammar),
+    quality: rateLine(parts, ending, tokens, grammar),
   };
 }
 
-/** True when `segment` is a bare "if" or "when" clause that restricts the clause before it. */
-function restrictsPrevious(segment: Segment | undefined): boolean {
+/** True when the segment at `index` is a bare "if" or "when" clause on the clause before it. */
+function restrictsPrevious(segments: Segment[], index: number): boolean {
+  const segment = segments[index] as Segment | undefined;
   return (
     isSubordinate(segment) &&
     segment?.boundaryBefore === 'connector' &&
-    segment.openers.length === 1
+    segment.openers.length === 1 &&
+    !isCorrelative(segments[index + 1])
   );
 }
 
+/** True for B and C in "if A and B, C", neither of which holds on its own. */
+function dependsOnCondition(segments: Segment[], index: number): boolean {
+  const { boundaryBefore, connector } = segments[index];
+  const isCoordinated = connector?.relation === 'addition';
+  if (boundaryBefore === 'sentence' || (boundaryBefore === 'connector' && !isCoordinated))
+    return false;
+  const previous = segments[index - 1];
+  if (isSubordinate(previous)) return !(isCoordinated && restrictsPrevious(segments, index - 1));
+  return previous.connector?.relation === 'addition' && dependsOnCondition(segments, index - 1);
+}
+
 /** Returns the longest usable ending of a segment that cannot be quoted whole. */
-function findInnerClause({ words, connector }: Segment, grammar: Grammar): Segment | null {
+function findInnerClause(
+  { words, connector }: Segment,
+  grammar: Grammar,
+): ClassifiedSegment | null {
   for (let index = 0; index <= words.length - MIN_WORD_COUNT; index++) {
     const isStart =
       index === 0 ? connector?.relation === 'reason' : grammar.startsClause(words, index);
@@ -123,41 +156,46 @@ function findInnerClause({ words, connector }: Segment, grammar: Grammar): Segme
       connector: null,
       words: words.slice(index),
     };
-    if (isStart && isUsable(clause, grammar)) return clause;
+    if (isStart && findMood(clause, grammar) === 'statement')
+      return { ...clause, mood: 'statement' };
   }
   return null;
 }
 
+/** Unpunctuated, "A if B C" does not show whether the condition belongs to A or to C. */
+function isAttachmentAmbiguous(segments: ClassifiedSegment[], index: number): boolean {
+  const [first, second] = [segments[index], segments[index + 1]];
+  if (!isSubordinate(first)) {
+    const nextBoundary = segments[index + 2]?.boundaryBefore;
+    return isSubordinate(second) && (nextBoundary === 'pause' || nextBoundary === 'inferred');
+  }
+  const mayRestrictPrevious = restrictsPrevious(segments, index) && segments[index - 1].mood;
+  return Boolean(mayRestrictPrevious) && second.boundaryBefore !== 'pause';
+}
+
 function findLinesAt(
   source: Source,
-  segments: Segment[],
-  usability: boolean[],
+  segments: ClassifiedSegment[],
   index: number,
 ): (Line | null)[] {
-  const [first, second, third] = segments.slice(index, index + 3) as [Segment, Segment?, Segment?];
-  const isInsideSentence = first.boundaryBefore !== 'sentence';
-  const completesPrevious =
-    isInsideSentence && isSubordinate(segments[index - 1]) && first.boundaryBefore !== 'connector';
-  if (!usability[index] || first.connector?.relation === 'reason') {
-    const innerClause =
-      isSubordinate(first) || restrictsPrevious(second)
-        ? null
-        : findInnerClause(first, source.grammar);
+  const [first, second, third] = segments.slice(index, index + 3) as [
+    ClassifiedSegment,
+    ClassifiedSegment?,
+    ClassifiedSegment?,
+  ];
+  // "I didn't leave because I was bored" does not say that I didn't leave.
+  const mayNegateReason = second?.connector?.relation === 'reason' && containsNegation(first.words);
+  const standsAlone =
+    !isSubordinate(first) && !restrictsPrevious(segments, index + 1) && !mayNegateReason;
+  if (isCorrelative(first) || dependsOnCondition(segments, index)) return [];
+  if (!first.mood || first.connector?.relation === 'reason') {
+    const innerClause = standsAlone ? findInnerClause(first, source.grammar) : null;
     return [innerClause && createLine(source, [innerClause], null, second)];
   }
-  if (completesPrevious) return [];
-  const lines: (Line | null)[] = [];
-  if (!isSubordinate(first) && !restrictsPrevious(second)) {
-    lines.push(createLine(source, [first], null, second));
-  }
-  const link = second && usability[index + 1] ? linkSegments(first, second) : null;
-  // Unpunctuated, "A if B C" does not show whether the condition belongs to A or to C.
-  const isAttachmentAmbiguous = link?.isFronted
-    ? restrictsPrevious(first) && usability[index - 1] && second?.boundaryBefore !== 'pause'
-    : isSubordinate(second) && /^(pause|inferred)$/.test(third?.boundaryBefore ?? '');
-  if (second && link && !isAttachmentAmbiguous && !restrictsPrevious(third)) {
+  const lines = standsAlone ? [createLine(source, [first], null, second)] : [];
+  const link = second && linkSegments(first, second);
+  if (link && !isAttachmentAmbiguous(segments, index) && !restrictsPrevious(segments, index + 2))
     lines.push(createLine(source, [first, second], link, third));
-  }
   return lines;
 }
 
@@ -167,12 +205,12 @@ export function findLines(transcript: string, language: Language): Line[] {
   const words = removeDisfluencies(tokens, language);
   const grammars = language === 'hinglish' ? [HINDI_GRAMMAR, ENGLISH_GRAMMAR] : [ENGLISH_GRAMMAR];
   return grammars.flatMap((grammar) => {
-    const segments = segmentWords(words, grammar);
-    const usability = segments.map((segment) => isUsable(segment, grammar));
+    const segments = segmentWords(words, grammar).map((segment) => ({
+      ...segment,
+      mood: findMood(segment, grammar),
+    }));
     return segments
-      .flatMap((_, index) =>
-        findLinesAt({ transcript, tokens, grammar }, segments, usability, index),
-      )
+      .flatMap((_, index) => findLinesAt({ transcript, tokens, grammar }, segments, index))
       .filter((line) => line !== null);
   });
 }

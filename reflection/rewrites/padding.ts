@@ -1,5 +1,6 @@
 /** Removes words that add length but no information, and hedges that weaken a claim. */
 import {
+  BE_CONTRACTIONS,
   BE_FORMS,
   createWordSet,
   FINITE_AUXILIARIES,
@@ -10,11 +11,14 @@ import {
 import { isCompleteClause } from '@/reflection/rewrites/english/clauseValidation';
 import { findClauseHead } from '@/reflection/rewrites/english/subject';
 import { findVerb } from '@/reflection/rewrites/english/verbs';
+import { findStrongerWording } from '@/reflection/rewrites/intensifiers';
+import { isSubordinating } from '@/reflection/rewrites/segmentation';
 import type { Line, Word } from '@/reflection/rewrites/types';
 import {
   containsNegation,
   createPhrases,
   getWord,
+  hasComma,
   isContentWord,
   matchesPhrase,
   renderWords,
@@ -34,7 +38,7 @@ export interface EditedLine {
 
 const EMPHATIC_JUST_FOLLOWERS = createWordSet(`
   want wanted wanna think thought feel felt need love really so kind sort kinda don't didn't can't
-  couldn't doesn't seems seemed going gonna`);
+  couldn't doesn't not seems seemed going gonna`);
 const HEDGE_PRECEDERS = createWordSet(
   BE_FORMS,
   FINITE_AUXILIARIES,
@@ -44,19 +48,20 @@ const HEDGE_PRECEDERS = createWordSet(
 );
 const OPINION_PREFIXES = createPhrases(`
   i think that, i think, i feel like, i feel that, i believe that, i believe, i guess, i suppose,
-  in my opinion, i would say, i'd say, mujhe lagta hai ki, mujhe lagta hai ke, mujhe lagta hai,
+  i really think that, i really think, i personally think, i personally feel, i feel,
+  in my opinion, according to me, i would say, i'd say, mujhe lagta hai ki, mujhe lagta hai ke, mujhe lagta hai,
   mujhe lagta he ki, mujhe lagta he ke, mera manna hai ki, main sochta hoon ki, main sochti hoon ki,
   main kehna chahta hoon ki, main kehna chahti hoon ki, मेरा मानना है कि, मैं सोचता हूँ कि,
   मैं सोचती हूँ कि, मैं कहना चाहता हूँ कि, मैं कहना चाहती हूँ कि, mere khayal se,
   mere hisaab se, मुझे लगता है कि, मुझे लगता है, मेरे ख़याल से, मेरे हिसाब से`);
-const MIN_OPINION_WORD_COUNT = 4;
+const MIN_CLAIM_WORD_COUNT = 3;
 /** A number among this many final words is what the speaker is unsure of. */
 const ESTIMATE_WORD_COUNT = 4;
 
 const isAnywhere = (): boolean => true;
 
 /** "not really" needs its adverb, and "a really old car" would need another article. */
-function isFreeAdverb(words: Word[], startIndex: number): boolean {
+function isOmissibleAdverb(words: Word[], startIndex: number): boolean {
   const precedingWords = words.slice(Math.max(0, startIndex - 2), startIndex);
   // In "really tired, really cold", the adverbs separate the items.
   const isListMarker = [-2, 2].some(
@@ -69,22 +74,37 @@ function isFreeAdverb(words: Word[], startIndex: number): boolean {
   );
 }
 
+/** In "really tired", the adverb is left for the strategy that offers "exhausted". */
+function isOmissibleReally(words: Word[], startIndex: number): boolean {
+  return isOmissibleAdverb(words, startIndex) && findStrongerWording(words, startIndex) === null;
+}
+
 function isEmphaticJust(words: Word[], startIndex: number, endIndex: number): boolean {
-  return isFreeAdverb(words, startIndex) && EMPHATIC_JUST_FOLLOWERS.has(getWord(words, endIndex));
+  return (
+    isOmissibleAdverb(words, startIndex) && EMPHATIC_JUST_FOLLOWERS.has(getWord(words, endIndex))
+  );
 }
 
 function isClauseFinal(words: Word[], startIndex: number, endIndex: number): boolean {
-  return endIndex === words.length && startIndex >= MIN_OPINION_WORD_COUNT;
+  return endIndex === words.length && startIndex >= MIN_CLAIM_WORD_COUNT;
 }
 
 /** Excludes the noun in "this kind of car" and "it is kind of you". */
-function isSoftener(words: Word[], startIndex: number, endIndex: number): boolean {
+function isHedgingKindOf(words: Word[], startIndex: number, endIndex: number): boolean {
   const next = getWord(words, endIndex);
   return (
     HEDGE_PRECEDERS.has(getWord(words, startIndex - 1)) &&
-    isFreeAdverb(words, startIndex) &&
+    isOmissibleAdverb(words, startIndex) &&
     (isContentWord(next) || /^(an?|the)$/.test(next))
   );
+}
+
+/** "it is pretty simple", but not "it is pretty much done" or "she is pretty". */
+function isDegreeHedge(words: Word[], startIndex: number, endIndex: number): boolean {
+  const previous = getWord(words, startIndex - 1);
+  const next = getWord(words, endIndex);
+  const followsCopula = BE_FORMS.has(previous) || BE_CONTRACTIONS.has(previous);
+  return followsCopula && isContentWord(next) && next !== 'sure' && !hasComma(words[startIndex]);
 }
 
 function isAffirmative(words: Word[], _startIndex: number, endIndex: number): boolean {
@@ -107,12 +127,13 @@ function indexByFirstWord(rules: EditRule[]): Map<string, EditRule[]> {
 
 const PADDING_RULES = indexByFirstWord([
   ...createRules(
-    'really, actually, literally, honestly, obviously, frankly, yaar, यार',
+    'actually, definitely, totally, literally, honestly, obviously, frankly, yaar, यार',
     '',
-    isFreeAdverb,
+    isOmissibleAdverb,
   ),
+  ...createRules('really', '', isOmissibleReally),
   ...createRules('just', '', isEmphaticJust),
-  ...createRules('kind of, sort of, kinda, sorta', '', isSoftener),
+  ...createRules('kind of, sort of, kinda, sorta', '', isHedgingKindOf),
   ...createRules(
     'and stuff like that, and things like that, and all that, and stuff, and everything, or whatever',
     '',
@@ -129,10 +150,14 @@ const PADDING_RULES = indexByFirstWord([
   ...createRules('has a tendency to', 'tends to', isAnywhere),
   ...createRules('have a tendency to', 'tend to', isAnywhere),
   ...createRules('am able to, is able to, are able to, has the ability to', 'can', isAffirmative),
+  ...createRules('in spite of the fact that, despite the fact that', 'although', isAnywhere),
+  ...createRules('made a decision to, made the decision to', 'decided to', isAnywhere),
+  ...createRules('the majority of the', 'most of the', isAnywhere),
   ...createRules('a little bit', 'a little', isAffirmative),
 ]);
 
 const HEDGE_RULES = indexByFirstWord([
+  ...createRules('pretty', '', isDegreeHedge),
   ...createRules("i would like to, i'd like to", 'I want to', isAnywhere),
   ...createRules("we would like to, we'd like to", 'we want to', isAnywhere),
 ]);
@@ -183,11 +208,12 @@ function editClauses(
 
 /** Splits "I think it works" into its prefix and its claim; null when there is no such prefix. */
 export function splitOpinion(words: Word[]): { prefix: Word[]; claim: Word[] } | null {
+  const first = getWord(words, 0);
   for (const phrase of OPINION_PREFIXES) {
-    if (!matchesPhrase(words, 0, phrase)) continue;
+    if (phrase[0] !== first || !matchesPhrase(words, 0, phrase)) continue;
     const claim = words.slice(phrase.length);
-    const isEnglish = /^(i|i'd|in)$/.test(phrase[0]);
-    if (claim.length >= MIN_OPINION_WORD_COUNT && (!isEnglish || isCompleteClause(claim))) {
+    const isEnglish = /^(i|i'd|in|according)$/.test(phrase[0]);
+    if (claim.length >= MIN_CLAIM_WORD_COUNT && (!isEnglish || isCompleteClause(claim))) {
       return { prefix: words.slice(0, phrase.length), claim };
     }
   }
@@ -211,8 +237,7 @@ export function removePadding(line: Line): EditedLine {
 /** Keeps "maybe" and "probably", whose removal would turn a possibility into a fact. */
 export function removeHedges(line: Line): EditedLine {
   return editClauses(line, (words, editedPhrases) => {
-    const isConditional =
-      words === line.link?.clause && /^(condition|time)$/.test(line.link.relation);
+    const isConditional = words === line.link?.clause && isSubordinating(line.link.relation);
     const opinion = isConditional ? null : splitOpinion(words);
     if (!opinion || isRecollection(opinion.claim))
       return applyRules(words, HEDGE_RULES, editedPhrases);

@@ -1,11 +1,21 @@
 /** The words that rewrites insert, in the language and script of the line. */
-import type { ClauseLink, Line, LineLocale } from '@/reflection/rewrites/types';
-import { capitalize, renderWords } from '@/reflection/rewrites/words';
+import type { ClauseLink, Line, LineKind, LineLocale } from '@/reflection/rewrites/types';
+import { capitalizeSentence, renderWords } from '@/reflection/rewrites/words';
+
+/** The words that can precede and follow a line. */
+export interface Frame {
+  leadIn: string;
+  closingQuestion: string;
+}
 
 interface Phrasebook {
   fullStop: string;
   because: string;
-  but: string;
+  /** Opens a sentence that contrasts with the one before it. */
+  contrastOpener: string;
+  although: string;
+  /** Opens the main clause after `although`; empty where none is needed. */
+  concessionCorrelative: string;
   /** Opens a sentence that states a result. */
   therefore: string;
   /** Opens the main clause after a fronted condition; empty where none is needed. */
@@ -17,17 +27,17 @@ interface Phrasebook {
   yes: string;
   /** Answers a yes-or-no question with an opinion. */
   opinionAnswer: string;
-  keyPoint: string;
-  opinion: string;
-  invitation: string;
-  closingQuestion: string;
+  /** A kind of line without an entry takes the entry for statements. */
+  frames: Partial<Record<LineKind, Frame>> & { statement: Frame; opinion: Frame };
 }
 
 export const PHRASEBOOKS: Record<LineLocale, Phrasebook> = {
   en: {
     fullStop: '.',
     because: 'because',
-    but: 'but',
+    contrastOpener: 'and yet',
+    although: 'although',
+    concessionCorrelative: '',
     therefore: "that's why",
     correlative: '',
     reasonOpener: "that's because",
@@ -35,15 +45,27 @@ export const PHRASEBOOKS: Record<LineLocale, Phrasebook> = {
     resultQuestion: 'the result?',
     yes: 'yes',
     opinionAnswer: 'I think so',
-    keyPoint: "here's what matters",
-    opinion: "here's my view",
-    invitation: 'think about this',
-    closingQuestion: 'what do you make of that?',
+    frames: {
+      advice: { leadIn: "here's my advice", closingQuestion: 'does that sound doable?' },
+      opinion: { leadIn: "here's my view", closingQuestion: 'do you see it the same way?' },
+      preference: { leadIn: "I'll be honest", closingQuestion: 'what about you?' },
+      event: {
+        leadIn: "here's what happened",
+        closingQuestion: 'have you had an experience like that?',
+      },
+      scene: { leadIn: 'picture this', closingQuestion: 'does that sound familiar?' },
+      plan: { leadIn: "here's the plan", closingQuestion: 'how does that sound?' },
+      habit: { leadIn: "here's what I do", closingQuestion: 'what about you?' },
+      figure: { leadIn: "here's a number to remember", closingQuestion: 'does that surprise you?' },
+      statement: { leadIn: "here's the thing", closingQuestion: 'what do you make of that?' },
+    },
   },
   'hi-Latn': {
     fullStop: '.',
     because: 'kyunki',
-    but: 'lekin',
+    contrastOpener: 'lekin baat yeh hai ki',
+    although: 'halanki',
+    concessionCorrelative: 'lekin ',
     therefore: 'isliye',
     correlative: 'toh ',
     reasonOpener: 'wajah yeh hai ki',
@@ -51,15 +73,22 @@ export const PHRASEBOOKS: Record<LineLocale, Phrasebook> = {
     resultQuestion: 'nateeja?',
     yes: 'bilkul',
     opinionAnswer: 'mujhe yahi lagta hai',
-    keyPoint: 'asli baat yeh hai',
-    opinion: 'meri raay yeh hai',
-    invitation: 'zara sochiye',
-    closingQuestion: 'aap kya sochte hain?',
+    frames: {
+      advice: { leadIn: 'meri salah yeh hai', closingQuestion: 'kya aap yeh kar sakte hain?' },
+      opinion: { leadIn: 'meri raay yeh hai', closingQuestion: 'aapka kya khayal hai?' },
+      preference: { leadIn: 'sach yeh hai', closingQuestion: 'aur aapko?' },
+      habit: { leadIn: 'apni baat bataun', closingQuestion: 'aur aap?' },
+      event: { leadIn: 'hua yeh', closingQuestion: 'aapke saath kabhi aisa hua hai?' },
+      scene: { leadIn: 'zara sochiye', closingQuestion: 'aapka anubhav kaisa raha?' },
+      statement: { leadIn: 'dhyan dijiye', closingQuestion: 'aap is par kya kahenge?' },
+    },
   },
   'hi-Deva': {
     fullStop: '।',
     because: 'क्योंकि',
-    but: 'लेकिन',
+    contrastOpener: 'लेकिन बात यह है कि',
+    although: 'हालाँकि',
+    concessionCorrelative: 'लेकिन ',
     therefore: 'इसलिए',
     correlative: 'तो ',
     reasonOpener: 'वजह यह है कि',
@@ -67,17 +96,24 @@ export const PHRASEBOOKS: Record<LineLocale, Phrasebook> = {
     resultQuestion: 'नतीजा?',
     yes: 'बिल्कुल',
     opinionAnswer: 'मुझे यही लगता है',
-    keyPoint: 'असली बात यह है',
-    opinion: 'मेरी राय यह है',
-    invitation: 'ज़रा सोचिए',
-    closingQuestion: 'आप क्या सोचते हैं?',
+    frames: {
+      advice: { leadIn: 'मेरी सलाह यह है', closingQuestion: 'क्या आप यह कर सकते हैं?' },
+      opinion: { leadIn: 'मेरी राय यह है', closingQuestion: 'आपका क्या ख़याल है?' },
+      preference: { leadIn: 'सच यह है', closingQuestion: 'और आपको?' },
+      habit: { leadIn: 'अपनी बात बताऊँ', closingQuestion: 'और आप?' },
+      event: { leadIn: 'हुआ यह', closingQuestion: 'आपके साथ कभी ऐसा हुआ है?' },
+      scene: { leadIn: 'ज़रा सोचिए', closingQuestion: 'आपका अनुभव कैसा रहा?' },
+      statement: { leadIn: 'ध्यान दीजिए', closingQuestion: 'आप इस पर क्या कहेंगे?' },
+    },
   },
 };
 
 /** Capitalises each sentence and closes it with a full stop, unless it is a question. */
 export function joinSentences(locale: LineLocale, ...sentences: string[]): string {
   const { fullStop } = PHRASEBOOKS[locale];
-  return sentences.map((text) => capitalize(text) + (text.endsWith('?') ? '' : fullStop)).join(' ');
+  return sentences
+    .map((text) => capitalizeSentence(text) + (text.endsWith('?') ? '' : fullStop))
+    .join(' ');
 }
 
 /** Renders `link` before or after `mainText`, as `link.isFronted` says. */

@@ -18,8 +18,18 @@ export interface Grammar {
   /** Returns whether a statement that holds on its own starts at `index` inside a segment. */
   startsClause(words: Word[], index: number): boolean;
   isCompleteClause(words: Word[]): boolean;
+  isCompleteCommand(words: Word[]): boolean;
   countEmbeddedClauses(words: Word[]): number;
+  /** Counts the positions in `words` where, without punctuation, another sentence may start. */
+  countPossibleBoundaries(words: Word[]): number;
+  /** Returns whether the last words may belong to a following clause that no connector opens. */
+  hasAmbiguousEnding(words: Word[]): boolean;
   getLocale(words: Word[]): LineLocale;
+}
+
+/** True for the relations of a clause that restricts another: "if" and "when". */
+export function isSubordinating(relation: Relation | null | undefined): boolean {
+  return relation === 'condition' || relation === 'time';
 }
 
 function splitSentences(words: Word[]): Word[][] {

@@ -27,6 +27,11 @@ export interface Segment {
   words: Word[];
 }
 
+export interface ClassifiedSegment extends Segment {
+  /** Null when the words are not a complete clause. */
+  mood: 'statement' | 'command' | null;
+}
+
 /** One clause, or two with the relation between them. */
 export interface Line {
   locale: LineLocale;
@@ -34,10 +39,24 @@ export interface Line {
   /** Fillers, repeats and openers of `originalText` that the clauses omit, as spoken. */
   disfluencies: string[];
   mainClause: Word[];
+  /** True when `mainClause` is an imperative. */
+  isCommand: boolean;
   link: ClauseLink | null;
   /** Higher for complete sentences with content; negative for doubtful boundaries. */
   quality: number;
 }
+
+/** What a line does, which decides the lead-in and the closing question that suit it. */
+export type LineKind =
+  | 'advice'
+  | 'opinion'
+  | 'preference'
+  | 'event'
+  | 'scene'
+  | 'plan'
+  | 'habit'
+  | 'figure'
+  | 'statement';
 
 export interface ClauseLink {
   relation: Relation;

@@ -61,17 +61,17 @@ export function renderWords(words: Token[]): string {
 }
 
 /** Upper-cases the first letter, unless the first word has inner capitals, as "iPhone" has. */
-export function capitalize(text: string): string {
+export function capitalizeSentence(text: string): string {
   return /^[a-z]+[A-Z]/.test(text) ? text : text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-export function quote(text: string): string {
+export function quotePhrase(text: string): string {
   return `“${text}”`;
 }
 
 /** Quotes up to three distinct phrases as a list: “a”, “b” and “c”. */
-export function quoteList(phrases: string[]): string {
-  const quoted = [...new Set(phrases)].slice(0, 3).map(quote);
+export function quotePhrases(phrases: string[]): string {
+  const quoted = [...new Set(phrases)].slice(0, 3).map(quotePhrase);
   const last = quoted.pop() ?? '';
   return quoted.length === 0 ? last : `${quoted.join(', ')} and ${last}`;
 }

@@ -49,6 +49,45 @@ describe('createRewrite', () => {
     ]);
   });
 
+  it.each<[string, string, Language, string]>([
+    [
+      'runs into another sentence',
+      'we tested the new design it fixes our form customers love the change i bought a small van',
+      'en',
+      'i bought a small van',
+    ],
+    [
+      'may end in the opening of the next sentence',
+      'i sold my old bicycle last year we opened a second shop we hired a young cook they like her',
+      'en',
+      'we opened a second shop',
+    ],
+    [
+      'holds a second Hindi verb',
+      'maine nayi gaadi kharid li purana scooter bech diya main roz office jaata hoon sab theek hai',
+      'hinglish',
+      'main roz office jaata hoon',
+    ],
+  ])('avoids an unpunctuated line that %s', (_, transcript, language, expected) => {
+    expect(createRewrite(transcript, language)?.originalLine).toBe(expected);
+  });
+
+  it('prefers a change of words to a pause for a plain line', () => {
+    expect(listTexts('I open the shop at six thirty.')).toEqual([
+      'At six thirty, I open the shop.',
+      'When do I open the shop? At six thirty.',
+      "Here's what I do: I open the shop at six thirty.",
+    ]);
+  });
+
+  it('rewrites a command', () => {
+    expect(listTexts('Try the stairs for a week.')).toEqual([
+      'How about trying the stairs for a week?',
+      "Here's my advice: try the stairs for a week.",
+      'Try the stairs for a week. Does that sound doable?',
+    ]);
+  });
+
   it.each(['', 'Hello', 'um uh um you know like', '😀 🎉', 'one two three four five six'])(
     'returns null for %j',
     (transcript) => {
@@ -65,12 +104,14 @@ describe('createRewrite for generated transcripts', () => {
     "I I can't, I can't read twenty books",
     'they really never ask for help',
     'it is kind of a long story',
+    'try the very good soup',
+    'we sold 40 chairs',
     'she waited for like ten minutes',
     'hum 5 baje nahi aa sakte',
     'मैं 2 दिन घर नहीं गया',
     'yeh plan bahut zaroori hai',
   );
-  const glue = fc.oneof(
+  const separator = fc.oneof(
     {
       weight: 6,
       arbitrary: fc.constantFrom(
@@ -92,7 +133,7 @@ describe('createRewrite for generated transcripts', () => {
     { weight: 1, arbitrary: fc.string({ unit: 'binary', maxLength: 5 }) },
   );
   const speech = fc
-    .array(fc.tuple(clause, glue), { maxLength: 8 })
+    .array(fc.tuple(clause, separator), { maxLength: 8 })
     .map((parts) => parts.flat().join(''));
   const transcript = fc.oneof(
     { weight: 4, arbitrary: speech },

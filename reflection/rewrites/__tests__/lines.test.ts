@@ -92,7 +92,62 @@ describe('findLines', () => {
     ]);
   });
 
+  it('never quotes a clause that depends on two conditions', () => {
+    expect(
+      listLines('If the demo fails and we miss the deadline, we will close the office.'),
+    ).toEqual([]);
+  });
+
+  it('never separates a negated clause from its reason', () => {
+    expect(listLines("I didn't leave the job because I was bored.")).toEqual([
+      "I didn't leave the job because I was bored",
+    ]);
+  });
+
+  it('never cuts a coordinated subject', () => {
+    expect(listLines('My sister and I opened a small bakery.')).toEqual([]);
+  });
+
+  it('never cuts a clause after "turned out"', () => {
+    expect(listLines('the whole story turned out she was wrong')).toEqual([]);
+  });
+
+  it('attaches a Hindi condition to the clause that "toh" opens', () => {
+    const transcript = 'sabko tairna seekhna chahiye jab main goa gaya toh mujhe dar laga';
+    expect(listLines(transcript, 'hinglish')).toEqual(['jab main goa gaya, toh mujhe dar laga']);
+  });
+
+  it('never quotes half of a Hindi condition without "agar"', () => {
+    expect(listLines('Ghar ke khane ki baat ho toh mummy sabse aage hain.', 'hinglish')).toEqual(
+      [],
+    );
+  });
+
+  it('removes the commas around a filler inside a Hindi clause', () => {
+    expect(listLines('Wahan main, matlab, saara kaam karti thi.', 'hinglish')).toEqual([
+      'wahan main saara kaam karti thi',
+    ]);
+  });
+
+  it('reads "main" as an adjective in an English subject', () => {
+    expect(listLines('The main problem is the budget.')).toEqual([
+      'the main problem is the budget',
+    ]);
+  });
+
+  it('marks an imperative as a command', () => {
+    expect(findLines('Put your phone in another room.', 'en')[0].isCommand).toBe(true);
+  });
+
+  it('never makes a command the first half of a contrast', () => {
+    expect(listLines('Take the early morning train, but it is slow.')).toEqual([
+      'take the early morning train',
+    ]);
+  });
+
   it.each([
+    ['a restated word', 'The new cook was brilliant genuinely brilliant.'],
+    ['a retraced preposition', 'We have ties with any with the local clubs.'],
     ['a question', 'We tested the new design?'],
     ['a fragment', 'The new design for the spring launch.'],
     ['an abandoned phrase', 'We tested the new design with the'],

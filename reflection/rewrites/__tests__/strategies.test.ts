@@ -1,25 +1,29 @@
 import type { Language } from '@/analysis/types';
-import { findLines } from '@/reflection/rewrites/lines';
-import { removePadding } from '@/reflection/rewrites/padding';
-import { renderLine } from '@/reflection/rewrites/phrasebook';
+import { parseSentence } from '@/reflection/rewrites/__tests__/parseSentence';
+import {
+  askAboutDetail,
+  askAboutHindiTime,
+} from '@/reflection/rewrites/strategies/detailQuestions';
 import { pauseBeforeEnding } from '@/reflection/rewrites/strategies/finalPause';
 import {
-  addressListener,
   addSignpost,
   closeWithQuestion,
-  ownOpinion,
+  offerFigure,
+  introduceOpinion,
 } from '@/reflection/rewrites/strategies/framing';
 import {
   askAboutAction,
   askAboutCondition,
   askAboutTopic,
   askForResult,
-  askHow,
-  askWhy,
+  askForMeans,
+  askForReason,
+  softenCommand,
 } from '@/reflection/rewrites/strategies/openQuestions';
-import { askYesOrNo } from '@/reflection/rewrites/strategies/polarQuestion';
+import { askPolarQuestion } from '@/reflection/rewrites/strategies/polarQuestion';
 import {
   focusOnObject,
+  putAnswerFirst,
   putMeansFirst,
   putPointFirst,
   putReasonFirst,
@@ -29,21 +33,20 @@ import {
   swapCondition,
 } from '@/reflection/rewrites/strategies/reordering';
 import { repeatSubject, splitSentence } from '@/reflection/rewrites/strategies/splitting';
-import { makeDirect, makeTighter } from '@/reflection/rewrites/strategies/trimming';
-import type { Line, Strategy } from '@/reflection/rewrites/types';
-
-function parseSentence(sentence: string, language: Language = 'en'): Line {
-  const line = findLines(sentence, language).find(({ originalText }) => originalText === sentence);
-  if (!line) throw new Error(`sentence=${sentence} is not a line`);
-  return line;
-}
+import {
+  dropRepeatedSubject,
+  trimHedges,
+  trimDisfluencies,
+  strengthenAdjective,
+} from '@/reflection/rewrites/strategies/trimming';
+import type { Strategy } from '@/reflection/rewrites/types';
 
 type Case = [strategy: Strategy, sentence: string, expected: string];
 
 const ENGLISH_CASES: Case[] = [
-  [makeTighter, 'Um, we, we tested the new design.', 'We tested the new design.'],
-  [makeDirect, 'I think that small teams work better.', 'Small teams work better.'],
-  [makeDirect, "I'd like to thank the whole team.", 'I want to thank the whole team.'],
+  [trimDisfluencies, 'Um, we, we tested the new design.', 'We tested the new design.'],
+  [trimHedges, 'I think that small teams work better.', 'Small teams work better.'],
+  [trimHedges, "I'd like to thank the whole team.", 'I want to thank the whole team.'],
   [
     putReasonFirst,
     'We moved the launch because the app was slow.',
@@ -76,7 +79,7 @@ const ENGLISH_CASES: Case[] = [
   [
     splitSentence,
     'The course is short, but it covers the basics.',
-    'The course is short. But it covers the basics.',
+    'The course is short. And yet it covers the basics.',
   ],
   [
     splitSentence,
@@ -94,7 +97,7 @@ const ENGLISH_CASES: Case[] = [
     'The answer was … a second alarm clock.',
   ],
   [
-    askWhy,
+    askForReason,
     'We moved the launch because the app was slow.',
     'We moved the launch. Why? Because the app was slow.',
   ],
@@ -113,7 +116,11 @@ const ENGLISH_CASES: Case[] = [
     'When I feel nervous, I take a deep breath.',
     'What happens when I feel nervous? I take a deep breath.',
   ],
-  [askHow, 'We saved money by sharing an office.', 'How did we save money? By sharing an office.'],
+  [
+    askForMeans,
+    'We saved money by sharing an office.',
+    'How did we save money? By sharing an office.',
+  ],
   [
     askAboutAction,
     'We need to hire two more engineers.',
@@ -126,16 +133,67 @@ const ENGLISH_CASES: Case[] = [
   ],
   [askAboutTopic, 'The hardest part is the first week.', 'The hardest part? The first week.'],
   [askAboutTopic, 'Our customers love the new design.', 'Our customers? They love the new design.'],
-  [askYesOrNo, "It's worth the long wait.", 'Is it worth the long wait? Yes, it is.'],
-  [askYesOrNo, "We don't need a bigger office.", "Do we need a bigger office? We don't."],
-  [askYesOrNo, 'I think we should hire a designer.', 'Should we hire a designer? I think so.'],
-  [ownOpinion, 'I guess small teams work better.', "Here's my view: small teams work better."],
-  [addSignpost, 'We will open a second shop.', "Here's the plan: we will open a second shop."],
+  [askPolarQuestion, "It's worth the long wait.", 'Is it worth the long wait? Yes, it is.'],
+  [askPolarQuestion, "We don't need a bigger office.", "Do we need a bigger office? We don't."],
   [
-    addressListener,
-    'The brain uses a fifth of our energy.',
-    'Did you know that the brain uses a fifth of our energy?',
+    askPolarQuestion,
+    'I think we should hire a designer.',
+    'Should we hire a designer? I think so.',
   ],
+  [
+    introduceOpinion,
+    'I guess small teams work better.',
+    "Here's my view: small teams work better.",
+  ],
+  [addSignpost, 'We will open a second shop.', "Here's the plan: we will open a second shop."],
+  [addSignpost, 'Write your first line down.', "Here's my advice: write your first line down."],
+  [
+    offerFigure,
+    'The brain uses 20% of our energy.',
+    'Did you know that the brain uses 20% of our energy?',
+  ],
+  [
+    dropRepeatedSubject,
+    'She left school and she opened a shop.',
+    'She left school and opened a shop.',
+  ],
+  [trimHedges, 'The new form is pretty simple.', 'The new form is simple.'],
+  [strengthenAdjective, 'The whole team was really tired.', 'The whole team was exhausted.'],
+  [strengthenAdjective, 'We found a very good designer.', 'We found an excellent designer.'],
+  [
+    putAnswerFirst,
+    'The hardest part is the first week.',
+    'The first week: that is the hardest part.',
+  ],
+  [putTimeFirst, 'I open the shop at six thirty.', 'At six thirty, I open the shop.'],
+  [askAboutDetail, 'I open the shop at six thirty.', 'When do I open the shop? At six thirty.'],
+  [
+    askAboutDetail,
+    'We rented a flat for ten years.',
+    'How long did we rent a flat? For ten years.',
+  ],
+  [
+    askAboutDetail,
+    'We save about 900 pounds a month.',
+    'How much do we save? About 900 pounds a month.',
+  ],
+  [
+    askAboutDetail,
+    'Our company has forty customers.',
+    'How many customers does our company have? Forty customers.',
+  ],
+  [
+    askAboutAction,
+    'I bought a van and drove home.',
+    'What did I buy? I bought a van and drove home.',
+  ],
+  [softenCommand, 'Try the stairs for a week.', 'How about trying the stairs for a week?'],
+  [
+    swapCondition,
+    'If you feel nervous, take a deep breath.',
+    'Take a deep breath if you feel nervous.',
+  ],
+  [closeWithQuestion, 'I love long train journeys.', 'I love long train journeys. What about you?'],
   [
     closeWithQuestion,
     'We should hire a good designer.',
@@ -144,28 +202,40 @@ const ENGLISH_CASES: Case[] = [
 ];
 
 const HINGLISH_CASES: Case[] = [
-  [makeDirect, 'Mujhe lagta hai ki yeh plan kaam karega.', 'Yeh plan kaam karega.'],
+  [strengthenAdjective, 'Roz padhna bahut zaroori hai.', 'Roz padhna behad zaroori hai.'],
+  [subordinateConcession, 'बस लेट थी लेकिन मैं समय पर पहुँचा।', 'हालाँकि बस लेट थी, लेकिन मैं समय पर पहुँचा।'],
+  [askAboutHindiTime, 'Main har saal gaon jaata hoon.', 'Main kab gaon jaata hoon? Har saal.'],
+  [addSignpost, 'Roz ek page zaroor padho.', 'Meri salah yeh hai: roz ek page zaroor padho.'],
+  [trimHedges, 'Mujhe lagta hai ki yeh plan kaam karega.', 'Yeh plan kaam karega.'],
   [
     putReasonFirst,
     'Main paidal gaya kyunki bus late thi.',
     'Bus late thi, isliye main paidal gaya.',
   ],
   [putPointFirst, 'बस लेट थी इसलिए मैं पैदल गया।', 'मैं पैदल गया, क्योंकि बस लेट थी।'],
-  [askWhy, 'मैं पैदल गया क्योंकि बस लेट थी।', 'मैं पैदल गया। क्यों? क्योंकि बस लेट थी।'],
+  [askForReason, 'मैं पैदल गया क्योंकि बस लेट थी।', 'मैं पैदल गया। क्यों? क्योंकि बस लेट थी।'],
   [
     askAboutCondition,
     'Agar aap roz bologe toh confidence badhega.',
     'Agar aap roz bologe, toh kya hoga? Confidence badhega.',
   ],
-  [askYesOrNo, 'Yeh app aapka time bachata hai.', 'Kya yeh app aapka time bachata hai? Bilkul.'],
+  [
+    askPolarQuestion,
+    'Yeh app aapka time bachata hai.',
+    'Kya yeh app aapka time bachata hai? Bilkul.',
+  ],
 ];
 
 const UNSAFE_CASES: [reason: string, strategy: Strategy, sentence: string][] = [
-  ['a line with nothing to trim', makeTighter, 'And we tested the new design.'],
-  ['an uncertain memory', makeDirect, 'I think we met in Goa.'],
-  ['an uncertain number', makeDirect, 'I think the ticket costs 40 rupees.'],
-  ['a stated possibility', makeDirect, 'Maybe we need a bigger office.'],
-  ['a negation that may deny the reason', askWhy, "I didn't leave the job because I was bored."],
+  ['a line with nothing to trim', trimDisfluencies, 'And we tested the new design.'],
+  ['an uncertain memory', trimHedges, 'I think we met in Goa.'],
+  ['an uncertain number', trimHedges, 'I think the ticket costs 40 rupees.'],
+  ['a stated possibility', trimHedges, 'Maybe we need a bigger office.'],
+  [
+    'a negation that may deny the reason',
+    askForReason,
+    "I didn't leave the job because I was bored.",
+  ],
   [
     'a reason that may belong to a report',
     putReasonFirst,
@@ -181,6 +251,20 @@ const UNSAFE_CASES: [reason: string, strategy: Strategy, sentence: string][] = [
   ],
   ['a time that completes the verb', putTimeFirst, 'The final project deadline is next week.'],
   ['a coordinated noun', repeatSubject, 'I bought some bread and fresh milk.'],
+  ['a time that follows a number', putTimeFirst, 'They cooked from five in the morning.'],
+  [
+    'a duration that may belong to an infinitive',
+    askAboutDetail,
+    'We decided to travel for two years.',
+  ],
+  ['a negated adjective', strengthenAdjective, "I don't think the film was very good."],
+  ['an adverb', strengthenAdjective, 'The old wound hurts really bad.'],
+  ['an idiom', strengthenAdjective, 'We are very tired of long meetings.'],
+  ['a negation that would spread', dropRepeatedSubject, 'I eat no meat and I drink green tea.'],
+  ['an idiom without an affirmative', askPolarQuestion, "I can't wait to see the new office."],
+  ['a time of day as a figure', offerFigure, 'The main gate opens at nine thirty.'],
+  ['coordinated commands', softenCommand, 'Open the window and take a breath.'],
+  ['a negative command', softenCommand, "Don't read your slides aloud."],
   ['a person of unknown gender', askAboutTopic, 'My manager loves the new design.'],
 ];
 
@@ -207,25 +291,5 @@ describe.each<[Language, Case[]]>([
 describe('a strategy', () => {
   it.each(UNSAFE_CASES)('declines %s', (_, strategy, sentence) => {
     expect(strategy(parseSentence(sentence))).toBeNull();
-  });
-});
-
-describe('removePadding', () => {
-  it.each([
-    ['We actually just want a quiet office.', 'we want a quiet office'],
-    ['We met early in order to save time.', 'we met early to save time'],
-    ['The new design is kind of confusing.', 'the new design is confusing'],
-    ['We sell books and toys and stuff.', 'we sell books and toys'],
-  ])('shortens %j', (sentence, expected) => {
-    expect(renderLine(removePadding(parseSentence(sentence)).line)).toBe(expected);
-  });
-
-  it.each([
-    "We don't really need a bigger office.",
-    'We bought a really old van.',
-    'We have just two days left.',
-    'We sell this kind of bread.',
-  ])('keeps the words that carry meaning in %j', (sentence) => {
-    expect(removePadding(parseSentence(sentence)).editedPhrases).toEqual([]);
   });
 });

@@ -13,7 +13,12 @@ import {
   SUBORDINATORS,
 } from '@/analysis/text/lexicon';
 import { findSubjectAt, isAdverb, skipAdverbs } from '@/reflection/rewrites/english/subject';
-import { findVerb, isPastForm, takesClause } from '@/reflection/rewrites/english/verbs';
+import {
+  CAUSATIVE_VERBS,
+  findVerb,
+  isPastForm,
+  takesClause,
+} from '@/reflection/rewrites/english/verbs';
 import type { Word } from '@/reflection/rewrites/types';
 import { getWord } from '@/reflection/rewrites/words';
 
@@ -30,11 +35,10 @@ export const OPTIONAL_CLAUSE_MARKERS = createWordSet(
 /** Forms that are neither nouns nor participles. */
 const FINITE_ONLY_VERBS = createWordSet(`
   went came took gave saw knew grew became began seems makes gives takes gets goes comes says feels
-  helps means keeps wants happens becomes likes one's`);
+  helps means keeps wants happens becomes likes`);
 /** The verbs before a stranded "like", as in "what it would be like". */
 const COMPARISON_ENDINGS = createWordSet('be been');
 const OBJECT_ONLY_VERBS = createWordSet('pay buy get take use try need want like love keep');
-const CAUSATIVE_VERBS = createWordSet('let make help');
 const INFINITIVE_MARKERS = createWordSet(
   FINITE_AUXILIARIES,
   SUBJECT_CONTRACTIONS,

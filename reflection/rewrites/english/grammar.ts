@@ -13,15 +13,24 @@ import {
   SUBJECT_CONTRACTIONS,
   SUBJECT_PRONOUNS,
 } from '@/analysis/text/lexicon';
-import { isCompleteClause } from '@/reflection/rewrites/english/clauseValidation';
+import {
+  countPossibleBoundaries,
+  hasAmbiguousEnding,
+  isNounAt,
+} from '@/reflection/rewrites/english/boundaryRisk';
+import {
+  isCompleteClause,
+  isCompleteCommand,
+  startsCommand,
+} from '@/reflection/rewrites/english/clauseValidation';
 import {
   countEmbeddedClauses,
   isNounUse,
   OPTIONAL_CLAUSE_MARKERS,
 } from '@/reflection/rewrites/english/embeddedClauses';
 import { findClauseHead, findSubjectAt } from '@/reflection/rewrites/english/subject';
-import { findVerb, isPastForm, takesClause } from '@/reflection/rewrites/english/verbs';
-import { type Grammar } from '@/reflection/rewrites/segmentation';
+import { findVerb, takesClause } from '@/reflection/rewrites/english/verbs';
+import { type Grammar, isSubordinating } from '@/reflection/rewrites/segmentation';
 import type { BoundaryKind, Relation, Word } from '@/reflection/rewrites/types';
 import {
   containsNegation,
@@ -29,7 +38,7 @@ import {
   followsDisfluency,
   getWord,
   hasComma,
-  isContentWord,
+  matchesPhrase,
 } from '@/reflection/rewrites/words';
 
 const CONNECTORS = new Map<string, Relation>([
@@ -45,13 +54,16 @@ const CONNECTORS = new Map<string, Relation>([
 /** These are prepositions or nouns too, so they connect only before a pronoun subject. */
 const TIME_CONNECTORS = createWordSet('before after while once');
 const DEGREE_SO_FOLLOWERS = createWordSet('much many few far long');
-const OPENERS = createWordSet(INTERJECTIONS, 'anyways');
+const OPENERS = createWordSet(INTERJECTIONS, 'anyways then');
 const SUBJECT_STARTS = createWordSet(
   SUBJECT_PRONOUNS,
   SUBJECT_CONTRACTIONS,
   INDEFINITE_PRONOUNS,
   DETERMINERS,
   "there let's",
+);
+const NOUN_SUBJECT_STARTS = createWordSet(
+  'the my our your their this most some nobody everybody everyone',
 );
 /** Words after which a subject continues the clause: "that we", "the way we", "is we". */
 const CLAUSE_INTRODUCERS = createWordSet(
@@ -89,29 +101,52 @@ function findRelation(words: Word[], index: number): Relation | null {
   return word === 'so' && DEGREE_SO_FOLLOWERS.has(next) ? null : (CONNECTORS.get(word) ?? null);
 }
 
+/** True for the "and" of "my brother and I" and of a sentence-initial "Priya and I". */
+function isCoordinatedSubject(words: Word[], index: number): boolean {
+  if (!matchesPhrase(words, index, ['and', 'i']) || hasComma(words[index - 1])) return false;
+  return index === 1 || getWord(words, index - 2) === 'my';
+}
+
 function startsLinkedClause(words: Word[], index: number): boolean {
   const connector = getWord(words, index);
   const previous = getWord(words, index - 1);
   const isSetOff = hasComma(words[index - 1]);
   if (!COORDINATORS.has(connector) && !isSetOff) {
     const isComplement =
-      connector !== 'because' && QUESTION_TAKING_VERBS.has(findVerb(previous)?.base ?? '');
+      connector !== 'because' &&
+      (QUESTION_TAKING_VERBS.has(findVerb(previous)?.base ?? '') ||
+        findVerb(getWord(words, index - 2))?.base === 'ask');
     if (isComplement || SUBORDINATOR_MODIFIERS.has(previous)) return false;
   }
   const next = getWord(words, index + 1);
+  if (isCoordinatedSubject(words, index)) return false;
   if (next === 'so' && /^(on|forth)$/.test(getWord(words, index + 2))) return false;
-  if (CONNECTORS.has(next) || OPENERS.has(next)) return true;
+  if (CONNECTORS.has(next) || INTERJECTIONS.has(next)) return true;
   const head = findClauseHead(words, index + 1);
   if (!head) return false;
   // "and" and "so" also join nouns and modify adjectives, so a bare noun is too little evidence.
   const needsClearSubject = connector === 'and' || connector === 'so';
   if (head.hasPronounSubject || !needsClearSubject) return true;
-  return DETERMINERS.has(next) || isSetOff;
+  return DETERMINERS.has(getWord(words, head.subjectIndex)) || isSetOff;
 }
 
-function endsPhrase(word: string): boolean {
-  if (/^(now|here|there|it|too|again)$/.test(word)) return true;
-  return isContentWord(word) && !findVerb(word) && !isPastForm(word) && !word.endsWith('ing');
+/** True when the word at `index` takes no object, so a noun phrase after it is a new subject. */
+function endsPhrase(words: Word[], index: number): boolean {
+  const word = getWord(words, index);
+  if (/^(me|him|us|them)$/.test(word)) return findVerb(getWord(words, index - 1))?.base !== 'tell';
+  return /^(now|here|there|it|too|again)$/.test(word) || isNounAt(words, index);
+}
+
+/** Without a comma, only "your" or "yourself" shows that a bare verb is an imperative. */
+function startsUnlinkedCommand(words: Word[], index: number): boolean {
+  const isAddressed = /^your(self)?$/.test(getWord(words, index + 1));
+  return isAddressed && isNounAt(words, index - 1) && startsCommand(words, index);
+}
+
+/** "... then I went": the adverb opens the next clause. */
+function startsWithThen(words: Word[], index: number): boolean {
+  if (getWord(words, index) !== 'then' || !endsPhrase(words, index - 1)) return false;
+  return findSubjectAt(words, index + 1) !== null;
 }
 
 /** True when the word before `index` makes a clause that starts there part of the current one. */
@@ -119,6 +154,8 @@ function isEmbeddedAt(words: Word[], index: number): boolean {
   const [beforePrevious, previous] = [getWord(words, index - 2), getWord(words, index - 1)];
   if (previous === 'know' && beforePrevious === "don't") return false;
   if (takesClause(previous)) return true;
+  if (previous === 'out' && /^(turn|find|figure|point)$/.test(findVerb(beforePrevious)?.base ?? ''))
+    return true;
   if (hasComma(words[index - 1]) || isNounUse(words, index - 1)) return false;
   return CLAUSE_INTRODUCERS.has(previous) || beforePrevious === 'how';
 }
@@ -129,6 +166,7 @@ function findUnlinkedBoundary(words: Word[], index: number): BoundaryKind | null
   const isSetOff = hasComma(words[index - 1]);
   if (isSetOff && word === 'which') return 'pause';
   if (/^(yeah|oh|anyway|anyways|alright|uh-huh)$/.test(word)) return 'pause';
+  if (startsWithThen(words, index) || startsUnlinkedCommand(words, index)) return 'inferred';
   if (!SUBJECT_STARTS.has(word) || isEmbeddedAt(words, index)) return null;
   const isTrailingHedge =
     word === 'i' &&
@@ -139,9 +177,10 @@ function findUnlinkedBoundary(words: Word[], index: number): BoundaryKind | null
   const head = isTrailingHedge || mayBeObject ? null : findSubjectAt(words, index);
   if (!head) return null;
   if (isSetOff) return head.hasPronounSubject || DETERMINERS.has(word) ? 'pause' : null;
-  if (word === 'that' || INDEFINITE_PRONOUNS.has(word)) return null;
-  // A noun phrase starts a new clause only after a noun, where it cannot be an object.
-  if (!head.hasPronounSubject && !(endsPhrase(previous) && /^(the|my|our|your|their)$/.test(word)))
+  if (word === 'that') return null;
+  // A word that can also start an object starts a clause only where no object can stand.
+  const mayStartObject = INDEFINITE_PRONOUNS.has(word) || !head.hasPronounSubject;
+  if (mayStartObject && !(endsPhrase(words, index - 1) && NOUN_SUBJECT_STARTS.has(word)))
     return null;
   // In "it lets you see", "you" is an object.
   if (
@@ -153,12 +192,21 @@ function findUnlinkedBoundary(words: Word[], index: number): BoundaryKind | null
   return followsDisfluency(words[index]) ? 'pause' : 'inferred';
 }
 
+function findLinkedBoundary(words: Word[], index: number): BoundaryKind | null {
+  return startsLinkedClause(words, index) ? 'connector' : null;
+}
+
+/** "If you want to rest, go to the sea": a command after the comma of a fronted clause. */
+function followsFrontedClause(words: Word[], index: number, clauseStartIndex: number): boolean {
+  const relation = findRelation(words, clauseStartIndex - 1);
+  return hasComma(words[index - 1]) && isSubordinating(relation);
+}
+
 function findBoundary(words: Word[], index: number, clauseStartIndex: number): BoundaryKind | null {
-  const isConnector = findRelation(words, index) !== null;
-  const boundary = isConnector
-    ? startsLinkedClause(words, index)
-      ? 'connector'
-      : null
+  if (followsFrontedClause(words, index, clauseStartIndex) && startsCommand(words, index))
+    return 'pause';
+  const boundary = findRelation(words, index)
+    ? findLinkedBoundary(words, index)
     : findUnlinkedBoundary(words, index);
   if (boundary === null) return null;
   const isInsideHead = index <= (findClauseHead(words, clauseStartIndex)?.verbIndex ?? -1);
@@ -170,6 +218,7 @@ function canDetachAt(words: Word[], index: number): boolean {
   const previous = getWord(words, index - 1);
   const context = words.slice(Math.max(0, index - GOVERNING_WORD_COUNT), index);
   if (containsNegation(context) || containsWord(context, GOVERNING_WORDS)) return false;
+  if (isCoordinatedSubject(words, index - 1)) return false;
   const isSubject =
     /^(i|we|he|she|they)$/.test(getWord(words, index)) || getWord(words, index).includes("'");
   return (
@@ -183,6 +232,9 @@ export const ENGLISH_GRAMMAR: Grammar = {
   isOpener,
   findBoundary,
   isCompleteClause,
+  isCompleteCommand,
+  countPossibleBoundaries,
+  hasAmbiguousEnding,
   startsClause: (words, index) =>
     findSubjectAt(words, index)?.hasPronounSubject === true && canDetachAt(words, index),
   countEmbeddedClauses: (words) =>

@@ -109,3 +109,13 @@ export function parseDenial(words: Word[]): Denial | null {
   const { subject, auxiliary, complement } = predication;
   return { subject, auxiliary, negatedAuxiliary: `${auxiliary} not`, complement };
 }
+
+/** Renders `predication` in the word order of a question: "did we save money". */
+export function invertSubject({
+  auxiliary,
+  subject,
+  lexicalVerb,
+  complement,
+}: Predication): string {
+  return [auxiliary, subject, lexicalVerb, renderWords(complement)].filter(Boolean).join(' ');
+}

@@ -32,7 +32,8 @@ const PREVERBAL_WORDS = createWordSet(PREVERBAL_ADVERBS, 'all both now then kind
 const NOUN_PHRASE_LINKS = createWordSet(
   ARTICLES,
   POSSESSIVES,
-  'of in for with at on and most other this these here',
+  // "main" is a function word of Hindi.
+  'of in for with at on and most other this these here very main',
 );
 const OBJECT_STARTS = createWordSet(ARTICLES, 'most many our your me us them');
 const DEGREE_WORDS = createWordSet('better best well more less faster hard harder too very');
@@ -40,7 +41,8 @@ const NOUN_MODIFIERS = createWordSet(ARTICLES, POSSESSIVES, PREPOSITIONS, 'and')
 const SINGLE_WORD_ADVERBIALS = createWordSet(
   PREVERBAL_ADVERBS,
   `then now today tomorrow yesterday tonight first second third next later maybe perhaps hopefully
-  obviously unfortunately luckily suddenly recently typically normally currently however overall`,
+  obviously unfortunately luckily suddenly recently typically normally currently however overall
+  instead otherwise daily nowadays earlier afterwards meanwhile initially`,
 );
 const ADVERBIAL_STARTS = createWordSet(
   'in on at for during after before over by with from despite last next every',
@@ -77,6 +79,9 @@ function findVerbAfterPronoun(words: Word[], subjectIndex: number): number | nul
   const subject = getWord(words, subjectIndex);
   const verbIndex = skipAdverbs(words, subjectIndex + 1);
   const verb = getWord(words, verbIndex);
+  // In "these insulated bags", the participle modifies a noun.
+  const isListed = FINITE_AUXILIARIES.has(verb) || findVerb(verb) !== null;
+  if (DETERMINERS.has(subject) && !isListed) return null;
   if (isFiniteVerb(verb, !/^(i|you|we|they|these|those)$/.test(subject))) return verbIndex;
   // These pronouns are never objects, so the next content word is their verb.
   const isUnlistedVerb = isContentWord(verb) && findVerb(verb) === null && !verb.endsWith('ing');
@@ -153,12 +158,17 @@ export function findSubjectAt(words: Word[], subjectIndex: number): ClauseHead |
 }
 
 /** Returns whether words `startIndex` to `endIndex` are an adverbial such as "in my first job". */
-function isFrontedAdverbial(words: Word[], startIndex: number, endIndex: number): boolean {
+export function isFrontedAdverbial(words: Word[], startIndex: number, endIndex: number): boolean {
   const phrase = words.slice(startIndex, endIndex).map(({ normalized }) => normalized);
   if (phrase.length === 0 || phrase.length > MAX_ADVERBIAL_WORD_COUNT) return false;
   if (phrase.length === 1) return SINGLE_WORD_ADVERBIALS.has(phrase[0]);
   const text = phrase.join(' ');
-  if (/^(right now|of course|these days|one day|this \w+|(\S+ ){2,4}ago)$/.test(text)) return true;
+  if (
+    /^(right now|of course|these days|one day|a lot of (the )?times?|most of the time|this \w+|(\S+ ){2,4}ago)$/.test(
+      text,
+    )
+  )
+    return true;
   const isNominal = (word: string): boolean => isContentWord(word) || NOUN_PHRASE_LINKS.has(word);
   return (
     ADVERBIAL_STARTS.has(phrase[0]) &&

@@ -20,7 +20,8 @@ const IRREGULAR_VERBS = `
   sell:sold send:sent set:set sing:sang:sung sit:sat sleep:slept speak:spoke:spoken spend:spent
   spin:spun stand:stood steal:stole:stolen swim:swam:swum take:took:taken teach:taught tell:told
   think:thought throw:threw:thrown understand:understood wake:woke:woken wear:wore:worn win:won
-  write:wrote:written`;
+  write:wrote:written blow:blew:blown forgive:forgave:forgiven freeze:froze:frozen hide:hid:hidden
+  lend:lent shake:shook:shaken shoot:shot shut:shut stick:stuck tear:tore:torn`;
 
 const REGULAR_VERBS = `
   accept achieve add affect agree allow answer appear apply appreciate argue arrive ask assume
@@ -35,10 +36,19 @@ const REGULAR_VERBS = `
   recycle reduce reflect remain remember remind remove replace report require return save seem
   serve share ship show solve sound start stay stop struggle study suggest support suppose switch
   talk tend test thank train travel treat trust try turn use visit wait walk want waste watch wish
-  wonder work worry`;
+  wonder work worry
+  admire admit adopt afford announce apologise apologize approve arrange attract bake behave blame
+  boil borrow bother breathe burn cancel celebrate climb communicate compete complain concentrate
+  confirm connect contribute convince count defend destroy disappear distract divide enter escape
+  establish exist explore gain gather grab greet hesitate identify ignore impress inform insist
+  inspire install interrupt introduce knock organise organize paint participate perform persuade
+  postpone pour pretend prevent publish punish react recover refuse regret reject relax rely rent
+  repair repeat reply respect respond retire ruin scream scroll search settle shout skip smile stare
+  stir submit succeed suffer survive tap taste threaten touch translate wash`;
 
 const DOUBLED_CONSONANT_VERBS = createWordSet(`
-  begin cut drop forget get hit let plan prefer put quit run set ship sit spin stop swim win`);
+  begin cut drop forget get hit let plan prefer put quit run set ship sit spin stop swim win
+  admit grab regret shut skip stir submit tap`);
 
 /** Verbs that can take a clause as their object: "I think it works". */
 const CLAUSE_TAKING_VERBS = createWordSet(`
@@ -51,27 +61,40 @@ export const STATIVE_VERBS = createWordSet(
   CLAUSE_TAKING_VERBS,
   `be have want need like love hate prefer seem appear sound look remain belong depend cost own see
   matter deserve include involve require tend use care miss appreciate enjoy become get happen die
-  lose fail live worry wonder grow end receive fall continue let rain struggle face`,
+  lose fail live worry wonder grow end receive fall continue let rain struggle face
+  admire afford exist regret respect rely suffer taste`,
 );
+
+/** Verbs that take an object and a bare infinitive: "it lets you see". */
+export const CAUSATIVE_VERBS = createWordSet('let make help');
 
 /** Verbs that can end a clause without an object. */
 export const INTRANSITIVE_VERBS = createWordSet(`
   agree answer arrive begin call care change come cook cry die disagree drink drive eat end fail
   fall finish fly focus go graduate grow happen help improve laugh learn leave listen live matter move
   order play practice practise rain read recycle run sing sleep speak start stay stop struggle study
-  swim talk travel wait walk win work worry write`);
+  swim talk travel wait walk win work worry write apologise apologize bake behave breathe celebrate
+  communicate compete complain concentrate count disappear escape exist explore hesitate paint
+  participate perform react recover refuse relax reply respond retire scream shout smile succeed
+  suffer survive`);
 
 /** Verbs whose base and -s forms are common nouns too. */
 export const NOUN_LIKE_VERBS = createWordSet(`
   answer break call care cause change check cost cover cut deal design doubt drink drive drop end
   face fall figure focus guess hope increase launch measure move need offer order pass plan play
   practice present promise report return ride run set share ship show start stop struggle study
-  support switch talk test train travel treat turn use visit walk waste watch win wish work`);
+  support switch talk test train travel treat turn use visit walk waste watch win wish work
+  blame count escape gain paint regret rent repair reply respect search shoot smile stick tap taste
+  tear touch`);
 
 function addSuffix(base: string, suffix: 'ed' | 'ing'): string {
   if (DOUBLED_CONSONANT_VERBS.has(base)) return base + base.slice(-1) + suffix;
   if (suffix === 'ed') return `${base.replace(/e$/, '').replace(/([^aeiou])y$/, '$1i')}ed`;
   return `${base.replace(/ie$/, 'y').replace(/([^e])e$/, '$1')}ing`;
+}
+
+export function getGerund(base: string): string {
+  return addSuffix(base, 'ing');
 }
 
 function getThirdPersonForm(base: string): string {
@@ -86,7 +109,7 @@ function createVerbIndex(): Map<string, Verb> {
     // A later entry wins where forms coincide, as in "put".
     verbs.set(participle, { base, form: 'participle' });
     verbs.set(past, { base, form: 'past' });
-    verbs.set(addSuffix(base, 'ing'), { base, form: 'gerund' });
+    verbs.set(getGerund(base), { base, form: 'gerund' });
     verbs.set(getThirdPersonForm(base), { base, form: 'thirdPerson' });
     verbs.set(base, { base, form: 'base' });
   });

@@ -40,7 +40,13 @@ const COMPLEMENTIZERS = createWordSet('ki ke कि');
 const PERFECTIVE_VERBS = createWordSet(`
   gaya gayi gaye gya kiya diya liya hua hui hue aaya aayi aaye mila mili laga lagi dekha dekhi socha
   seekha sikha banaya bataya kaha bola pada padi di li chuka pahuncha pahunche samjha samjhi
+  poocha pucha khaya chala chali nikla nikli bani bana lagaya sikhaya dikhaya padha likha suna
+  पूछा खाया निकला निकली पहुँचा पहुँचे सिखाया दिखाया पढ़ा लिखा सुना दी ली
   गया गई गए किया दिया लिया हुआ हुई हुए आया आई आए मिला मिली लगा लगी देखा सोचा सीखा बनाया बताया कहा पड़ा पड़ी`);
+const IMPERATIVE_VERBS = createWordSet(`
+  karo kijiye kariye lo lijiye dijiye jao jaiye aao rakho rakhiye seekho sikho bolo boliye socho
+  suno padho likho khao banao batao
+  करो कीजिए करिए लो लीजिए दीजिए जाओ जाइए आओ रखो रखिए सीखो बोलो बोलिए सोचो सुनो पढ़ो लिखो खाओ बनाओ बताओ`);
 const FUTURE_VERB_PATTERN =
   /^.{2,}(ega|egi|enge|engi|unga|ungi|oge)$|.(ेगा|ेगी|ेंगे|ूँगा|ूंगा|ूँगी|ूंगी|एगा|एगी|एंगे|एँगे)$/;
 const ENGLISH_HOMOGRAPHS = createWordSet('challenge revenge avenge omega');
@@ -49,14 +55,24 @@ const PARTICIPLE_PATTERN = /(ta|ti|te|raha|rahi|rahe|ता|ती|ते)$/;
 const NEGATIVE_PARTICLES = createWordSet('nahi nahin nhi नहीं');
 /** Words that continue a verb group: "ho sakta hai", "kiya jaata hai", "gaya nahi". */
 const VERB_CONTINUATIONS = createWordSet(
-  HINDI_POSTPOSITIONS,
   NEGATIVE_PARTICLES,
+  'ka ke ki ko se का के की को से',
   `sakta sakti sakte raha rahi rahe jata jaata jati jaati jate jaate jaye jaaye chuka chuki chuke paata pata
   the na सकता सकती सकते रहा रही रहे जाता जाती जाते जाए चुका चुकी चुके ना`,
 );
 const QUESTION_WORDS = createWordSet(`
   kya kyun kyon kyu kaise kab kahan kaun kitna kitne kitni kis क्या क्यों कैसे कब कहाँ कौन कितना कितने किस`);
 const RELATIVE_WORDS = createWordSet('jo jis jise jitna jaise jahan जो जिस जिसे जितना जैसे जहाँ');
+/** The emphatic "toh" follows the first phrase of its clause. */
+const MAX_PARTICLE_INDEX = 2;
+const MAX_VERB_GROUP_WORD_COUNT = 4;
+const SUBJECT_WORDS = createWordSet(
+  'main mai maine hum ham humne hamne mera mere meri मैं मैंने हम हमने मेरा मेरे मेरी',
+);
+/** Adverbs that may precede the subject of their clause. */
+const CLAUSE_ADVERBS = createWordSet(`
+  ab phir fir tab aaj kal pehle saal din baar wahan yahan kabhi shayad bas
+  अब फिर तब आज कल पहले साल दिन बार वहाँ यहाँ कभी शायद बस`);
 const CLAUSE_STARTS = createWordSet(
   HINDI_PRONOUNS,
   HINDI_POSSESSIVES,
@@ -65,13 +81,16 @@ const CLAUSE_STARTS = createWordSet(
 
 function isFiniteVerb(words: Word[], index: number): boolean {
   const word = getWord(words, index);
-  if (HINDI_AUXILIARIES.has(word) || PERFECTIVE_VERBS.has(word) || FUTURE_VERB_PATTERN.test(word)) {
-    return !ENGLISH_HOMOGRAPHS.has(word);
-  }
+  if (HINDI_AUXILIARIES.has(word) || PERFECTIVE_VERBS.has(word) || IMPERATIVE_VERBS.has(word))
+    return true;
+  if (FUTURE_VERB_PATTERN.test(word)) return !ENGLISH_HOMOGRAPHS.has(word);
   const previous = getWord(words, index - 1);
   // Romanised "थे" is spelled like the English article.
-  if (word === 'the')
-    return /^(rahe|gaye|karte|hote|jaate|aate|dete|lete|rehte|chahte)$/.test(previous);
+  if (word === 'the') {
+    const next = getWord(words, index + 1);
+    const endsClause = next === '' || HINDI_FUNCTION_WORDS.has(next);
+    return endsClause || /^(rahe|gaye|aaye|hue|[a-z]{2,}te)$/.test(previous);
+  }
   // Negated verbs drop the auxiliary: "nahi milta".
   const isNegated =
     NEGATIVE_PARTICLES.has(previous) || NEGATIVE_PARTICLES.has(getWord(words, index - 2));
@@ -96,7 +115,8 @@ function findBoundary(words: Word[], index: number): BoundaryKind | null {
   if (RELATIVE_WORDS.has(word)) return null;
   const isSetOff = hasComma(words[index - 1]) || followsDisfluency(words[index]);
   // An auxiliary is a reliable end, but a perfective verb may modify the next noun.
-  const followsAuxiliary = HINDI_AUXILIARIES.has(getWord(words, index - 1));
+  const previous = getWord(words, index - 1);
+  const followsAuxiliary = HINDI_AUXILIARIES.has(previous) || IMPERATIVE_VERBS.has(previous);
   if (isSetOff || (followsAuxiliary && CLAUSE_STARTS.has(word))) return 'pause';
   return followsAuxiliary || CLAUSE_STARTS.has(word) ? 'inferred' : null;
 }
@@ -109,16 +129,50 @@ function endsInPerfective(words: Word[]): boolean {
   return (hasAgent && /[aiाी]$/.test(last)) || (/[^तन]े$/.test(last) && words.length > 3);
 }
 
-function isCompleteClause(words: Word[]): boolean {
+function isWellFormed(words: Word[]): boolean {
   const first = getWord(words, 0);
-  if (!isFiniteVerb(words, words.length - 1) && !endsInPerfective(words)) return false;
   if (HINDI_POSTPOSITIONS.has(first) && first !== 'pehle' && first !== 'पहले') return false;
   if (containsWord(words, QUESTION_WORDS) || containsWord(words, ENGLISH_SUBJECTS)) return false;
   // A subordinator inside the clause, or a leading relative, needs a second verb that is absent.
   const hasOpenSubordinator = words.some(({ normalized }) =>
     /^(reason|condition|time)$/.test(CONNECTORS.get(normalized) ?? ''),
   );
-  return !hasOpenSubordinator && !RELATIVE_WORDS.has(first) && !isFiniteVerb(words, 0);
+  const hasOpenRelative =
+    RELATIVE_WORDS.has(first) ||
+    (words.some(({ normalized }) => /^(jo|जो)$/.test(normalized)) &&
+      countEmbeddedClauses(words) === 0);
+  return !hasOpenSubordinator && !hasOpenRelative && !isFiniteVerb(words, 0);
+}
+
+function isCompleteCommand(words: Word[]): boolean {
+  return IMPERATIVE_VERBS.has(getLastWord(words)) && isWellFormed(words);
+}
+
+function isCompleteClause(words: Word[]): boolean {
+  if (IMPERATIVE_VERBS.has(getLastWord(words))) return false;
+  return (isFiniteVerb(words, words.length - 1) || endsInPerfective(words)) && isWellFormed(words);
+}
+
+/** A first-person subject comes first in its clause, or after an adverb or a postposition. */
+function isLateSubject(words: Word[], index: number): boolean {
+  const previous = getWord(words, index - 1);
+  const followsPhrase =
+    CLAUSE_ADVERBS.has(previous) || HINDI_POSTPOSITIONS.has(previous) || CONNECTORS.has(previous);
+  return index > 1 && SUBJECT_WORDS.has(getWord(words, index)) && !followsPhrase;
+}
+
+/** True when the word at `index` belongs at the start or at the end of a clause but is inside one. */
+function isMisplaced(words: Word[], index: number): boolean {
+  const word = getWord(words, index);
+  const remainingWords = words.slice(index + 1);
+  if (/^(toh|तो)$/.test(word)) return index > MAX_PARTICLE_INDEX;
+  if (NEGATIVE_PARTICLES.has(word)) return remainingWords.length > MAX_VERB_GROUP_WORD_COUNT;
+  if (!endsVerbGroup(words, index)) return isLateSubject(words, index);
+  return remainingWords.length > 0 && !COMPLEMENTIZERS.has(getWord(remainingWords, 0));
+}
+
+function countPossibleBoundaries(words: Word[]): number {
+  return words.filter((_, index) => isMisplaced(words, index)).length;
 }
 
 /** Counts the finite verbs before the last one, each of which closes an inner clause. */
@@ -136,6 +190,9 @@ export const HINDI_GRAMMAR: Grammar = {
   findBoundary,
   startsClause: () => false,
   isCompleteClause,
+  isCompleteCommand,
+  countPossibleBoundaries,
+  hasAmbiguousEnding: () => false,
   countEmbeddedClauses,
   getLocale,
 };

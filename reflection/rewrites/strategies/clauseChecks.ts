@@ -2,7 +2,7 @@
 import { createWordSet, PREPOSITIONS } from '@/analysis/text/lexicon';
 import { ENGLISH_GRAMMAR } from '@/reflection/rewrites/english/grammar';
 import { parsePredication, type Predication } from '@/reflection/rewrites/english/predicate';
-import { findVerb } from '@/reflection/rewrites/english/verbs';
+import { findVerb, takesClause } from '@/reflection/rewrites/english/verbs';
 import { HINDI_GRAMMAR } from '@/reflection/rewrites/hindi/grammar';
 import { splitOpinion } from '@/reflection/rewrites/padding';
 import type { ClauseLink, Line, Word } from '@/reflection/rewrites/types';
@@ -37,7 +37,7 @@ function getStem({ normalized }: Word): string {
  * True when `clause` has a word whose referent may lie in `earlierClause`. An English subordinate
  * clause may precede the referent of its pronouns: "Because it was cheap, I bought the car".
  */
-export function refersBack(
+export function hasBackReference(
   clause: Word[],
   earlierClause: Word[],
   allowsPronouns: boolean,
@@ -97,17 +97,25 @@ export function hasInfinitive(words: Word[]): boolean {
   );
 }
 
+/** True when a phrase at the end of `words` could modify something other than the main verb. */
+export function hasSecondVerb(line: Line, words: Word[]): boolean {
+  return (
+    hasEmbeddedClause(line, words) ||
+    hasInfinitive(words) ||
+    takesClause(getWord(words, 1)) ||
+    words.some(({ normalized }) => /^(and|that|who)$/.test(normalized))
+  );
+}
+
 /** Returns the trailing link of `line` when both clauses can stand as sentences of their own. */
 export function getSeparableLink(line: Line): ClauseLink | null {
   const { link, mainClause } = line;
   if (!link || link.isFronted) return null;
   if (Math.min(mainClause.length, link.clause.length) < MIN_CLAUSE_WORD_COUNT) return null;
-  // "so we can rest" states a purpose, and Hindi "toh" may state a condition.
+  // "so we can rest" states a purpose.
   const isNotResult =
     link.relation === 'result' &&
-    (containsWord(link.clause, PURPOSE_MARKERS) ||
-      splitOpinion(link.clause) !== null ||
-      /^(toh|तो)$/.test(link.connector));
+    (containsWord(link.clause, PURPOSE_MARKERS) || splitOpinion(link.clause) !== null);
   const mayAttachInside =
     !/^(contrast|result)$/.test(link.relation) && hasEmbeddedClause(line, mainClause);
   return isInScopeOfMainClause(line) || isNotResult || mayAttachInside ? null : link;
@@ -116,7 +124,10 @@ export function getSeparableLink(line: Line): ClauseLink | null {
 /** Returns the parts of an affirmative English main clause that comes first in `line`. */
 export function parseLeadingClause(line: Line): Predication | null {
   const isSuitable =
-    line.locale === 'en' && !line.link?.isFronted && !containsNegation(line.mainClause);
+    line.locale === 'en' &&
+    !line.isCommand &&
+    !line.link?.isFronted &&
+    !containsNegation(line.mainClause);
   return isSuitable ? parsePredication(line.mainClause) : null;
 }
 
@@ -126,8 +137,8 @@ export function findMeansIndex(line: Line, words: Word[]): number | null {
     ({ normalized }, wordIndex) =>
       normalized === 'by' && /^.{2,}[^h]ing$/.test(getWord(words, wordIndex + 1)),
   );
-  const outcome = words.slice(0, index);
-  const hasSecondVerb =
-    hasInfinitive(outcome) || outcome.some(({ normalized }) => normalized === 'and');
-  return index < 0 || hasSecondVerb || hasEmbeddedClause(line, line.mainClause) ? null : index;
+  if (index < 0) return null;
+  const hasOtherVerb =
+    hasSecondVerb(line, words.slice(0, index)) || hasEmbeddedClause(line, line.mainClause);
+  return hasOtherVerb ? null : index;
 }

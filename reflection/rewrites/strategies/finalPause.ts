@@ -16,11 +16,11 @@ import {
   countContentWords,
   getWord,
   isContentWord,
-  quote,
+  quotePhrase,
   renderWords,
 } from '@/reflection/rewrites/words';
 
-const MIN_BUILD_UP_WORD_COUNT = 2;
+const MIN_PREFIX_WORD_COUNT = 2;
 const MIN_PHRASE_WORD_COUNT = 2;
 const MAX_PHRASE_WORD_COUNT = 8;
 const MAX_REWARDED_CONTENT_WORD_COUNT = 2;
@@ -80,7 +80,7 @@ function findFinalPhrase(
   rateBoundary: typeof rateEnglishBoundary,
 ): { phrase: Word[]; rating: number } | null {
   let best = null;
-  const firstIndex = Math.max(MIN_BUILD_UP_WORD_COUNT, words.length - MAX_PHRASE_WORD_COUNT);
+  const firstIndex = Math.max(MIN_PREFIX_WORD_COUNT, words.length - MAX_PHRASE_WORD_COUNT);
   for (let index = words.length - MIN_PHRASE_WORD_COUNT; index >= firstIndex; index--) {
     const phrase = words.slice(index);
     const contentWordCount = countContentWords(phrase);
@@ -101,12 +101,12 @@ export function pauseBeforeEnding(line: Line): ScoredVariant | null {
   );
   if (!ending) return null;
   const phrase = renderWords(ending.phrase);
-  const buildUp = renderLine(line).slice(0, -phrase.length).replace(/,? $/, '');
+  const prefix = renderLine(line).slice(0, -phrase.length).replace(/,? $/, '');
   return {
     label: 'Land the ending',
-    text: joinSentences(locale, `${buildUp} … ${phrase}`),
-    why: `Adds a pause before ${quote(phrase)}, so those are the words they remember.`,
-    // The words stay the same, so any other rewrite of similar value is preferred.
-    value: ending.rating - 3,
+    text: joinSentences(locale, `${prefix} … ${phrase}`),
+    why: `Adds a pause before ${quotePhrase(phrase)}, so those are the words they remember.`,
+    // The words stay the same, so this is the last resort.
+    value: ending.rating - 11,
   };
 }

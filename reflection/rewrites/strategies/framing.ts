@@ -1,105 +1,67 @@
 /** Rewrites that add a short lead-in or a closing question to the line. */
-import { parsePredication } from '@/reflection/rewrites/english/predicate';
-import { findVerb, STATIVE_VERBS } from '@/reflection/rewrites/english/verbs';
-import { isRecollection, splitOpinion } from '@/reflection/rewrites/padding';
-import { joinSentences, PHRASEBOOKS, renderLine } from '@/reflection/rewrites/phrasebook';
-import type { Line, ScoredVariant } from '@/reflection/rewrites/types';
+import { splitOpinion } from '@/reflection/rewrites/padding';
 import {
-  capitalize,
-  containsNegation,
-  getWord,
-  quote,
-  renderWords,
-} from '@/reflection/rewrites/words';
+  type Frame,
+  joinSentences,
+  PHRASEBOOKS,
+  renderLine,
+} from '@/reflection/rewrites/phrasebook';
+import { classifyLine } from '@/reflection/rewrites/strategies/lineKind';
+import type { Line, ScoredVariant } from '@/reflection/rewrites/types';
+import { capitalizeSentence, getWord, quotePhrase, renderWords } from '@/reflection/rewrites/words';
 
-type LineKind = 'event' | 'scene' | 'plan' | 'statement';
-
-const ENGLISH_SIGNPOSTS = new Map<LineKind, string>([
-  ['event', "here's what happened"],
-  ['plan', "here's the plan"],
-]);
-
-function classifyLine({ locale, mainClause }: Line): LineKind {
-  const predication = locale === 'en' ? parsePredication(mainClause) : null;
-  if (!predication || containsNegation(mainClause)) return 'statement';
-  const { subject, auxiliary, lexicalVerb, complement } = predication;
-  if (auxiliary === 'did' && !STATIVE_VERBS.has(lexicalVerb ?? '')) return 'event';
-  if (/^(was|were)$/.test(auxiliary) || (auxiliary === 'did' && lexicalVerb === 'have'))
-    return 'scene';
-  const action =
-    /^(?:going to |gonna )(\w+)/.exec(renderWords(complement))?.[1] ??
-    (auxiliary === 'will' ? getWord(complement, 0) : '');
-  const isPlan =
-    /^(I|we)$/.test(subject) && findVerb(action) !== null && !STATIVE_VERBS.has(action);
-  return isPlan ? 'plan' : 'statement';
+/** Returns the frame that suits `line`, and whether it would suit any other statement too. */
+function selectFrame(line: Line): Frame & { isGeneric: boolean } {
+  const { frames } = PHRASEBOOKS[line.locale];
+  const frame = frames[classifyLine(line)] ?? frames.statement;
+  return { ...frame, isGeneric: frame === frames.statement };
 }
 
-function prependLeadIn(line: Line, leadIn: string): string {
-  return joinSentences(line.locale, `${leadIn}: ${renderLine(line)}`);
-}
-
-export function ownOpinion(line: Line): ScoredVariant | null {
+/** "I guess small teams work better" becomes "Here's my view: small teams work better." */
+export function introduceOpinion(line: Line): ScoredVariant | null {
   const opinion = line.link?.isFronted ? null : splitOpinion(line.mainClause);
-  if (!opinion || isRecollection(opinion.claim)) return null;
-  const leadIn = PHRASEBOOKS[line.locale].opinion;
+  if (!opinion || classifyLine(line) !== 'opinion') return null;
+  const { leadIn } = PHRASEBOOKS[line.locale].frames.opinion;
+  const claim = renderLine({ ...line, mainClause: opinion.claim });
   return {
     label: 'Take a stand',
-    text: prependLeadIn({ ...line, mainClause: opinion.claim }, leadIn),
-    why: `Swaps ${quote(renderWords(opinion.prefix))} for ${quote(leadIn)}. It stays your opinion, and sounds like a considered one.`,
-    value: 2,
+    text: joinSentences(line.locale, `${leadIn}: ${claim}`),
+    why: `Swaps ${quotePhrase(renderWords(opinion.prefix))} for ${quotePhrase(leadIn)}. It stays your opinion, and sounds like a considered one.`,
+    value: 3,
   };
 }
 
-export function addSignpost(line: Line): ScoredVariant {
-  const leadIn = ENGLISH_SIGNPOSTS.get(classifyLine(line));
-  const text = leadIn ?? PHRASEBOOKS[line.locale].keyPoint;
+export function addSignpost(line: Line): ScoredVariant | null {
+  const hasLeadIn = getWord(line.mainClause, 0) === "here's" || splitOpinion(line.mainClause);
+  if (hasLeadIn) return null;
+  const { leadIn, isGeneric } = selectFrame(line);
   return {
     label: 'Signpost it',
-    text: prependLeadIn(line, text),
-    why: `Adds ${quote(capitalize(text))} and a pause, so your listener knows to catch what follows.`,
-    value: leadIn ? 3 : 0,
+    text: joinSentences(line.locale, `${leadIn}: ${renderLine(line)}`),
+    why: `Opens with ${quotePhrase(capitalizeSentence(leadIn))} and a pause, so your listener is ready for what follows.`,
+    value: isGeneric ? -1 : 3,
   };
 }
 
-export function addressListener(line: Line): ScoredVariant | null {
-  const isScene =
-    classifyLine(line) === 'scene' && !/^(that|it|this)$/.test(getWord(line.mainClause, 0));
-  // "Think about this: I like tea" invites thought about nothing.
-  const isAboutSpeaker = /^(i|my|let|main|mai|maine|mujhe|mera|meri|मैं|मैंने|मुझे|मेरा|मेरी)('|$)/.test(
-    getWord(line.mainClause, 0),
-  );
-  if (isAboutSpeaker && !isScene) return null;
-  const isFact =
-    line.locale === 'en' &&
-    !line.link &&
-    /^(the|our|most|many|there|people) /.test(renderWords(line.mainClause));
-  if (isFact && !isScene) {
-    return {
-      label: 'Bring them in',
-      text: joinSentences(line.locale, `did you know that ${renderLine(line)}?`),
-      why: 'Opens with “Did you know”, which offers the fact to your listener as a discovery.',
-      value: 3,
-    };
-  }
-  const leadIn = isScene ? 'picture this' : PHRASEBOOKS[line.locale].invitation;
+/** "The brain uses 20% of our energy" becomes "Did you know that the brain uses …?" */
+export function offerFigure(line: Line): ScoredVariant | null {
+  const { locale, link, mainClause } = line;
+  const hasGeneralSubject = /^(the|our|most|many|there|people) /.test(renderWords(mainClause));
+  if (link || !hasGeneralSubject || classifyLine(line) !== 'figure') return null;
   return {
     label: 'Bring them in',
-    text: prependLeadIn(line, leadIn),
-    why: `Opens with ${quote(capitalize(leadIn))}, which speaks straight to your listener.`,
-    value: 2,
+    text: joinSentences(locale, `did you know that ${renderLine(line)}?`),
+    why: 'Opens with “Did you know”, which offers the figure to your listener as a discovery.',
+    value: 5,
   };
 }
 
 export function closeWithQuestion(line: Line): ScoredVariant {
-  const { locale, mainClause } = line;
-  const isOpinion =
-    locale === 'en' &&
-    (splitOpinion(mainClause) !== null || /\bshould\b/.test(renderWords(mainClause)));
-  const question = isOpinion ? 'do you see it the same way?' : PHRASEBOOKS[locale].closingQuestion;
+  const { closingQuestion, isGeneric } = selectFrame(line);
   return {
     label: 'Hand it over',
-    text: joinSentences(locale, renderLine(line), question),
-    why: `Ends on ${quote(capitalize(question))}, which turns your statement into a conversation.`,
-    value: isOpinion ? 1 : -2,
+    text: joinSentences(line.locale, renderLine(line), closingQuestion),
+    why: `Ends on ${quotePhrase(capitalizeSentence(closingQuestion))}, which turns your line into a conversation.`,
+    value: isGeneric ? -3 : 1,
   };
 }

@@ -1,8 +1,21 @@
 /** Rewrites that ask "why", "how" or "what" and then answer. */
-import { createWordSet, DETERMINERS, FINITE_BE_FORMS, isNumber } from '@/analysis/text/lexicon';
-import { parsePredication, type Predication } from '@/reflection/rewrites/english/predicate';
+import {
+  COORDINATORS,
+  createWordSet,
+  DETERMINERS,
+  FINITE_AUXILIARIES,
+  FINITE_BE_FORMS,
+  isNumber,
+} from '@/analysis/text/lexicon';
+import {
+  invertSubject,
+  parsePredication,
+  type Predication,
+} from '@/reflection/rewrites/english/predicate';
+import { findSubjectAt, skipAdverbs } from '@/reflection/rewrites/english/subject';
 import {
   findVerb,
+  getGerund,
   isActionVerb,
   isPastForm,
   STATIVE_VERBS,
@@ -17,31 +30,34 @@ import {
 import {
   findMeansIndex,
   getSeparableLink,
-  hasEmbeddedClause,
   parseLeadingClause,
 } from '@/reflection/rewrites/strategies/clauseChecks';
-import type { Line, ScoredVariant } from '@/reflection/rewrites/types';
+import type { Line, ScoredVariant, Word } from '@/reflection/rewrites/types';
 import {
-  capitalize,
-  getLastWord,
+  capitalizeSentence,
   getWord,
   isContentWord,
-  quote,
+  quotePhrase,
   renderWords,
 } from '@/reflection/rewrites/words';
 
 const PERSONAL_SUBJECTS = createWordSet('I we you he she they');
 const INTENTION_VERBS = createWordSet('want need have plan decide try hope like love expect');
-const OBJECT_FOCUS_VERBS = createWordSet('learn discover notice realize realise recommend need');
-const PERSON_NOUN_PATTERN =
-  /(er|or|ist|man|ent|ian|ant|mom|mum|dad|wife|husband|son|friend|boss|kid|child|guy|girl|boy|uncle|cousin|colleague|coach|person|baby|dog|cat)$/;
+const OBJECT_FOCUS_VERBS = createWordSet(`
+  learn discover notice realize realise recommend need want buy build start choose create offer sell
+  open launch write order`);
 
 const HINDI_OUTCOME_QUESTIONS = {
-  'hi-Latn': { past: 'kya hua?', present: 'kya hota hai?', future: 'kya hoga?' },
-  'hi-Deva': { past: 'क्या हुआ?', present: 'क्या होता है?', future: 'क्या होगा?' },
+  'hi-Latn': {
+    past: 'kya hua?',
+    present: 'kya hota hai?',
+    future: 'kya hoga?',
+    command: 'kya karein?',
+  },
+  'hi-Deva': { past: 'क्या हुआ?', present: 'क्या होता है?', future: 'क्या होगा?', command: 'क्या करें?' },
 };
 
-function createQuestionVariant(
+export function createQuestionVariant(
   line: Line,
   question: string,
   answer: string,
@@ -55,7 +71,7 @@ function createQuestionVariant(
   };
 }
 
-export function askWhy(line: Line): ScoredVariant | null {
+export function askForReason(line: Line): ScoredVariant | null {
   const link = getSeparableLink(line);
   if (link?.relation !== 'reason') return null;
   const { why, because } = PHRASEBOOKS[line.locale];
@@ -67,7 +83,7 @@ export function askWhy(line: Line): ScoredVariant | null {
       `${why}?`,
       `${because} ${renderWords(link.clause)}`,
     ),
-    why: `Puts ${quote(`${capitalize(why)}?`)} before your reason, so your listener wants it before you give it.`,
+    why: `Puts ${quotePhrase(`${capitalizeSentence(why)}?`)} before your reason, so your listener wants it before you give it.`,
     value: 8,
   };
 }
@@ -85,9 +101,9 @@ export function askForResult(line: Line): ScoredVariant | null {
       question,
       renderWords(link.clause),
     ),
-    why: `Swaps ${quote(link.connector)} for ${quote(capitalize(question))}, which makes your listener curious about the outcome.`,
+    why: `Swaps ${quotePhrase(link.connector)} for ${quotePhrase(capitalizeSentence(question))}, which makes your listener curious about the outcome.`,
     // Close to splitting the line at "so".
-    value: 1,
+    value: 3,
   };
 }
 
@@ -96,17 +112,16 @@ export function askAboutCondition(line: Line): ScoredVariant | null {
   if (!link?.isFronted) return null;
   const [condition, outcome] = [renderWords(link.clause), renderWords(mainClause)];
   if (locale !== 'en') {
+    const questionKind = line.isCommand ? 'command' : getHindiTense(mainClause);
     const question = renderLinkedClauses(
       locale,
-      HINDI_OUTCOME_QUESTIONS[locale][getHindiTense(mainClause)],
+      HINDI_OUTCOME_QUESTIONS[locale][questionKind],
       link,
     );
     return createQuestionVariant(line, question, outcome, 7);
   }
-  if (link.connector === 'if') {
-    const answer = getWord(mainClause, 0) === 'then' ? outcome : `then ${outcome}`;
-    return createQuestionVariant(line, `what if ${condition}?`, answer, 7);
-  }
+  if (link.connector === 'if')
+    return createQuestionVariant(line, `what if ${condition}?`, `then ${outcome}`, 7);
   const { auxiliary, lexicalVerb } = parsePredication(mainClause) ?? {};
   const isEvent = lexicalVerb
     ? !STATIVE_VERBS.has(lexicalVerb) || lexicalVerb === 'get'
@@ -117,20 +132,18 @@ export function askAboutCondition(line: Line): ScoredVariant | null {
 }
 
 /** "We grew by listening" becomes "How did we grow? By listening." */
-export function askHow(line: Line): ScoredVariant | null {
+export function askForMeans(line: Line): ScoredVariant | null {
   const predication = line.link ? null : parseLeadingClause(line);
   const meansIndex = predication && findMeansIndex(line, predication.complement);
   if (!predication || meansIndex === null) return null;
-  const { subject, auxiliary, lexicalVerb, complement } = predication;
-  const question = [
-    'how',
-    auxiliary,
-    subject,
-    lexicalVerb,
-    renderWords(complement.slice(0, meansIndex)),
-  ];
-  const answer = renderWords(complement.slice(meansIndex));
-  return createQuestionVariant(line, `${question.filter(Boolean).join(' ')}?`, answer, 8);
+  const { complement } = predication;
+  const question = invertSubject({ ...predication, complement: complement.slice(0, meansIndex) });
+  return createQuestionVariant(
+    line,
+    `how ${question}?`,
+    renderWords(complement.slice(meansIndex)),
+    8,
+  );
 }
 
 /** Returns the end of a "what" question and the index in `complement` where its answer starts. */
@@ -152,27 +165,38 @@ function findActionFocus({
     return second === 'to' && isActionVerb(third, 'base') ? [`${first} to do`, 2] : null;
   }
   if (first === 'gonna') return isActionVerb(second, 'base') ? ['going to do', 1] : null;
-  return isActionVerb(first, 'gerund') && first !== 'talking' ? ['doing', 0] : null;
+  return isActionVerb(first, 'gerund') && second !== 'to' ? ['doing', 0] : null;
+}
+
+/** True for an "and" or "but" before a verb or a subject: "... and drove home". */
+function coordinatesClause(words: Word[], index: number): boolean {
+  const next = getWord(words, skipAdverbs(words, index + 1));
+  const startsPredicate =
+    findVerb(next) !== null || isPastForm(next) || FINITE_AUXILIARIES.has(next);
+  return (
+    COORDINATORS.has(getWord(words, index)) &&
+    (startsPredicate || findSubjectAt(words, index + 1) !== null)
+  );
 }
 
 /** "We need to hire" becomes "What do we need to do? Hire." */
 export function askAboutAction(line: Line): ScoredVariant | null {
   const predication = parseLeadingClause(line);
   if (!predication || !PERSONAL_SUBJECTS.has(predication.subject)) return null;
-  const { subject, auxiliary, lexicalVerb, complement } = predication;
-  const start = `what ${auxiliary} ${subject}`;
+  const { subject, auxiliary, complement } = predication;
   const focus = findActionFocus(predication);
-  if (!focus) {
-    const isPastAction = auxiliary === 'did' && !STATIVE_VERBS.has(lexicalVerb ?? '');
-    return isPastAction ? createQuestionVariant(line, `${start} do?`, renderLine(line), 3) : null;
-  }
+  if (!focus) return null;
   const [questionEnd, answerIndex] = focus;
   // A fragment cannot be coordinated with a finite verb, so such a line is answered in full.
   const isAnsweredInFull =
-    line.link !== null ||
-    (hasEmbeddedClause(line, line.mainClause) && renderWords(complement).includes(' and '));
+    line.link !== null || complement.some((_, index) => coordinatesClause(complement, index));
   const answer = isAnsweredInFull ? renderLine(line) : renderWords(complement.slice(answerIndex));
-  return createQuestionVariant(line, `${start} ${questionEnd}?`, answer, isAnsweredInFull ? 3 : 7);
+  return createQuestionVariant(
+    line,
+    `what ${auxiliary} ${subject} ${questionEnd}?`,
+    answer,
+    isAnsweredInFull ? 2 : 7,
+  );
 }
 
 /** "The hard part is the first week" becomes "The hard part? The first week." */
@@ -185,6 +209,8 @@ export function askAboutTopic(line: Line): ScoredVariant | null {
   )
     return null;
   const { subject, auxiliary, complement } = predication;
+  // "The thing is ..." is a lead-in, not a topic.
+  if (subject === 'the thing') return null;
   const first = getWord(complement, 0);
   const isDescription =
     isContentWord(first) &&
@@ -193,27 +219,29 @@ export function askAboutTopic(line: Line): ScoredVariant | null {
     !first.endsWith('ing');
   if (
     !line.link &&
-    /^(is|are)$/.test(auxiliary) &&
+    /^(is|are|was|were)$/.test(auxiliary) &&
     (DETERMINERS.has(first) || isDescription || /^(to|very)$/.test(first))
   ) {
     return createQuestionVariant(line, `${subject}?`, renderWords(complement), 7);
   }
-  const subjectWords = line.mainClause.slice(0, predication.verbIndex);
-  const isPlural = /^(are|were|do|have)$/.test(auxiliary);
-  const isThing =
-    /^(is|was|does|has)$/.test(auxiliary) &&
-    subjectWords.length <= 3 &&
-    !PERSON_NOUN_PATTERN.test(getLastWord(subjectWords)) &&
-    !/ [A-Z]/.test(subject);
-  if (!isPlural && !isThing) return null;
-  const predicate = renderLine({
-    ...line,
-    mainClause: line.mainClause.slice(predication.verbIndex),
-  });
-  return createQuestionVariant(
-    line,
-    `${subject}?`,
-    `${isPlural ? 'they' : 'it'} ${predicate}`,
-    line.link ? 1 : 5,
-  );
+  // A singular subject may be a person, for whom "it" would be wrong.
+  if (line.link || !/^(are|were|do|have)$/.test(auxiliary)) return null;
+  const predicate = renderWords(line.mainClause.slice(predication.verbIndex));
+  return createQuestionVariant(line, `${subject}?`, `they ${predicate}`, 3);
+}
+
+/** "Try it for a week" becomes "How about trying it for a week?" */
+export function softenCommand(line: Line): ScoredVariant | null {
+  const { locale, mainClause, link } = line;
+  const verb = findVerb(getWord(mainClause, 0));
+  // A coordinated verb would need the same form.
+  const isSimple = !link && !mainClause.some(({ normalized }) => /^(and|or|but)$/.test(normalized));
+  if (locale !== 'en' || !line.isCommand || !verb || !isSimple) return null;
+  const action = `${getGerund(verb.base)} ${renderWords(mainClause.slice(1))}`;
+  return {
+    label: 'Make it an invitation',
+    text: joinSentences(locale, `how about ${action}?`),
+    why: 'Opens with “How about”, which turns an instruction into an invitation.',
+    value: 6,
+  };
 }

@@ -1,8 +1,9 @@
 /** The rewrite that turns a claim into a yes-or-no question and answers it. */
 import { COORDINATORS, createWordSet } from '@/analysis/text/lexicon';
-import { parseDenial } from '@/reflection/rewrites/english/predicate';
+import { invertSubject, parseDenial } from '@/reflection/rewrites/english/predicate';
 import { isAdverb } from '@/reflection/rewrites/english/subject';
 import { takesClause } from '@/reflection/rewrites/english/verbs';
+import { getHindiTense } from '@/reflection/rewrites/hindi/grammar';
 import { splitOpinion } from '@/reflection/rewrites/padding';
 import { joinSentences, PHRASEBOOKS, renderLinkedClauses } from '@/reflection/rewrites/phrasebook';
 import {
@@ -53,7 +54,7 @@ function createEnglishExchange(line: Line): Exchange | null {
   )
     return null;
   return {
-    question: [auxiliary, subject, lexicalVerb, renderWords(complement)].filter(Boolean).join(' '),
+    question: invertSubject(predication),
     answer: ECHOABLE_SUBJECTS.has(subject) ? `yes, ${subject} ${auxiliary}` : 'yes',
   };
 }
@@ -66,6 +67,8 @@ function createDenialExchange(line: Line): Exchange | null {
   const pronoun = /^(this|that)$/.test(subject) ? 'it' : subject;
   const first = getWord(complement, 0);
   if (!ECHOABLE_SUBJECTS.has(pronoun) || containsNegation(complement)) return null;
+  // "can't wait" and "can't stand" have no affirmative counterpart.
+  if (/^(wait|stand|help|even)$/.test(first)) return null;
   if (complement.length < 2 || takesClause(first) || isAdverb(first)) return null;
   return {
     question: `${auxiliary} ${subject} ${renderWords(complement)}`,
@@ -86,17 +89,18 @@ function createExchange(line: Line): Exchange | null {
     return null;
   if (containsNegation(mainClause)) return locale === 'en' ? createDenialExchange(line) : null;
   if (locale === 'en') return createEnglishExchange(line);
+  if (getHindiTense(mainClause) === 'past') return null;
   const particle = locale === 'hi-Deva' ? 'क्या' : 'kya';
   return { question: `${particle} ${renderWords(mainClause)}`, answer: PHRASEBOOKS[locale].yes };
 }
 
 /** "It is worth the wait" becomes "Is it worth the wait? Yes, it is." */
-export function askYesOrNo(line: Line): ScoredVariant | null {
+export function askPolarQuestion(line: Line): ScoredVariant | null {
   const { locale, link, mainClause } = line;
   const opinion = splitOpinion(mainClause);
   const isDenial = containsNegation(mainClause);
-  const isCoordinated = link?.relation === 'contrast' || link?.relation === 'addition';
-  if ((link && !isCoordinated) || (opinion && (isDenial || link))) return null;
+  if (line.isCommand || (link && link.relation !== 'contrast') || (opinion && (isDenial || link)))
+    return null;
   const claim = opinion?.claim ?? mainClause;
   const exchange = createExchange({ ...line, mainClause: claim });
   if (!exchange) return null;
@@ -107,12 +111,12 @@ export function askYesOrNo(line: Line): ScoredVariant | null {
   const isDebatable =
     isDenial ||
     opinion !== null ||
-    link?.relation === 'contrast' ||
+    (link !== null && locale === 'en') ||
     containsWord(claim, JUDGEMENT_WORDS);
   return {
     label: 'Ask, then answer',
     text: joinSentences(locale, `${exchange.question}?`, opinion ? opinionAnswer : answer),
     why: 'Turns the statement into the question your listener might ask, then answers it.',
-    value: isDebatable ? 6 : 0,
+    value: isDebatable ? 5 : -6,
   };
 }

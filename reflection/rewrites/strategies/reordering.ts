@@ -1,7 +1,8 @@
 /** Rewrites that change which part of the line comes first. */
-import { BE_FORMS, createWordSet, DETERMINERS, PREPOSITIONS } from '@/analysis/text/lexicon';
+import { createWordSet, DETERMINERS } from '@/analysis/text/lexicon';
 import { findClauseHead } from '@/reflection/rewrites/english/subject';
-import { takesClause } from '@/reflection/rewrites/english/verbs';
+import { findTrailingTime, isTimePhrase } from '@/reflection/rewrites/english/timePhrases';
+import { findVerb } from '@/reflection/rewrites/english/verbs';
 import {
   joinSentences,
   PHRASEBOOKS,
@@ -13,19 +14,20 @@ import {
   getSeparableLink,
   parseLeadingClause,
   hasEmbeddedClause,
+  hasSecondVerb,
   hasInfinitive,
   isInScopeOfMainClause,
-  refersBack,
+  hasBackReference,
   startsWithAmbiguousCapital,
 } from '@/reflection/rewrites/strategies/clauseChecks';
+import { isSubordinating } from '@/reflection/rewrites/segmentation';
 import type { Line, ScoredVariant } from '@/reflection/rewrites/types';
 import {
-  capitalize,
+  capitalizeSentence,
   containsNegation,
-  getLastWord,
   getWord,
   isContentWord,
-  quote,
+  quotePhrase,
   renderWords,
 } from '@/reflection/rewrites/words';
 
@@ -33,16 +35,15 @@ const MAX_CONCESSION_WORD_COUNT = 12;
 const FOCUS_VERBS = createWordSet(
   'need want like love hate enjoy miss prefer notice discover recommend remember',
 );
-const TIME_UNIT =
-  '(?:morning|afternoon|evening|night|day|week|weekend|month|quarter|year|summer|winter)';
-const TRAILING_TIME_PATTERN = new RegExp(
-  ` ((?:last|next|this|every) ${TIME_UNIT}|(?:about |almost )?(?:a few|a couple of|\\S+) ${TIME_UNIT}s? ago|in (?:19|20)\\d\\d|in the (?:morning|afternoon|evening|past|future)|over the (?:last|past|next) (?:\\S+ )?${TIME_UNIT}s?|at night|lately|recently|right now|yesterday|today|tomorrow|tonight)$`,
-);
+/** Subjects that announce an answer, as in "the hardest part" and "the secret". */
+const ANNOUNCING_SUBJECT_PATTERN =
+  /^(the|my|our) (.* )?(\w{3,}est|best|worst|most|favou?rite|main|real|only|secret|problem|key|goal|trick|answer)\b/;
+const MAX_ANSWER_WORD_COUNT = 8;
 
 export function putReasonFirst(line: Line): ScoredVariant | null {
   const { locale, mainClause } = line;
   const link = getSeparableLink(line);
-  if (link?.relation !== 'reason' || refersBack(link.clause, mainClause, locale === 'en'))
+  if (link?.relation !== 'reason' || hasBackReference(link.clause, mainClause, locale === 'en'))
     return null;
   // A long reason before a very short point leaves the sentence front-heavy.
   if (startsWithAmbiguousCapital(mainClause) || link.clause.length > 3 * mainClause.length)
@@ -63,7 +64,7 @@ export function putReasonFirst(line: Line): ScoredVariant | null {
 export function putPointFirst(line: Line): ScoredVariant | null {
   const { locale, mainClause } = line;
   const link = getSeparableLink(line);
-  if (link?.relation !== 'result' || refersBack(link.clause, mainClause, false)) return null;
+  if (link?.relation !== 'result' || hasBackReference(link.clause, mainClause, false)) return null;
   if (startsWithAmbiguousCapital(mainClause) || hasEmbeddedClause(line, link.clause)) return null;
   return {
     label: 'Point first',
@@ -78,10 +79,10 @@ export function putPointFirst(line: Line): ScoredVariant | null {
 
 export function swapCondition(line: Line): ScoredVariant | null {
   const { locale, mainClause, link } = line;
-  if (link?.relation !== 'condition' && link?.relation !== 'time') return null;
+  if (!link || !isSubordinating(link.relation)) return null;
   const [earlier, later] = link.isFronted ? [link.clause, mainClause] : [mainClause, link.clause];
   const allowsPronouns = locale === 'en' && !link.isFronted;
-  if (refersBack(later, earlier, allowsPronouns) || startsWithAmbiguousCapital(mainClause))
+  if (hasBackReference(later, earlier, allowsPronouns) || startsWithAmbiguousCapital(mainClause))
     return null;
   if (hasEmbeddedClause(line, mainClause) || isInScopeOfMainClause(line)) return null;
   if (!link.isFronted && hasInfinitive(mainClause)) return null;
@@ -89,31 +90,35 @@ export function swapCondition(line: Line): ScoredVariant | null {
     ...link,
     isFronted: !link.isFronted,
   });
-  const part = `${quote(link.connector)} part`;
+  const part = `${quotePhrase(link.connector)} part`;
   return {
     label: link.isFronted ? 'Point first' : 'Set the scene',
     text: joinSentences(locale, text),
     why: link.isFronted
       ? `Moves the ${part} to the end, so your main point is the first thing they hear.`
       : `Moves the ${part} to the front, so the line builds towards your point.`,
-    value: 8,
+    // A trailing condition is marked in Hindi.
+    value: locale === 'en' ? 8 : 4,
   };
 }
 
 export function subordinateConcession(line: Line): ScoredVariant | null {
   const { locale, mainClause } = line;
   const link = getSeparableLink(line);
-  if (locale !== 'en' || link?.relation !== 'contrast' || startsWithAmbiguousCapital(mainClause))
-    return null;
+  if (link?.relation !== 'contrast' || startsWithAmbiguousCapital(mainClause)) return null;
   if (
     mainClause.length > MAX_CONCESSION_WORD_COUNT ||
-    [mainClause, link.clause].some((clause) => /^(then|also|now)$/.test(getWord(clause, 0)))
+    [mainClause, link.clause].some((clause) =>
+      /^(also|now|instead|otherwise)$/.test(getWord(clause, 0)),
+    )
   )
     return null;
+  const { although, concessionCorrelative } = PHRASEBOOKS[locale];
+  const point = concessionCorrelative + renderWords(link.clause);
   return {
     label: 'Clearer contrast',
-    text: joinSentences(locale, `although ${renderWords(mainClause)}, ${renderWords(link.clause)}`),
-    why: 'Trades “but” for an opening “although”, which puts the weight on your second half.',
+    text: joinSentences(locale, `${although} ${renderWords(mainClause)}, ${point}`),
+    why: `Opens with ${quotePhrase(capitalizeSentence(although))}, which puts the weight on your second half.`,
     value: 6,
   };
 }
@@ -121,25 +126,14 @@ export function subordinateConcession(line: Line): ScoredVariant | null {
 export function putTimeFirst(line: Line): ScoredVariant | null {
   const { locale, mainClause, link } = line;
   if (locale !== 'en' || link?.isFronted) return null;
-  const time = TRAILING_TIME_PATTERN.exec(renderWords(mainClause))?.[1];
-  if (!time || findClauseHead(mainClause)?.subjectIndex !== 0) return null;
-  const event = mainClause.slice(0, -time.split(' ').length);
-  const lastWord = getLastWord(event);
-  const isComplement =
-    PREPOSITIONS.has(lastWord) ||
-    BE_FORMS.has(lastWord) ||
-    /^(the|and|or|early|late|earlier|later)$/.test(lastWord) ||
-    lastWord.includes("'");
-  const hasSecondVerb =
-    hasEmbeddedClause(line, mainClause) ||
-    takesClause(getWord(event, 1)) ||
-    event.some(({ normalized }) => /^(and|that|who)$/.test(normalized));
-  if (event.length < 3 || isComplement || hasSecondVerb) return null;
-  if (containsNegation(event) || startsWithAmbiguousCapital(event)) return null;
+  const split = findTrailingTime(mainClause);
+  if (!split || hasSecondVerb(line, split.event) || startsWithAmbiguousCapital(mainClause))
+    return null;
+  const { event, time } = split;
   return {
     label: 'Set the scene',
     text: joinSentences(locale, `${time}, ${renderLine({ ...line, mainClause: event })}`),
-    why: `Moves ${quote(time)} to the front, so your listener knows when before hearing what.`,
+    why: `Moves ${quotePhrase(time)} to the front, so your listener knows when before hearing what.`,
     value: 7,
   };
 }
@@ -154,7 +148,7 @@ export function putMeansFirst(line: Line): ScoredVariant | null {
   return {
     label: 'Method first',
     text: joinSentences(locale, `${renderWords(means)}, ${renderWords(outcome)}`),
-    why: `Moves ${quote(renderWords(means.slice(0, 2)))} to the front, so the line ends on what it achieves.`,
+    why: `Moves ${quotePhrase(renderWords(means.slice(0, 2)))} to the front, so the line ends on what it achieves.`,
     value: 7,
   };
 }
@@ -168,13 +162,12 @@ export function putSettingLast(line: Line): ScoredVariant | null {
     renderWords(mainClause.slice(0, subjectIndex)),
     mainClause.slice(subjectIndex),
   ];
-  const isSetting =
-    TRAILING_TIME_PATTERN.test(` ${setting}`) || /^(during|despite|after|before) /.test(setting);
-  if (!isSetting || containsNegation(event) || hasEmbeddedClause(line, event)) return null;
+  const isSetting = isTimePhrase(setting) || /^(during|despite|after|before) /.test(setting);
+  if (!isSetting || containsNegation(event) || hasSecondVerb(line, event)) return null;
   return {
     label: 'Point first',
     text: joinSentences(locale, `${renderWords(event)} ${setting}`),
-    why: `Moves ${quote(setting)} to the end, so your main point is the first thing they hear.`,
+    why: `Moves ${quotePhrase(setting)} to the end, so your main point is the first thing they hear.`,
     value: 5,
   };
 }
@@ -199,7 +192,26 @@ export function focusOnObject(line: Line): ScoredVariant | null {
       line.locale,
       `${opener} ${renderLine({ ...line, mainClause: complement })}`,
     ),
-    why: `Opens with ${quote(capitalize(opener))}, which holds back the key words for a moment.`,
+    why: `Opens with ${quotePhrase(capitalizeSentence(opener))}, which holds back the key words for a moment.`,
     value: 5,
+  };
+}
+
+/** "The hardest part is the first week" becomes "The first week: that's the hardest part." */
+export function putAnswerFirst(line: Line): ScoredVariant | null {
+  const predication = line.link ? null : parseLeadingClause(line);
+  if (!predication || !/^(is|was)$/.test(predication.auxiliary)) return null;
+  const { subject, auxiliary, complement } = predication;
+  const first = getWord(complement, 0);
+  const isNounPhrase = DETERMINERS.has(first) || findVerb(first)?.form === 'gerund';
+  if (!ANNOUNCING_SUBJECT_PATTERN.test(subject) || !isNounPhrase || first === 'that') return null;
+  if (complement.length > MAX_ANSWER_WORD_COUNT || hasEmbeddedClause(line, line.mainClause))
+    return null;
+  const answer = renderWords(complement);
+  return {
+    label: 'Answer first',
+    text: joinSentences(line.locale, `${answer}: that ${auxiliary} ${subject}`),
+    why: `Leads with ${quotePhrase(answer)}, so your answer is the first thing they hear.`,
+    value: 6,
   };
 }

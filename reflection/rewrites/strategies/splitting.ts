@@ -6,8 +6,10 @@ import {
   hasEmbeddedClause,
   parseLeadingClause,
 } from '@/reflection/rewrites/strategies/clauseChecks';
-import type { Line, Relation, ScoredVariant } from '@/reflection/rewrites/types';
-import { getWord, hasComma, quote, renderWords } from '@/reflection/rewrites/words';
+import type { ClauseLink, Line, Relation, ScoredVariant } from '@/reflection/rewrites/types';
+import { getWord, hasComma, quotePhrase, renderWords } from '@/reflection/rewrites/words';
+
+const MIN_LONG_LINE_WORD_COUNT = 18;
 
 /** Returns the words that keep `relation` explicit at the start of a new sentence. */
 function getSentenceOpener({ locale }: Line, relation: Relation): string | null {
@@ -15,7 +17,7 @@ function getSentenceOpener({ locale }: Line, relation: Relation): string | null 
     case 'addition':
       return '';
     case 'contrast':
-      return `${PHRASEBOOKS[locale].but} `;
+      return `${PHRASEBOOKS[locale].contrastOpener} `;
     case 'result':
       return `${PHRASEBOOKS[locale].therefore} `;
     case 'reason':
@@ -25,10 +27,18 @@ function getSentenceOpener({ locale }: Line, relation: Relation): string | null 
   }
 }
 
+/** A split at "because" is close to asking "Why?", and one at "and" helps only a long line. */
+function rateSplit({ mainClause }: Line, { relation, clause }: ClauseLink): number {
+  if (relation === 'reason') return 1;
+  const isShort = mainClause.length + clause.length < MIN_LONG_LINE_WORD_COUNT;
+  return relation === 'addition' && isShort ? 0 : 6;
+}
+
 export function splitSentence(line: Line): ScoredVariant | null {
   const link = getSeparableLink(line);
   const opener = link && getSentenceOpener(line, link.relation);
-  if (!link || opener === null) return null;
+  // "That's because" explains a fact, not a command.
+  if (!link || opener === null || line.isCommand) return null;
   return {
     label: 'Room to breathe',
     text: joinSentences(
@@ -36,9 +46,8 @@ export function splitSentence(line: Line): ScoredVariant | null {
       renderWords(line.mainClause),
       opener + renderWords(link.clause),
     ),
-    why: `Splits the line at ${quote(link.connector)}. The pause lets the first idea land before the next one starts.`,
-    // A split at "because" is close to asking "Why?".
-    value: link.relation === 'reason' ? 0 : 6,
+    why: `Splits the line at ${quotePhrase(link.connector)}. The pause lets the first idea land before the next one starts.`,
+    value: rateSplit(line, link),
   };
 }
 
@@ -65,7 +74,7 @@ export function repeatSubject(line: Line): ScoredVariant | null {
       renderWords(firstClause),
       `${subject} ${renderWords(secondAction)}`,
     ),
-    why: `Swaps “and” for a pause and repeats ${quote(subject)}, which gives the two actions a rhythm.`,
+    why: `Swaps “and” for a pause and repeats ${quotePhrase(subject)}, which gives the two actions a rhythm.`,
     value: 6,
   };
 }
