@@ -94,7 +94,6 @@ def finish_console_response(response: Response) -> Response:
     if f"{request.path}/".startswith(f"{URL_PREFIX}/"):
         replace_json_error(response)
         response.headers.update(SECURITY_HEADERS)
-        response.headers.setdefault("Cache-Control", "no-store")  # Fonts and static files set it.
     return response
 
 
