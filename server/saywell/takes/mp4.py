@@ -56,7 +56,9 @@ class Box:
 
 def strip_metadata(audio_file: BinaryIO) -> None:
     """Erase tags, locations, creation times and handler names from `audio_file`."""
-    for box in _list_boxes(audio_file):
+    boxes = _list_boxes(audio_file)
+    _write_zeros(audio_file, max(box.end for box in boxes), audio_file.seek(0, os.SEEK_END))
+    for box in boxes:
         if not box.is_needed_for_playback:
             audio_file.seek(box.start + 4)
             audio_file.write(b"free")
@@ -94,7 +96,9 @@ def _list_boxes(audio_file: BinaryIO) -> list[Box]:
 
 
 def _walk_boxes(audio_file: BinaryIO, parent_type: bytes, start: int, end: int) -> Iterator[Box]:
-    while start < end:
+    # Some writers leave a remainder that is too short to be a box at the end of the file.
+    min_size = HEADER_SIZE_BYTES if parent_type == ROOT_TYPE else 1
+    while end - start >= min_size:
         box = _read_box(audio_file, parent_type, start, end)
         yield box
         if box.is_needed_for_playback and box.type in PLAYBACK_BOX_TYPES:

@@ -36,6 +36,10 @@ def test_unknown_box_is_erased():
     assert OWNER_MARKER not in strip_bytes(AUDIO + vendor_box)
 
 
+def test_stray_trailing_bytes_are_erased():
+    assert strip_bytes(AUDIO + b"extra") == strip_bytes(AUDIO) + bytes(5)
+
+
 def test_64_bit_timestamps_are_erased():
     stripped = strip_bytes(patch_box(b"mdhd", 0, b"\x01\0\0\0" + b"\xff" * 16))
     assert b"mdhd\x01" + bytes(19) in stripped
