@@ -15,8 +15,8 @@ import { createReflectionDebit, queueDebits } from './debits';
 import { reflectOnTake } from './reflectOnTake';
 import type { TakeDependencies } from './takeDependencies';
 
-/** The recorder's clock runs slightly ahead of the encoded audio. */
-const DURATION_TOLERANCE_SEC = 2;
+/** The recorder's clock runs ahead of the encoded audio. The server allows uploads the same. */
+const DURATION_TOLERANCE_SEC = 1.5;
 /** Stops a take that crashes the app from doing so at every launch. */
 export const MAX_ANALYSIS_ATTEMPT_COUNT = 3;
 

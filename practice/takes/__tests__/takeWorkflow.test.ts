@@ -156,6 +156,15 @@ describe('failures', () => {
     expect(app.balance).toBe(150);
   });
 
+  test.each([
+    [58.5, 'reflected'],
+    [58.4, 'failed'],
+  ])('a recording that decodes to %d s is %s', async (decodedSec, status) => {
+    await app.saveTake({ recordingUri: app.services.recorder.createRecordingFile(decodedSec) });
+
+    expect(app.takes[0].status).toBe(status);
+  });
+
   test('a full disk refuses the take and leaves the others', async () => {
     const takeId = await app.saveTake();
     app.services.settings.setState({ isDiskFull: true });
