@@ -1,5 +1,6 @@
 import { alignTranscript } from '@/analysis/alignment/alignTranscript';
 import { extractFeatures, type AudioFeatures } from '@/analysis/audio/features';
+import { countVoicedFrames } from '@/analysis/audio/pitch';
 import { ANALYSIS_SAMPLE_RATE, FRAMES_PER_SEC, MIN_PAUSE_DURATION_SEC } from '@/analysis/constants';
 import { countFillers } from '@/analysis/fillerCounts';
 import { computePaceSeries } from '@/analysis/pace';
@@ -25,7 +26,7 @@ const MIN_WHISPERED_WORD_COUNT = 10;
 /** Clatter is as loud as speech, but it has no pitch and the recogniser finds no words in it. */
 function isSpeechLike({ pitchesHz }: AudioFeatures, wordCount: number): boolean {
   if (wordCount >= MIN_WHISPERED_WORD_COUNT) return true;
-  return pitchesHz.filter((pitchHz) => pitchHz > 0).length >= convertToFrames(MIN_VOICED_SEC);
+  return countVoicedFrames(pitchesHz) >= convertToFrames(MIN_VOICED_SEC);
 }
 
 /** Measures one take, yielding to the event loop as it works. */
@@ -37,7 +38,7 @@ export async function analyzeTake(input: AnalysisInput): Promise<Analysis> {
     input.transcript,
   ]);
   const { baseline, ...prosody } = await measureProsody(features, scheduler);
-  const speechRuns = mergeSpans(features.sounds, convertToFrames(MIN_PAUSE_DURATION_SEC));
+  const speechRuns = mergeSpans(features.extendedSounds, convertToFrames(MIN_PAUSE_DURATION_SEC));
   const pauses = findGaps(speechRuns);
 
   const tokens = transcript ? tokenizeTranscript(transcript.text) : [];

@@ -1,15 +1,16 @@
 import { convertToFrames, type FrameSpan } from '@/analysis/spans';
 import type { FillerMatch, Metrics } from '@/analysis/types';
 
-const HESITATION_FILLERS = ['um', 'uh'];
 /** How far a recogniser's timing of an um may lie from the sound. */
 const TIMING_TOLERANCE_FRAMES = convertToFrames(0.3);
 
+export function isFilledPause(filler: string): boolean {
+  return filler === 'um' || filler === 'uh';
+}
+
 /** The token indices of the ums and uhs that the recogniser wrote down. */
 export function findHesitationIndices(matches: FillerMatch[]): number[] {
-  return matches
-    .filter(({ filler }) => HESITATION_FILLERS.includes(filler))
-    .map(({ startIndex }) => startIndex);
+  return matches.filter(({ filler }) => isFilledPause(filler)).map(({ startIndex }) => startIndex);
 }
 
 /**

@@ -32,6 +32,7 @@ describe('filled pauses', () => {
   it.each([
     ['fluent speech', synthesizeSpeech(8)],
     ['a drawn-out "ee"', createTake(synthesizeHeldVowel(0.4, [280, 2250, 2900]))],
+    ['a short word between two gaps', createTake(synthesizeHeldVowel(0.14))],
     ['a breath', createTake(addNoise(synthesizeSilence(0.4), 0.04))],
     ['a constant hum', synthesizeHeldVowel(5)],
   ])('finds none in %s', async (_name, samples) => {

@@ -40,6 +40,30 @@ describe('pauses', () => {
     expect((await analyzeSamples(samples)).pauses).toEqual([expectSpanNear(3, 4.5)]);
   });
 
+  it('does not split a pause at a breath', async () => {
+    const breath = addNoise(synthesizeSilence(0.3), 0.1);
+    const samples = concatenate(
+      phrase,
+      synthesizeSilence(0.6),
+      breath,
+      synthesizeSilence(0.6),
+      phrase,
+    );
+    expect((await analyzeSamples(samples)).pauses).toEqual([expectSpanNear(3, 4.5)]);
+  });
+
+  it('does not count a whispered phrase as a pause', async () => {
+    const whisper = addNoise(synthesizeSilence(1), 0.1);
+    const samples = concatenate(
+      phrase,
+      synthesizeSilence(0.3),
+      whisper,
+      synthesizeSilence(0.3),
+      phrase,
+    );
+    expect((await analyzeSamples(samples)).pauses).toEqual([]);
+  });
+
   it('reports the count and the longest pause', async () => {
     const { metrics } = await analyzeSamples(
       concatenate(takeWithPause, synthesizeSilence(2.5), phrase),

@@ -17,6 +17,10 @@ describe('computeWaveformPeaks', () => {
     expect(Math.max(...computeWaveformPeaks(addNoise(silence, 1e-4)))).toBeLessThan(10);
   });
 
+  it('keeps the noise of a quiet room low', () => {
+    expect(Math.max(...computeWaveformPeaks(addNoise(silence, 0.001)))).toBeLessThan(20);
+  });
+
   it('returns 64 zeros for no samples', () => {
     expect(computeWaveformPeaks(new Float32Array(0))).toEqual(Array(64).fill(0));
   });

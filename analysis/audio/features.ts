@@ -3,7 +3,13 @@ import type { HesitationCandidate } from '@/analysis/audio/hesitationCues';
 import { trackPitch } from '@/analysis/audio/pitch';
 import { prepareSignals } from '@/analysis/audio/signals';
 import { detectSyllableNuclei } from '@/analysis/audio/syllables';
-import { computeLevelsDb, detectSounds, measureLevelRange } from '@/analysis/audio/voiceActivity';
+import {
+  computeLevelsDb,
+  detectSounds,
+  extendSounds,
+  measureLevelRange,
+  removeUnvoicedBursts,
+} from '@/analysis/audio/voiceActivity';
 import type { Scheduler } from '@/analysis/scheduler';
 import { createFrameMask, type FrameSpan } from '@/analysis/spans';
 
@@ -16,6 +22,8 @@ export interface AudioFeatures {
   /** Unbroken stretches of speech sound, from a syllable to a phrase long. */
   sounds: FrameSpan[];
   soundMask: Uint8Array;
+  /** `sounds` with the weak edges of their words. The gaps between these are silence. */
+  extendedSounds: FrameSpan[];
   /** 0 where unvoiced. */
   pitchesHz: Float32Array;
   syllableMask: Uint8Array;
@@ -33,10 +41,11 @@ export async function extractFeatures(
   const levelsDb = await computeLevelsDb(framePowers, scheduler);
   const levelRange = measureLevelRange(levelsDb);
   await scheduler.yieldIfDue();
-  const sounds = detectSounds(levelsDb, levelRange);
-  const soundMask = createFrameMask(sounds, frameCount);
+  const allSounds = detectSounds(levelsDb, levelRange);
   await scheduler.yieldIfDue();
-  const pitchesHz = await trackPitch(pitchBand, soundMask, scheduler);
+  const pitchesHz = await trackPitch(pitchBand, createFrameMask(allSounds, frameCount), scheduler);
+  const sounds = removeUnvoicedBursts(allSounds, pitchesHz);
+  await scheduler.yieldIfDue();
   const syllableMask = detectSyllableNuclei(levelsDb, pitchesHz);
   const hesitationCandidates = await findHesitationCandidates(
     { speechBand, levelsDb, pitchesHz, levelRange },
@@ -47,7 +56,8 @@ export async function extractFeatures(
     rmsDb,
     levelsDb,
     sounds,
-    soundMask,
+    soundMask: createFrameMask(sounds, frameCount),
+    extendedSounds: extendSounds(sounds, levelsDb, levelRange),
     pitchesHz,
     syllableMask,
     hesitationCandidates,

@@ -15,9 +15,9 @@ import type { Scheduler } from '@/analysis/scheduler';
 import { convertToFrames, mergeSpans, type FrameSpan } from '@/analysis/spans';
 import { computeMedian } from '@/analysis/statistics';
 
-const MIN_SCORE = 4.4;
+const MIN_SCORE = 4.3;
 /** For a speaker who draws out most vowels, an um must still stand this far above the median. */
-const MIN_SCORE_ABOVE_MEDIAN = 1.75;
+const MIN_SCORE_ABOVE_MEDIAN = 2.5;
 /** Closer detections are parts of one hesitation. */
 const MIN_SEPARATION_SEC = 0.15;
 /** A steady tone or hum has no variety of vowels to compare a held one against. */

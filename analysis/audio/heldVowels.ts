@@ -53,13 +53,13 @@ export async function findHeldVowels(
     }
   });
 
-  const isTaken = new Uint8Array(frames.length);
+  const assignedMask = new Uint8Array(frames.length);
   const heldVowels: VowelFrame[][] = [];
   for (let length = MAX_LENGTH; length >= MIN_LENGTH; length--) {
     for (const start of startIndicesByLength[length]) {
       // Earlier stretches are at least as long, so an overlap always includes one of the ends.
-      if (isTaken[start] || isTaken[start + length - 1]) continue;
-      isTaken.fill(1, start, start + length);
+      if (assignedMask[start] || assignedMask[start + length - 1]) continue;
+      assignedMask.fill(1, start, start + length);
       heldVowels.push(frames.slice(start, start + length));
     }
     await scheduler.yieldIfDue();

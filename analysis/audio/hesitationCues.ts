@@ -20,6 +20,9 @@ const NEUTRAL_FORMANT_RATIO = 0.9;
 /** For a vowel that is neither open nor neutral, such as a drawn-out "the" or "we". */
 const OTHER_VOWEL_SCORE = -1;
 const TEMPLATE_VOWEL_COUNT = 3;
+const MIN_GLIDE_FRAME_COUNT = 3;
+/** A larger step inside one vowel is an octave error of the pitch tracker, as in creak. */
+const MAX_GLIDE_SEMITONES = 8;
 
 /** A held vowel and how much it sounds like an um or uh, up to 7.5. */
 export interface HesitationCandidate extends FrameSpan {
@@ -85,14 +88,29 @@ function measureFormantOffset(vowel: VowelFrame[], profile: VoiceProfile): numbe
 }
 
 /** Semitones from the speaker's median; 0 for creak, which has no measurable pitch. */
-function measurePitchOffset(vowel: VowelFrame[], profile: VoiceProfile): number {
-  const pitchesHz = vowel.map(({ pitchHz }) => pitchHz).filter((pitchHz) => pitchHz > 0);
+function measurePitchOffset(pitchesHz: number[], profile: VoiceProfile): number {
   return pitchesHz.length > 0
     ? convertToSemitones(computeMedian(pitchesHz), profile.medianPitchHz)
     : 0;
 }
 
-/** Five main cues give up to one point each, and three supporting cues up to half a point. */
+/** Semitones between the first and the last third of `pitchesHz`; 0 when that is unreliable. */
+function measurePitchGlide(pitchesHz: number[]): number {
+  if (pitchesHz.length < MIN_GLIDE_FRAME_COUNT) return 0;
+  const count = Math.round(pitchesHz.length / 3);
+  const glide = Math.abs(
+    convertToSemitones(
+      computeMedian(pitchesHz.slice(0, count)),
+      computeMedian(pitchesHz.slice(-count)),
+    ),
+  );
+  return glide < MAX_GLIDE_SEMITONES ? glide : 0;
+}
+
+/**
+ * Five main cues give up to one point each, and three supporting cues up to half a point. Two cues
+ * of an ordinary syllable, a short duration and an intonation glide, take up to one point each.
+ */
 export function scoreHeldVowel(vowel: VowelFrame[], context: CueContext): ScoredVowel {
   const { levelsDb, levelRange, profile, typicalMovementDb } = context;
   const start = vowel[0].frame - 1;
@@ -100,20 +118,29 @@ export function scoreHeldVowel(vowel: VowelFrame[], context: CueContext): Scored
   const envelope = computeMeanEnvelope(vowel);
   const levelDb = computeMean(levelsDb, span.start, span.end);
   const silenceDb = Math.max(levelDb - SILENCE_DEPTH_DB, levelRange.floorDb + NOISE_MARGIN_DB);
+  const pitchesHz = vowel.map(({ pitchHz }) => pitchHz).filter((pitchHz) => pitchHz > 0);
 
-  const long = rateCue(countFrames(span), convertToFrames(0.12), convertToFrames(0.35));
-  const still = rateCue(measureMovementDb(vowel) / (typicalMovementDb + Number.EPSILON), 1.1, 0.6);
-  const open = rateCue(measureOpenness(envelope, profile), -0.5, 1.5);
-  const neutral = rateCue(measureFormantOffset(vowel, profile), 0.3, 0.05);
-  const afterSilence = measureSilence(levelsDb, span.start - CONTEXT_FRAMES, silenceDb);
+  const durationCue = rateCue(countFrames(span), convertToFrames(0.12), convertToFrames(0.35));
+  const stabilityCue = rateCue(
+    measureMovementDb(vowel) / (typicalMovementDb + Number.EPSILON),
+    1.1,
+    0.6,
+  );
+  const opennessCue = rateCue(measureOpenness(envelope, profile), -0.5, 1.5);
+  const formantCue = rateCue(measureFormantOffset(vowel, profile), 0.3, 0.05);
+  const precedingSilenceCue = measureSilence(levelsDb, span.start - CONTEXT_FRAMES, silenceDb);
 
-  const beforeSilence = measureSilence(levelsDb, span.end, silenceDb);
-  const unstressed = rateCue(levelDb - levelRange.peakDb, 0, -8);
-  const lowPitched = rateCue(measurePitchOffset(vowel, profile), 2, -2);
+  const followingSilenceCue = measureSilence(levelsDb, span.end, silenceDb);
+  const lowLevelCue = rateCue(levelDb - levelRange.peakDb, 0, -8);
+  const lowPitchCue = rateCue(measurePitchOffset(pitchesHz, profile), 2, -2);
 
-  const vowelQuality = open + neutral > 0 ? open + neutral : OTHER_VOWEL_SCORE;
-  const mainScore = long + still + vowelQuality + afterSilence;
-  return { ...span, envelope, score: mainScore + (beforeSilence + unstressed + lowPitched) / 2 };
+  const shortDurationCue = rateCue(countFrames(span), convertToFrames(0.2), convertToFrames(0.12));
+  const glideCue = rateCue(measurePitchGlide(pitchesHz), 1.5, 3);
+
+  const vowelScore = opennessCue + formantCue > 0 ? opennessCue + formantCue : OTHER_VOWEL_SCORE;
+  const mainScore = durationCue + stabilityCue + vowelScore + precedingSilenceCue;
+  const supportingScore = (followingSilenceCue + lowLevelCue + lowPitchCue) / 2;
+  return { ...span, envelope, score: mainScore + supportingScore - shortDurationCue - glideCue };
 }
 
 /**

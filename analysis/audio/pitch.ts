@@ -5,10 +5,10 @@ import { computeMedian } from '@/analysis/statistics';
 const MIN_PITCH_HZ = 65;
 const MAX_PITCH_HZ = 450;
 const MIN_LAG = Math.floor(PITCH_SAMPLE_RATE / MAX_PITCH_HZ);
-const MAX_LAG = Math.ceil(PITCH_SAMPLE_RATE / MIN_PITCH_HZ);
+const MAX_LAG = Math.floor(PITCH_SAMPLE_RATE / MIN_PITCH_HZ);
 /** 24 ms. */
 const WINDOW_LENGTH = 96;
-const LAGS_PER_PASS = 4;
+const LAGS_PER_PASS = 8;
 const FRAME_STEP = 2;
 const CHUNK_FRAME_COUNT = 50;
 const MIN_PERIODICITY = 0.6;
@@ -31,36 +31,41 @@ interface PitchCandidate {
 }
 
 /**
- * Normalised cross-correlation of the window at `offset` with the windows `lag` samples later.
- * The signal is band-limited, so every second sample is enough. Four lags share each pass
- * because array reads dominate the cost on an interpreter.
+ * Writes the products of the window at `offset` with the windows `firstLag` to `firstLag` + 7
+ * samples later. The signal is band-limited, so every second sample is enough. The lagged samples
+ * are held in variables because array reads dominate the cost.
  */
+// prettier-ignore
+function correlateLags(
+  signal: Float32Array,
+  offset: number,
+  firstLag: number,
+  correlations: Float32Array,
+): void {
+  const start = offset + firstLag;
+  let r0 = 0, r1 = 0, r2 = 0, r3 = 0, r4 = 0, r5 = 0, r6 = 0, r7 = 0;
+  let x0 = signal[start], x1 = signal[start + 1], x2 = signal[start + 2];
+  let x3 = signal[start + 3], x4 = signal[start + 4], x5 = signal[start + 5];
+  for (let index = 0; index < WINDOW_LENGTH; index += 2) {
+    const sample = signal[offset + index];
+    const x6 = signal[start + index + 6], x7 = signal[start + index + 7];
+    r0 += sample * x0; r1 += sample * x1; r2 += sample * x2; r3 += sample * x3;
+    r4 += sample * x4; r5 += sample * x5; r6 += sample * x6; r7 += sample * x7;
+    x0 = x2; x1 = x3; x2 = x4; x3 = x5; x4 = x6; x5 = x7;
+  }
+  correlations[firstLag] = r0; correlations[firstLag + 1] = r1;
+  correlations[firstLag + 2] = r2; correlations[firstLag + 3] = r3;
+  correlations[firstLag + 4] = r4; correlations[firstLag + 5] = r5;
+  correlations[firstLag + 6] = r6; correlations[firstLag + 7] = r7;
+}
+
+/** Normalised cross-correlation of the window at `offset` with the later windows, by lag. */
 function correlate(signal: Float32Array, offset: number, correlations: Float32Array): void {
-  const end = offset + WINDOW_LENGTH;
   for (let lag = MIN_LAG - 1; lag <= MAX_LAG + 1; lag += LAGS_PER_PASS) {
-    let sum0 = 0;
-    let sum1 = 0;
-    let sum2 = 0;
-    let sum3 = 0;
-    let lagged0 = signal[offset + lag];
-    let lagged1 = signal[offset + lag + 1];
-    for (let index = offset; index < end; index += 2) {
-      const sample = signal[index];
-      const lagged2 = signal[index + lag + 2];
-      const lagged3 = signal[index + lag + 3];
-      sum0 += sample * lagged0;
-      sum1 += sample * lagged1;
-      sum2 += sample * lagged2;
-      sum3 += sample * lagged3;
-      lagged0 = lagged2;
-      lagged1 = lagged3;
-    }
-    correlations[lag] = sum0;
-    correlations[lag + 1] = sum1;
-    correlations[lag + 2] = sum2;
-    correlations[lag + 3] = sum3;
+    correlateLags(signal, offset, lag, correlations);
   }
 
+  const end = offset + WINDOW_LENGTH;
   let energy = Number.MIN_VALUE;
   for (let index = offset; index < end; index++) energy += signal[index] * signal[index];
   let laggedEnergy = energy;
@@ -146,4 +151,10 @@ export async function trackPitch(
     }
   });
   return pitchesHz;
+}
+
+export function countVoicedFrames(pitchesHz: Float32Array): number {
+  let count = 0;
+  for (let frame = 0; frame < pitchesHz.length; frame++) if (pitchesHz[frame] > 0) count++;
+  return count;
 }

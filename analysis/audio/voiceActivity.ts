@@ -1,3 +1,4 @@
+import { countVoicedFrames } from '@/analysis/audio/pitch';
 import type { Scheduler } from '@/analysis/scheduler';
 import {
   convertToFrames,
@@ -7,7 +8,7 @@ import {
   mergeSpans,
   type FrameSpan,
 } from '@/analysis/spans';
-import { computeMean, computeQuantiles, convertPowerToDb } from '@/analysis/statistics';
+import { computeMean, computeQuantiles, computeSum, convertPowerToDb } from '@/analysis/statistics';
 
 const CHUNK_FRAME_COUNT = 2000;
 const DIGITAL_SILENCE_DB = -99;
@@ -22,9 +23,17 @@ const NOISE_MARGIN_FRACTION = 0.2;
 const SPEECH_DEPTH_DB = 26;
 /** Shorter bursts are clicks or peaks of the noise. */
 const MIN_SOUND_FRAMES = 6;
+/** Weak consonants at the edges of a word lie up to this far below the threshold. */
+const HYSTERESIS_DB = 10;
+const MAX_EXTENSION_FRAMES = convertToFrames(0.05);
 /** Noise masks the start and the decay of a word, so sounds are widened by up to this much. */
 const MAX_PADDING_FRAMES = 5;
 const MASKED_DB_PER_PADDING_FRAME = 2;
+/** An unvoiced sound nearer than this to a voiced one is a consonant of the same word. */
+const MIN_BURST_GAP_FRAMES = convertToFrames(0.15);
+/** A longer unvoiced sound may be a whispered phrase. */
+const MAX_BURST_FRAMES = convertToFrames(0.5);
+const MIN_VOICED_FRACTION = 0.4;
 
 export interface LevelRange {
   /** 5th percentile of the frame levels. */
@@ -71,13 +80,16 @@ export function measureLevelRange(levelsDb: Float32Array): LevelRange {
   return hasDynamicRange(recordedRange) ? recordedRange : computeLevelRange(levelsDb);
 }
 
+/** The level that the take's noise stays below. */
+function computeNoiseCeilingDb({ floorDb, peakDb }: LevelRange): number {
+  return floorDb + Math.max(MIN_NOISE_MARGIN_DB, NOISE_MARGIN_FRACTION * (peakDb - floorDb));
+}
+
 /** The spans that stand clear of the take's noise floor and come near its speech level. */
 export function detectSounds(levelsDb: Float32Array, levelRange: LevelRange): FrameSpan[] {
   if (!hasDynamicRange(levelRange)) return [];
-  const { floorDb, peakDb } = levelRange;
-  const noiseFreeThresholdDb = peakDb - SPEECH_DEPTH_DB;
-  const noiseMarginDb = Math.max(MIN_NOISE_MARGIN_DB, NOISE_MARGIN_FRACTION * (peakDb - floorDb));
-  const thresholdDb = Math.max(noiseFreeThresholdDb, floorDb + noiseMarginDb);
+  const noiseFreeThresholdDb = levelRange.peakDb - SPEECH_DEPTH_DB;
+  const thresholdDb = Math.max(noiseFreeThresholdDb, computeNoiseCeilingDb(levelRange));
   const maskedDb = thresholdDb - noiseFreeThresholdDb;
   const padding = Math.min(MAX_PADDING_FRAMES, Math.round(maskedDb / MASKED_DB_PER_PADDING_FRAME));
   const { length } = levelsDb;
@@ -88,4 +100,39 @@ export function detectSounds(levelsDb: Float32Array, levelRange: LevelRange): Fr
       end: Math.min(length, end + padding),
     }));
   return mergeSpans(sounds, 1);
+}
+
+/**
+ * Removes short, isolated sounds without pitch: breaths, lip smacks and knocks. In a whispered or
+ * very noisy take the words have no pitch either, so `sounds` is returned unchanged.
+ */
+export function removeUnvoicedBursts(sounds: FrameSpan[], pitchesHz: Float32Array): FrameSpan[] {
+  const minVoicedFrameCount = MIN_VOICED_FRACTION * computeSum(sounds.map(countFrames));
+  if (countVoicedFrames(pitchesHz) < minVoicedFrameCount) return sounds;
+  const bursts = mergeSpans(sounds, MIN_BURST_GAP_FRAMES).filter(
+    (span) =>
+      countFrames(span) <= MAX_BURST_FRAMES &&
+      countVoicedFrames(pitchesHz.subarray(span.start, span.end)) === 0,
+  );
+  const burstMask = createFrameMask(bursts, pitchesHz.length);
+  return sounds.filter(({ start }) => !burstMask[start]);
+}
+
+/** Extends each sound over its weak edges, which would otherwise lengthen the pauses around it. */
+export function extendSounds(
+  sounds: FrameSpan[],
+  levelsDb: Float32Array,
+  levelRange: LevelRange,
+): FrameSpan[] {
+  const thresholdDb = Math.max(
+    levelRange.peakDb - SPEECH_DEPTH_DB - HYSTERESIS_DB,
+    computeNoiseCeilingDb(levelRange),
+  );
+  const extendedSounds = sounds.map((sound) => {
+    let { start, end } = sound;
+    while (sound.start - start < MAX_EXTENSION_FRAMES && levelsDb[start - 1] > thresholdDb) start--;
+    while (end - sound.end < MAX_EXTENSION_FRAMES && levelsDb[end] > thresholdDb) end++;
+    return { start, end };
+  });
+  return mergeSpans(extendedSounds, 1);
 }
