@@ -43,7 +43,7 @@ export function createReflection(request: ReflectionRequest): Reflection {
   if (!('pausesPerMin' in measurements)) return createInsufficientSpeechReflection();
 
   const source = analysis.words.length >= MIN_DEVICE_WORD_COUNT ? request.source : 'rule';
-  const context = { analysis, measurements, prompt, history };
+  const context = { analysis, measurements, prompt, history, isRetry: previousAttempt !== null };
   const selection =
     source === 'device'
       ? selectDeviceObservations(context, request)

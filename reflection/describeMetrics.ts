@@ -66,7 +66,11 @@ function describeFillers(analysis: Analysis): MetricsDescription['fillers'] {
     .map(([filler, count]) =>
       filler === 'um' && isUmCountEstimated ? `um, about ${count}` : `${filler} ×${count}`,
     );
-  return { labels, emptyText: metrics.fillerCount === null ? NOT_MEASURED : 'None picked up' };
+  if (metrics.fillerCount !== null) return { labels, emptyText: 'None picked up' };
+  return {
+    labels: labels.length > 0 ? [...labels, 'words not measured'] : [],
+    emptyText: NOT_MEASURED,
+  };
 }
 
 /** Puts a take's metrics in plain words. What was not measured never reads as zero. */

@@ -1,4 +1,7 @@
+import { PACE_BANDS } from '@/analysis/constants';
+import { isFilledPause } from '@/analysis/fillerCounts';
 import { roundTo } from '@/analysis/statistics';
+import { isSentenceEnd } from '@/analysis/text/tokenize';
 import type { Analysis, FillerMatch, TimeSpan } from '@/analysis/types';
 
 import { computeMedianBetween, getDurationSec } from './statistics';
@@ -25,15 +28,15 @@ const OPENING_DURATION_SEC = 15;
 export const ENDING_DURATION_SEC = 8;
 /** A lower rate means that recognition missed most of the speech. */
 const MIN_PLAUSIBLE_WPM = 40;
+/** With less of the take spoken, the whole-take rate understates the speaking pace. */
+const MIN_SPOKEN_FRACTION = 0.9;
+/** Speech this close to the end of the recording was still going on when it stopped. */
+export const CUTOFF_MARGIN_SEC = 0.25;
 /** A wider range comes from a second voice, music or tracking errors. */
 const MAX_PLAUSIBLE_PITCH_RANGE_SEMITONES = 18;
 /** The um detector has false positives, so a lower count or rate is weak evidence. */
 const MIN_UM_COUNT = 6;
 const MIN_UMS_PER_MIN = 5;
-
-export function isFilledPause(filler: string): boolean {
-  return filler === 'um' || filler === 'uh';
-}
 
 /** Filler uses other than um and uh. */
 export function getWordFillers(analysis: Analysis): FillerMatch[] {
@@ -46,6 +49,13 @@ export function getSpeechSpan({ speechRuns, durationSec }: Analysis): TimeSpan {
     startSec: speechRuns[0]?.startSec ?? 0,
     endSec: speechRuns[speechRuns.length - 1]?.endSec ?? durationSec,
   };
+}
+
+/** Whether the recording stopped in the middle of a sentence. */
+export function isCutOff(analysis: Analysis): boolean {
+  const lastWord = analysis.words[analysis.words.length - 1];
+  const trailingSilenceSec = analysis.durationSec - getSpeechSpan(analysis).endSec;
+  return trailingSilenceSec < CUTOFF_MARGIN_SEC && !(lastWord && isSentenceEnd(lastWord));
 }
 
 export function countUms({ metrics: { fillers } }: Analysis): number {
@@ -83,12 +93,21 @@ function measureOpeningPaceRatio(analysis: Analysis): number | undefined {
   return openingCount / OPENING_DURATION_SEC / (remainderCount / remainderSec);
 }
 
+/** `wpm` as the metrics show it; undefined when leading or trailing silence makes it look slow. */
+function measurePace(analysis: Analysis, wpm: number): number | undefined {
+  const spokenFraction = getDurationSec(getSpeechSpan(analysis)) / analysis.durationSec;
+  const { minWpm } = PACE_BANDS[analysis.language];
+  const isUnderstated =
+    spokenFraction < MIN_SPOKEN_FRACTION && wpm < minWpm && wpm / spokenFraction >= minWpm;
+  return isUnderstated ? undefined : Math.round(wpm);
+}
+
 function measureTranscript(analysis: Analysis): Measurements {
   const { wpm } = analysis.metrics;
   if (wpm === null || wpm < MIN_PLAUSIBLE_WPM) return {};
   const durationMin = analysis.durationSec / 60;
   return {
-    wpm,
+    wpm: measurePace(analysis, wpm),
     openingPaceRatio: measureOpeningPaceRatio(analysis),
     fillersPerMin: getWordFillers(analysis).length / durationMin,
     hedgesPerMin: findHedges(analysis.words).length / durationMin,

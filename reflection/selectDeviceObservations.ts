@@ -13,8 +13,12 @@ import type { ReflectionRequest } from './types';
 const KIND_PENALTY = 0.35;
 const GOAL_PENALTY = 0.2;
 const REPEAT_DECAY = 0.7;
-/** Penalty for a pattern whose own tips were all given in the past week. */
-const STALE_TIP_PENALTY = 0.3;
+/** A pattern whose own tips were all given in the past week ranks below nearly every other. */
+const STALE_TIP_PENALTY = 1;
+/** A tendency wins only when every specific pattern was used in the last few takes. */
+const TENDENCY_PENALTY = 0.25;
+/** For a tendency when a specific pattern of the take has the same goal. */
+const REDUNDANT_TENDENCY_PENALTY = 1.5;
 /** Bonus for quoting the speaker, by style. */
 const QUOTE_BONUS = { default: 0.05, concise: 0.2 };
 /** Observations this close together are about the same words. */
@@ -56,6 +60,12 @@ function rankObservations<Result extends Observation>(
   });
 }
 
+function getTendencyPenalty(pattern: PatternObservation, patterns: PatternObservation[]): number {
+  if (!pattern.isTendency) return 0;
+  const isRedundant = patterns.some(({ goal, isTendency }) => goal === pattern.goal && !isTendency);
+  return isRedundant ? REDUNDANT_TENDENCY_PENALTY : TENDENCY_PENALTY;
+}
+
 /** Several kinds share one goal, so a penalty by goal keeps one habit from taking every turn. */
 function rankPatterns(
   patterns: PatternObservation[],
@@ -65,7 +75,8 @@ function rankPatterns(
   return rankObservations(patterns, 'pattern', request).map(({ observation, priority }) => {
     const goalPenalty = GOAL_PENALTY * computeRecentUse(usedGoals, observation.goal);
     const tipPenalty = findFreshTip(observation, request) ? 0 : STALE_TIP_PENALTY;
-    return { observation, priority: priority - goalPenalty - tipPenalty };
+    const tendencyPenalty = getTendencyPenalty(observation, patterns);
+    return { observation, priority: priority - goalPenalty - tipPenalty - tendencyPenalty };
   });
 }
 

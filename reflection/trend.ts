@@ -1,10 +1,10 @@
+import { isFilledPause } from '@/analysis/fillerCounts';
 import { computeSum } from '@/analysis/statistics';
 import type { Language } from '@/analysis/types';
 
 import { computeDeviation } from './bands';
 import { computeBaseline, findChanges, getComparableTakes, type Change } from './changes';
 import { capitalizeText } from './format';
-import { isFilledPause } from './measurements';
 import { findMaxBy } from './statistics';
 import type { TakeDigest } from './types';
 

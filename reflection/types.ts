@@ -48,7 +48,7 @@ export interface ReflectionRequest {
 }
 
 export interface RewriteVariant {
-  /** Two or three words, such as "Tighter" or "Reason first". */
+  /** One to four words, such as "Tighter" or "Reason first". */
   label: string;
   text: string;
   why: string;

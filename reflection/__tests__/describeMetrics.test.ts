@@ -66,6 +66,13 @@ describe('fillers', () => {
     expect(fillers.labels).toEqual(['matlab ×4', 'um, about 3']);
   });
 
+  it('says that words are not measured beside ums heard without a transcript', () => {
+    expect(describeTake({ umCount: 3 }, null).fillers.labels).toEqual([
+      'um, about 3',
+      'words not measured',
+    ]);
+  });
+
   it('is not measured, rather than zero, without a transcript', () => {
     expect(describeTake({}, null).fillers).toEqual({ labels: [], emptyText: 'Not measured' });
   });

@@ -103,7 +103,14 @@ export function createContext(
   analysis: Analysis,
   overrides: Partial<ObservationContext> = {},
 ): ObservationContext {
-  return { analysis, measurements: measureTake(analysis), prompt: null, history: [], ...overrides };
+  return {
+    analysis,
+    measurements: measureTake(analysis),
+    prompt: null,
+    history: [],
+    isRetry: false,
+    ...overrides,
+  };
 }
 
 export function createTextContext(text: string, options?: AnalysisOptions): ObservationContext {

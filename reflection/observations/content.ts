@@ -19,7 +19,7 @@ const SIGNPOSTS = parsePhrases(`first of all, firstly, secondly, thirdly, lastly
   सबसे पहले, पहली बात, दूसरी बात`);
 /** These are signposts only at the start of a sentence: not in "the first half". */
 const ORDINALS = parsePhrases('first, second, third, next, finally');
-const UNITS = createWordSet(`seconds minutes hours days weeks months years percent times people
+const UNITS = createWordSet(`seconds minutes hours days weeks months years percent people
   rupees dollars kilometres kilometers miles cups steps din saal ghante mahine rupaye दिन साल घंटे`);
 
 /** An absence says little about a shorter answer. */
@@ -138,7 +138,7 @@ export function observeSignposts({ analysis }: ObservationContext): Observation 
       !/^(week|month|year|time|day|morning|quarter)$/.test(words[startIndex + 1]?.normalized),
   );
   const [first, ...others] = [...findPhrases(words, SIGNPOSTS), ...ordinals].sort(
-    (one, other) => one.startIndex - other.startIndex,
+    (left, right) => left.startIndex - right.startIndex,
   );
   const second = others.find(
     (range) =>

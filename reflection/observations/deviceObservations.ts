@@ -11,18 +11,19 @@ import {
   observeSignposts,
 } from './content';
 import {
-  observeCleanStretch,
-  observeFavouriteFiller,
   observeFillerCluster,
+  observeFillerFreeStretch,
+  observeRepeatedFiller,
   observeSentenceStartFillers,
 } from './fillers';
 import {
   observeClearClosing,
   observeDirectOpening,
   observeLateStart,
+  observePreamble,
   observePromptEcho,
+  observeTimeLimitCutoff,
   observeTrailingClosing,
-  observeWarmUpOpening,
 } from './framing';
 import { observeMetricPatterns, observeMetricStrengths } from './metrics';
 import { observeSpeakingTime, OUTLIER_OBSERVERS } from './outliers';
@@ -34,8 +35,8 @@ import {
 } from './progress';
 import {
   observeAcceleration,
+  observeClauseEndPause,
   observeFastestStretch,
-  observeLandedPause,
   observeLongRun,
   observeMidPhrasePauses,
   observeRushedOpening,
@@ -43,18 +44,20 @@ import {
 } from './timing';
 import type { Observation, ObservationContext, Observer, PatternObservation } from './types';
 import {
-  observeBookend,
-  observeFavouriteWord,
   observeFinalWords,
   observeLongestWord,
   observePointOfView,
-  observeRefrain,
+  observeRepeatedOpeningWord,
+  observeRepeatedPhrase,
+  observeRepeatedWord,
 } from './vocabulary';
 import {
   observeEmphasisedWord,
   observeFadingEnding,
   observeFirmEnding,
+  observeMonotoneStretch,
   observePitchLift,
+  observeQuietStretch,
 } from './voice';
 import {
   observeChainedClauses,
@@ -66,10 +69,10 @@ import {
 } from './wordChoice';
 
 const STRENGTH_OBSERVERS: Observer[] = [
-  observeLandedPause,
+  observeClauseEndPause,
   observeSteadyPace,
   observeFirmEnding,
-  observeCleanStretch,
+  observeFillerFreeStretch,
   observeDirectOpening,
   observePromptEcho,
   observeClearClosing,
@@ -86,14 +89,17 @@ const STRENGTH_OBSERVERS: Observer[] = [
 
 const PATTERN_OBSERVERS: Observer<PatternObservation>[] = [
   observeSentenceStartFillers,
-  observeFavouriteFiller,
+  observeRepeatedFiller,
   observeFillerCluster,
   observeRushedOpening,
   observeAcceleration,
   observeLongRun,
   observeMidPhrasePauses,
   observeFadingEnding,
-  observeWarmUpOpening,
+  observeQuietStretch,
+  observeMonotoneStretch,
+  observeTimeLimitCutoff,
+  observePreamble,
   observeLateStart,
   observeTrailingClosing,
   observeHedges,
@@ -111,9 +117,9 @@ const SURPRISE_OBSERVERS: Observer[] = [
   observePitchLift,
   observeEmphasisedWord,
   observeFastestStretch,
-  observeFavouriteWord,
-  observeRefrain,
-  observeBookend,
+  observeRepeatedWord,
+  observeRepeatedPhrase,
+  observeRepeatedOpeningWord,
   observeLongestWord,
   observePointOfView,
   observeRecentChange,

@@ -8,9 +8,9 @@ import { quoteRepeated, type Quote } from '../text/quotes';
 import { computeWeight } from './collect';
 import type { Observation, ObservationContext, PatternObservation } from './types';
 
-const MIN_HABIT_COUNT = 3;
+const MIN_FILLER_COUNT = 3;
 const CLUSTER_WORD_COUNT = 25;
-const MIN_CLEAN_WORD_COUNT = 60;
+const MIN_FILLER_FREE_WORD_COUNT = 60;
 
 function findMostFrequent(
   analysis: Analysis,
@@ -24,15 +24,13 @@ export function quoteTopFiller(analysis: Analysis): string | undefined {
   return findMostFrequent(analysis, getWordFillers(analysis))?.quote.text;
 }
 
-export function observeFavouriteFiller({
-  analysis,
-}: ObservationContext): PatternObservation | null {
+export function observeRepeatedFiller({ analysis }: ObservationContext): PatternObservation | null {
   const top = findMostFrequent(analysis, getWordFillers(analysis));
-  if (!top || top.count < MIN_HABIT_COUNT) return null;
+  if (!top || top.count < MIN_FILLER_COUNT) return null;
   const { text, momentSec } = top.quote;
   const times = formatTimes(top.count);
   return {
-    kind: 'favourite_filler',
+    kind: 'repeated_filler',
     topic: 'fillers',
     goal: 'fewer_fillers',
     tipQuote: text,
@@ -57,7 +55,7 @@ export function observeSentenceStartFillers({
     isSentenceStart(analysis.words, startIndex),
   );
   const top = findMostFrequent(analysis, openers);
-  if (!top || top.count < MIN_HABIT_COUNT) return null;
+  if (!top || top.count < MIN_FILLER_COUNT) return null;
   const { text, momentSec } = top.quote;
   const count = formatCount(top.count);
   return {
@@ -87,7 +85,7 @@ export function observeFillerCluster({ analysis }: ObservationContext): PatternO
   );
   const cluster = findMaxBy(windows, (window) => window.length) ?? [];
   const top = findMostFrequent(analysis, cluster);
-  if (!top || cluster.length < MIN_HABIT_COUNT) return null;
+  if (!top || cluster.length < MIN_FILLER_COUNT) return null;
   const momentSec = analysis.words[cluster[0].startIndex].startSec;
   const position = formatPosition(momentSec, analysis.durationSec);
   return {
@@ -108,23 +106,26 @@ export function observeFillerCluster({ analysis }: ObservationContext): PatternO
   };
 }
 
-/** A long stretch without filler words, in a take that has several elsewhere. */
-export function observeCleanStretch({ analysis }: ObservationContext): Observation | null {
-  const { words, fillerMatches } = analysis;
-  if (getWordFillers(analysis).length <= MIN_HABIT_COUNT) return null;
+/** A long stretch without filler words or detected ums, in a take that has several elsewhere. */
+export function observeFillerFreeStretch({ analysis }: ObservationContext): Observation | null {
+  const { words, fillerMatches, filledPauses } = analysis;
+  if (getWordFillers(analysis).length <= MIN_FILLER_COUNT) return null;
   const gaps = [0, ...fillerMatches.map(({ endIndex }) => endIndex)].map((startIndex, index) => ({
     startIndex,
     wordCount: (fillerMatches[index]?.startIndex ?? words.length) - startIndex,
   }));
   const gap = findMaxBy(gaps, ({ wordCount }) => wordCount);
-  if (!gap || gap.wordCount < MIN_CLEAN_WORD_COUNT) return null;
+  if (!gap || gap.wordCount < MIN_FILLER_FREE_WORD_COUNT) return null;
+  const { startSec } = words[gap.startIndex];
+  const { endSec } = words[gap.startIndex + gap.wordCount - 1];
+  if (filledPauses.some((um) => um.startSec > startSec && um.startSec < endSec)) return null;
   return {
-    kind: 'clean_stretch',
+    kind: 'filler_free_stretch',
     topic: 'fillers',
-    weight: computeWeight(gap.wordCount, MIN_CLEAN_WORD_COUNT, 200),
-    momentSec: words[gap.startIndex].startSec,
+    weight: computeWeight(gap.wordCount, MIN_FILLER_FREE_WORD_COUNT, 200),
+    momentSec: startSec,
     statements: [
-      `for ${gap.wordCount} words in a row, you needed none of your usual padding words`,
+      `for ${gap.wordCount} words in a row, you did without padding words`,
       `your padding words dropped away for one stretch of ${gap.wordCount} words`,
     ],
     effects: ['so you already know how it feels', 'and that part is worth a replay'],

@@ -3,21 +3,23 @@ import { tokenizeTranscript } from '@/analysis/text/tokenize';
 import type { Analysis } from '@/analysis/types';
 
 import { formatSeconds } from '../format';
-import { getSpeechSpan } from '../measurements';
+import { getSpeechSpan, isCutOff } from '../measurements';
 import { findHedges } from '../text/disfluencies';
 import { createWordRange, findPhrases, isKeyword, parsePhrases } from '../text/phrases';
-import { quoteFirstReadable, quoteForward, quoteRange } from '../text/quotes';
+import { quoteEnding, quoteFirstReadable, quoteForward, quoteRange } from '../text/quotes';
 import { computeWeight } from './collect';
 import type { Observation, ObservationContext, PatternObservation } from './types';
 
 const OPENING_WORD_COUNT = 20;
-const MAX_WARM_UP_WORD_COUNT = 6;
+const MAX_PREAMBLE_WORD_COUNT = 6;
 const MIN_LATE_START_SEC = 4;
+/** The recorder stops by itself at 120 s, and the decoded audio can be slightly shorter. */
+const MIN_TIME_LIMIT_DURATION_SEC = 119;
 const CLOSING_FRACTION = 0.85;
 /** A trailing phrase may be followed by this many words, such as "thanks". */
 const MAX_TRAILING_WORD_COUNT = 1;
 
-const WARM_UP_WORDS = createWordSet(INTERJECTIONS, 'so and but right');
+const PREAMBLE_WORDS = createWordSet(INTERJECTIONS, 'so and but right');
 const GREETINGS = parsePhrases(
   'hi, hello, hey, thank you, thanks, good morning, good evening, namaste',
 );
@@ -32,10 +34,10 @@ const INSTRUCTION_WORDS = createWordSet(`convince persuade argue teach pitch exp
   talk pick defend friend better side answer`);
 
 /** The number of leading words that are fillers or interjections. */
-function countWarmUpWords({ words, fillerMatches }: Analysis): number {
+function countPreambleWords({ words, fillerMatches }: Analysis): number {
   const count = words.findIndex(
     ({ normalized }, index) =>
-      !WARM_UP_WORDS.has(normalized) &&
+      !PREAMBLE_WORDS.has(normalized) &&
       !fillerMatches.some(({ startIndex, endIndex }) => startIndex <= index && index < endIndex),
   );
   return count < 0 ? words.length : count;
@@ -44,9 +46,9 @@ function countWarmUpWords({ words, fillerMatches }: Analysis): number {
 export function observeDirectOpening({ analysis }: ObservationContext): Observation | null {
   const { words, filledPauses } = analysis;
   const { startSec } = getSpeechSpan(analysis);
-  const firstWords = words.slice(0, MAX_WARM_UP_WORD_COUNT);
+  const firstWords = words.slice(0, MAX_PREAMBLE_WORD_COUNT);
   const hasPreamble =
-    countWarmUpWords(analysis) > 0 ||
+    countPreambleWords(analysis) > 0 ||
     findPhrases(firstWords, GREETINGS).length > 0 ||
     findHedges(firstWords).length > 0 ||
     filledPauses.some((filledPause) => filledPause.startSec < startSec + 2);
@@ -68,15 +70,15 @@ export function observeDirectOpening({ analysis }: ObservationContext): Observat
   };
 }
 
-export function observeWarmUpOpening({ analysis }: ObservationContext): PatternObservation | null {
-  const wordCount = countWarmUpWords(analysis);
+export function observePreamble({ analysis }: ObservationContext): PatternObservation | null {
+  const wordCount = countPreambleWords(analysis);
   if (wordCount < 2) return null;
   const { text, momentSec } = quoteRange(analysis, {
     startIndex: 0,
-    endIndex: Math.min(wordCount, MAX_WARM_UP_WORD_COUNT),
+    endIndex: Math.min(wordCount, MAX_PREAMBLE_WORD_COUNT),
   });
   return {
-    kind: 'warm_up_opening',
+    kind: 'preamble',
     topic: 'opening',
     goal: 'clear_opening',
     weight: computeWeight(wordCount, 2, 7),
@@ -163,7 +165,7 @@ export function observeTrailingClosing({
   const range = findPhrases(words, TRAILING_PHRASES).find(
     ({ endIndex }) => words.length - endIndex <= MAX_TRAILING_WORD_COUNT,
   );
-  if (!range) return null;
+  if (!range || isCutOff(analysis)) return null;
   const { text, momentSec } = quoteRange(analysis, range);
   return {
     kind: 'trailing_closing',
@@ -176,5 +178,21 @@ export function observeTrailingClosing({
       'so that is what lingers instead of your point',
       'though you could have stopped on the thought before it',
     ],
+  };
+}
+
+export function observeTimeLimitCutoff({
+  analysis,
+}: ObservationContext): PatternObservation | null {
+  if (analysis.durationSec < MIN_TIME_LIMIT_DURATION_SEC || !isCutOff(analysis)) return null;
+  const { text, momentSec } = quoteEnding(analysis);
+  return {
+    kind: 'time_limit_cutoff',
+    topic: 'closing',
+    goal: 'clear_closing',
+    weight: 0.7,
+    momentSec,
+    statements: [`time ran out as you said ${text}`, `the two minutes ended on ${text}`],
+    effects: ['so your last line may have gone unheard', 'with your thought still under way'],
   };
 }

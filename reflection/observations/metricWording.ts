@@ -7,8 +7,8 @@ type Wording = Pick<Observation, 'kind' | 'statements' | 'effects'>;
 
 export interface PatternWording extends Wording {
   goal: TipGoal;
-  /** Clause for a value that is on this side of the target and still inside the band. */
-  tendency: string;
+  /** Clauses for a value that is on this side of the target and still inside the band. */
+  tendency: { statement: string; effect: string };
 }
 
 export interface MetricWording {
@@ -16,6 +16,8 @@ export interface MetricWording {
   topic: Topic;
   /** Absent for a metric that is never praised. */
   inBand?: Wording;
+  /** Replaces the statements of `inBand` for a value that is only just inside the band. */
+  nearLimit?: string[];
   /** Each is absent when the band has no limit on that side. */
   low?: PatternWording;
   high?: PatternWording;
@@ -41,23 +43,26 @@ export const METRIC_WORDINGS: MetricWording[] = [
     low: {
       kind: 'slow_pace',
       goal: 'faster_pace',
-      tendency: 'your pace was on the unhurried side',
+      tendency: {
+        statement: 'your pace was on the unhurried side',
+        effect: 'so there is room to pick it up a little',
+      },
       statements: [
-        'you spoke more slowly than most conversation runs',
-        'your words came at a leisurely pace',
-        'you took your time from one word to the next',
+        'overall, your pace was on the slow side',
+        'your answer moved at a leisurely pace',
+        'you took your time getting through your answer',
       ],
-      effects: [
-        'which is calm but can let attention drift',
-        'so a listener may get to the end of a sentence first',
-      ],
+      effects: ['which is calm but can let attention drift', 'so a listener may run ahead of you'],
     },
     high: {
       kind: 'fast_pace',
       goal: 'slower_pace',
-      tendency: 'your pace was on the brisk side',
+      tendency: {
+        statement: 'your pace was on the brisk side',
+        effect: 'so your main point could take a little more time',
+      },
       statements: [
-        'you spoke faster than most conversation runs',
+        'you spoke faster than is easy to follow',
         'your words came quickly',
         'you covered a lot of ground at speed',
       ],
@@ -86,21 +91,27 @@ export const METRIC_WORDINGS: MetricWording[] = [
     low: {
       kind: 'rare_pauses',
       goal: 'more_pauses',
-      tendency: 'full pauses were a little scarce',
+      tendency: {
+        statement: 'full pauses were a little scarce',
+        effect: 'so there is room for one more after a key line',
+      },
       statements: [
         'you hardly stopped for a full pause',
         'you kept talking with very few real breaks',
         'silence barely got a turn in this take',
       ],
       effects: [
-        'so your points ran into one another',
+        'so your points can run into one another',
         'which leaves a listener little time to take things in',
       ],
     },
     high: {
       kind: 'frequent_pauses',
       goal: 'fewer_gaps',
-      tendency: 'you stopped fairly often',
+      tendency: {
+        statement: 'you stopped fairly often',
+        effect: 'so a few thoughts could be joined up',
+      },
       statements: [
         'you stopped every few seconds',
         'your words came in short bursts with gaps between',
@@ -108,7 +119,7 @@ export const METRIC_WORDINGS: MetricWording[] = [
       ],
       effects: [
         'which can make one thought sound like several',
-        'so the thread was harder to hold',
+        'so the thread can be harder to hold',
       ],
     },
   },
@@ -118,7 +129,10 @@ export const METRIC_WORDINGS: MetricWording[] = [
     high: {
       kind: 'long_silence',
       goal: 'fewer_gaps',
-      tendency: 'one silence ran a little long',
+      tendency: {
+        statement: 'one silence ran a little long',
+        effect: 'and that may be where the next idea wasn’t ready',
+      },
       statements: [
         'one silence stretched on for several seconds',
         'there was a long gap before you picked up again',
@@ -142,10 +156,14 @@ export const METRIC_WORDINGS: MetricWording[] = [
       ],
       effects: ['so your ideas stayed in front', 'which keeps attention on what you mean'],
     },
+    nearLimit: ['padding words stayed in the background', 'you kept padding words in check'],
     high: {
       kind: 'frequent_fillers',
       goal: 'fewer_fillers',
-      tendency: `a little padding slipped in with ${QUOTE_PLACEHOLDER}`,
+      tendency: {
+        statement: `a little padding slipped in with ${QUOTE_PLACEHOLDER}`,
+        effect: 'and the sentence would stand without it',
+      },
       statements: [
         `filler words such as ${QUOTE_PLACEHOLDER} kept slipping in`,
         `you often reached for a filler word like ${QUOTE_PLACEHOLDER}`,
@@ -163,7 +181,10 @@ export const METRIC_WORDINGS: MetricWording[] = [
     high: {
       kind: 'frequent_ums',
       goal: 'fewer_ums',
-      tendency: 'some ums slipped in',
+      tendency: {
+        statement: 'some ums slipped in',
+        effect: 'where a short silence would do the same job',
+      },
       statements: [
         'ums and uhs filled many of the gaps between your thoughts',
         'you often bridged a gap with an um or an uh',
@@ -187,17 +208,21 @@ export const METRIC_WORDINGS: MetricWording[] = [
       ],
       effects: ['which helps the important words stand out', 'and that keeps a listener’s ear'],
     },
+    nearLimit: ['your volume had some rise and fall', 'you varied your volume a little'],
     low: {
       kind: 'flat_energy',
       goal: 'varied_energy',
-      tendency: 'your volume stayed fairly even',
+      tendency: {
+        statement: 'your volume stayed fairly even',
+        effect: 'so there is room for one line to stand out',
+      },
       statements: [
         'your volume stayed at much the same level',
         'most of your words got the same weight',
         'your voice kept to one volume',
       ],
       effects: [
-        'so the key line had no way to stand out',
+        'so a key line has less chance to stand out',
         'which leaves a listener to guess what matters most',
       ],
     },
@@ -214,13 +239,17 @@ export const METRIC_WORDINGS: MetricWording[] = [
       ],
       effects: [
         'which makes you sound interested in your own point',
-        'so it sounded like real conversation',
+        'which makes it sound like real conversation',
       ],
     },
+    nearLimit: ['your pitch had some rise and fall', 'your voice had a gentle melody'],
     low: {
       kind: 'flat_pitch',
       goal: 'varied_pitch',
-      tendency: 'your pitch stayed fairly level',
+      tendency: {
+        statement: 'your pitch stayed fairly level',
+        effect: 'so there is room for a lift on the words that matter',
+      },
       statements: [
         'your voice stayed close to one note',
         'your pitch kept to a narrow range',
@@ -228,7 +257,7 @@ export const METRIC_WORDINGS: MetricWording[] = [
       ],
       effects: [
         'which can hide how much you care about the point',
-        'so big and small points sounded alike',
+        'so big and small points can sound alike',
       ],
     },
   },

@@ -6,13 +6,13 @@ import { quoteTopFiller } from './fillers';
 import { METRIC_WORDINGS, type MetricWording, type PatternWording } from './metricWording';
 import type { Observation, ObservationContext, PatternObservation } from './types';
 
-interface MetricReading extends MetricWording {
+interface MeasuredMetric extends MetricWording {
   deviation: number;
   isLow: boolean;
 }
 
-/** A metric with a one-sided band is praised only when it is well inside that band. */
-const MAX_PRAISED_DEVIATION = 0.6;
+/** A metric with a larger deviation is near the limit of its band, and is worded accordingly. */
+const NEAR_LIMIT_DEVIATION = 0.6;
 /** With more ums than this, praise for having few filler words would ring false. */
 const MAX_UMS_WITH_FILLER_PRAISE = 3;
 
@@ -34,10 +34,10 @@ const COMPLETED_TAKE: Observation = {
 };
 
 /** Metrics of the take, closest to the target first. */
-function readMetrics({
+function listMeasuredMetrics({
   measurements,
   analysis: { language },
-}: ObservationContext): MetricReading[] {
+}: ObservationContext): MeasuredMetric[] {
   return METRIC_WORDINGS.flatMap((wording) => {
     const value = measurements[wording.name];
     if (value === undefined) return [];
@@ -48,21 +48,21 @@ function readMetrics({
 
 /** One strength for each metric in its band, best first, then one that needs no metric. */
 export function observeMetricStrengths(context: ObservationContext): Observation[] {
-  const readings = readMetrics(context);
-  const outOfBandTopics = readings
+  const metrics = listMeasuredMetrics(context);
+  const outOfBandTopics = metrics
     .filter(({ deviation }) => deviation > 1)
     .map(({ topic }) => topic);
   const umCount = countUms(context.analysis);
-  const strengths = readings.flatMap(({ topic, deviation, inBand, low, high }) => {
+  const strengths = metrics.flatMap(({ topic, deviation, inBand, nearLimit }) => {
     if (!inBand || outOfBandTopics.includes(topic)) return [];
-    if (!(low && high) && deviation > MAX_PRAISED_DEVIATION) return [];
     if (topic === 'fillers' && umCount > MAX_UMS_WITH_FILLER_PRAISE) return [];
-    return { ...inBand, topic, weight: 0.45 - 0.2 * deviation, momentSec: null };
+    const statements = (deviation > NEAR_LIMIT_DEVIATION && nearLimit) || inBand.statements;
+    return { ...inBand, statements, topic, weight: 0.45 - 0.2 * deviation, momentSec: null };
   });
   return [...strengths, COMPLETED_TAKE];
 }
 
-function findMomentSec({ name }: MetricReading, { analysis }: ObservationContext): number | null {
+function findMomentSec({ name }: MeasuredMetric, { analysis }: ObservationContext): number | null {
   if (name === 'umsPerMin')
     return findMaxBy(analysis.filledPauses, getDurationSec)?.startSec ?? null;
   if (name === 'longestPauseSec')
@@ -71,31 +71,36 @@ function findMomentSec({ name }: MetricReading, { analysis }: ObservationContext
 }
 
 /** Words a metric that is inside its band as a slight tendency. */
-function softenPattern({
-  kind,
-  tendency,
-}: PatternWording): Pick<Observation, 'kind' | 'statements' | 'effects'> {
+function createTendencyWording(
+  { kind, tendency: { statement, effect } }: PatternWording,
+  deviation: number,
+): Pick<Observation, 'kind' | 'statements' | 'effects'> {
+  const isNearLimit = deviation > NEAR_LIMIT_DEVIATION;
+  const prefixes = [
+    isNearLimit ? '' : 'it’s a small thing, but ',
+    'on a close listen, ',
+    'if anything, ',
+  ];
   return {
     kind: `slightly_${kind}`,
-    statements: [`if anything, ${tendency}`, `on a close listen, ${tendency}`, tendency],
-    effects: [
-      'though the take was still easy to listen to',
-      'though not enough to get in your way',
-    ],
+    statements: prefixes.map((prefix) => prefix + statement),
+    effects: isNearLimit ? [effect, 'though not enough to get in your way'] : [],
   };
 }
 
 /** One pattern for each metric, worst first. */
 export function observeMetricPatterns(context: ObservationContext): PatternObservation[] {
-  return readMetrics(context)
+  return listMeasuredMetrics(context)
     .reverse()
-    .flatMap((reading) => {
-      const { topic, deviation } = reading;
-      const wording = reading.isLow ? reading.low : reading.high;
+    .flatMap((metric) => {
+      const { topic, deviation } = metric;
+      const wording = metric.isLow ? metric.low : metric.high;
       // A deviation of 0 supports no tendency. Pauses are exempt so that one pattern always exists.
-      if (!wording || (deviation === 0 && reading.name !== 'pausesPerMin')) return [];
+      if (!wording || (deviation === 0 && metric.name !== 'pausesPerMin')) return [];
       const isInBand = deviation <= 1;
-      const { kind, statements, effects } = isInBand ? softenPattern(wording) : wording;
+      const { kind, statements, effects } = isInBand
+        ? createTendencyWording(wording, deviation)
+        : wording;
       const tipQuote =
         wording.goal === 'fewer_fillers' ? quoteTopFiller(context.analysis) : undefined;
       return {
@@ -103,8 +108,9 @@ export function observeMetricPatterns(context: ObservationContext): PatternObser
         topic,
         goal: wording.goal,
         tipQuote,
+        isTendency: isInBand,
         weight: isInBand ? 0.3 * deviation : Math.min(0.7, 0.3 + 0.2 * deviation),
-        momentSec: findMomentSec(reading, context),
+        momentSec: findMomentSec(metric, context),
         statements: statements.map((statement) => insertQuote(statement, tipQuote)),
         effects,
       };

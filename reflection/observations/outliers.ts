@@ -1,6 +1,9 @@
+import type { Analysis, SeriesPoint } from '@/analysis/types';
+
 import { formatPosition, formatSeconds, formatTimes } from '../format';
 import { getSpeechSpan } from '../measurements';
 import { findMaxBy, getDurationSec } from '../statistics';
+import { describeLocation } from '../text/quotes';
 import { computeWeight } from './collect';
 import type { Observation, ObservationContext, Observer } from './types';
 
@@ -10,6 +13,20 @@ const MIN_LEVEL_PEAK_DB = 2;
 const MIN_PITCH_PEAK_SEMITONES = 2;
 /** A higher peak is more likely an octave error than speech. */
 export const MAX_PITCH_PEAK_SEMITONES = 10;
+/** The last second may hold half a word, or the tap on Stop. */
+const IGNORED_ENDING_SEC = 1;
+
+/** The highest point of `series` in a voiced second, so that a cough or a knock is never one. */
+function findVoicedPeak(
+  { pitchSeries, durationSec }: Analysis,
+  series: SeriesPoint[],
+): SeriesPoint | undefined {
+  const voicedTimesSec = new Set(pitchSeries.map(({ timeSec }) => timeSec));
+  const points = series.filter(
+    ({ timeSec }) => voicedTimesSec.has(timeSec) && timeSec < durationSec - IGNORED_ENDING_SEC,
+  );
+  return findMaxBy(points, ({ value }) => value);
+}
 
 export function observeLongestPause({ analysis }: ObservationContext): Observation | null {
   const pause = findMaxBy(analysis.pauses, getDurationSec);
@@ -24,8 +41,8 @@ export function observeLongestPause({ analysis }: ObservationContext): Observati
     momentSec: pause.startSec,
     statements: [
       `${subject} came ${position} and lasted ${length}`,
-      `${subject}, ${position}, measured ${length}`,
-      `however it felt from the inside, ${subject} took ${length}`,
+      `${position} came ${subject}, at ${length}`,
+      `however it felt from the inside, ${subject} lasted ${length}`,
     ],
     effects: [],
   };
@@ -50,14 +67,14 @@ export function observeLongestRun({ analysis }: ObservationContext): Observation
 }
 
 export function observeLoudestMoment({ analysis }: ObservationContext): Observation | null {
-  const peak = findMaxBy(analysis.energySeries, ({ value }) => value);
+  const peak = findVoicedPeak(analysis, analysis.energySeries);
   if (!peak || peak.value < MIN_LEVEL_PEAK_DB) return null;
-  const position = formatPosition(peak.timeSec, analysis.durationSec);
+  const { text: position, momentSec } = describeLocation(analysis, peak.timeSec);
   return {
     kind: 'loudest_moment',
     topic: 'energy',
     weight: computeWeight(peak.value, 7, 16),
-    momentSec: peak.timeSec,
+    momentSec,
     statements: [
       `your voice was at its strongest ${position}`,
       `${position}, something brought out your fullest voice`,
@@ -68,15 +85,15 @@ export function observeLoudestMoment({ analysis }: ObservationContext): Observat
 }
 
 export function observeHighestPitch({ analysis }: ObservationContext): Observation | null {
-  const peak = findMaxBy(analysis.pitchSeries, ({ value }) => value);
+  const peak = findVoicedPeak(analysis, analysis.pitchSeries);
   if (!peak || peak.value < MIN_PITCH_PEAK_SEMITONES || peak.value > MAX_PITCH_PEAK_SEMITONES)
     return null;
-  const position = formatPosition(peak.timeSec, analysis.durationSec);
+  const { text: position, momentSec } = describeLocation(analysis, peak.timeSec);
   return {
     kind: 'highest_pitch',
     topic: 'pitch',
     weight: computeWeight(peak.value, 7, 16),
-    momentSec: peak.timeSec,
+    momentSec,
     statements: [
       `your voice climbed to its highest notes ${position}`,
       `${position}, something lifted your pitch above the rest of the take`,

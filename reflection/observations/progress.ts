@@ -39,11 +39,12 @@ const FULFILLING_KINDS: Partial<Record<TipGoal, string[]>> = {
   direct_address: ['direct_address', 'question'],
 };
 
+/** The tip of the latest take in this language that held enough speech. */
 function findLastTip({
   history,
   analysis,
 }: ObservationContext): { take: TakeDigest; goal: TipGoal } | null {
-  const [take] = getComparableTakes(history.slice(0, 1), analysis.language);
+  const [take] = getComparableTakes(history, analysis.language);
   const goal = take && getTipGoal(take.reflection.tryNext);
   return goal ? { take, goal } : null;
 }
@@ -66,7 +67,7 @@ export function observeFollowedTip(
   const lastTip = findLastTip(context);
   const subject = lastTip && GOAL_SUBJECTS[lastTip.goal];
   if (!lastTip || !subject) return null;
-  const change = findChangeTowards(lastTip.goal, lastTip.take, context);
+  const change = !context.isRetry && findChangeTowards(lastTip.goal, lastTip.take, context);
   const strength = strengths.find(({ kind }) => FULFILLING_KINDS[lastTip.goal]?.includes(kind));
   const evidence = change
     ? { topic: change.topic, momentSec: null, statements: [change.clause] }
@@ -100,10 +101,8 @@ export function observeOpenTip(
   return {
     ...pattern,
     kind: 'open_tip',
-    statements: pattern.statements.map(
-      (statement) => `picking up from your last tip: ${statement}`,
-    ),
-    effects: ['so here is another way in', 'and habits take a few tries to shift'],
+    statements: pattern.statements.map((statement) => `your last tip still applies: ${statement}`),
+    effects: [],
   };
 }
 
@@ -111,7 +110,9 @@ function findRecentChanges({
   history,
   measurements,
   analysis: { language },
+  isRetry,
 }: ObservationContext): Change[] {
+  if (isRetry) return [];
   const recentTakes = getComparableTakes(history, language).slice(0, RECENT_TAKE_COUNT);
   return findChanges(computeBaseline(recentTakes, MIN_RECENT_TAKE_COUNT), measurements, language);
 }
@@ -128,7 +129,7 @@ export function observeRecentImprovement(context: ObservationContext): Observati
       `compared with your recent takes, ${change.clause}`,
       `${change.clause} than in your last few takes`,
     ],
-    effects: ['and it suits you', 'which is worth keeping'],
+    effects: ['and that is worth keeping', 'which makes you easier to follow'],
   };
 }
 

@@ -4,11 +4,17 @@ import { isSentenceEnd } from '@/analysis/text/tokenize';
 import type { Analysis, TimeSpan } from '@/analysis/types';
 
 import { computeDeviation, getBand } from '../bands';
-import { formatPosition, formatSeconds } from '../format';
+import { formatSeconds } from '../format';
 import { getSpeechSpan } from '../measurements';
 import { computeMedianBetween, findMaxBy, getDurationSec } from '../statistics';
 import { createWordRange, isKeyword } from '../text/phrases';
-import { CLAUSE_OPENERS, quoteBackward, quoteForward, quoteRange } from '../text/quotes';
+import {
+  CLAUSE_OPENERS,
+  describeLocation,
+  quoteBackward,
+  quoteForward,
+  quoteRange,
+} from '../text/quotes';
 import { computeWeight } from './collect';
 import type { Observation, ObservationContext, PatternObservation } from './types';
 
@@ -40,7 +46,7 @@ function alignPauses({ hasWordTimings, pauses, words }: Analysis): AlignedPause[
   return aligned;
 }
 
-export function observeLandedPause({ analysis }: ObservationContext): Observation | null {
+export function observeClauseEndPause({ analysis }: ObservationContext): Observation | null {
   const { words, language } = analysis;
   const candidates = alignPauses(analysis).flatMap((pause) => {
     const [previous, next] = [words[pause.nextIndex - 1], words[pause.nextIndex]];
@@ -54,7 +60,7 @@ export function observeLandedPause({ analysis }: ObservationContext): Observatio
   if (!best) return null;
   const { text, momentSec } = best.quote;
   return {
-    kind: 'landed_pause',
+    kind: 'clause_end_pause',
     topic: 'pauses',
     weight: computeWeight(best.durationSec, 0, 2.5),
     momentSec,
@@ -200,18 +206,12 @@ export function observeFastestStretch({
   const peak = findMaxBy(analysis.paceSeries, ({ value }) => value);
   if (getPaceValues(analysis).length === 0 || !peak || !wpm || peak.value / wpm < MIN_BURST_RATIO)
     return null;
-  const index = analysis.words.findIndex(
-    (word) => word.startSec >= peak.timeSec && isKeyword(word),
-  );
-  const isNearPeak = index >= 0 && analysis.words[index].startSec - peak.timeSec < 2;
-  const location = isNearPeak
-    ? `around the word ${quoteRange(analysis, createWordRange(index)).text}`
-    : formatPosition(peak.timeSec, analysis.durationSec);
+  const { text: location, momentSec } = describeLocation(analysis, peak.timeSec);
   return {
     kind: 'fastest_stretch',
     topic: 'pace',
     weight: computeWeight(peak.value / wpm, MIN_BURST_RATIO, 1.9),
-    momentSec: peak.timeSec,
+    momentSec,
     statements: [`your words came fastest ${location}`, `you hit your top speed ${location}`],
     effects: [],
   };

@@ -40,6 +40,8 @@ export interface PatternObservation extends Observation {
   goal: TipGoal;
   /** A quotation for the tips that name the speaker's own word. */
   tipQuote?: string;
+  /** True for a metric that is inside its band, and so only leans towards a limit. */
+  isTendency?: boolean;
 }
 
 export interface Selection {
@@ -54,6 +56,8 @@ export interface ObservationContext {
   prompt: ReflectionRequest['prompt'];
   /** Earlier takes, newest first. */
   history: TakeDigest[];
+  /** True for "Try again", whose comparison reports the changes, so the parts do not. */
+  isRetry: boolean;
 }
 
 /** Returns null when the take holds no evidence for the observation. */

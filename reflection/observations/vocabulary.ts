@@ -1,8 +1,9 @@
 import { formatTimes } from '../format';
+import { isCutOff } from '../measurements';
 import { findLargestGroup, findMaxBy } from '../statistics';
 import {
   createWordRange,
-  findKeywordIndexes,
+  findKeywordIndices,
   findPhrases,
   getRangeKey,
   isKeyword,
@@ -12,9 +13,9 @@ import { quoteEnding, quoteRange, quoteRepeated } from '../text/quotes';
 import { computeWeight } from './collect';
 import type { Observation, ObservationContext } from './types';
 
-const MIN_FAVOURITE_COUNT = 3;
-const REFRAIN_WORD_COUNT = 3;
-const BOOKEND_WORD_COUNT = 15;
+const MIN_REPEATED_WORD_COUNT = 3;
+const REPEATED_PHRASE_WORD_COUNT = 3;
+const EDGE_WORD_COUNT = 15;
 const LONG_WORD_PATTERN = /^[a-z]{12,20}$/;
 const MIN_PRONOUN_COUNT = 7;
 const MIN_PRONOUN_RATIO = 4;
@@ -22,20 +23,20 @@ const MIN_PRONOUN_RATIO = 4;
 const SINGULAR_PRONOUNS = parsePhrases("i, i'm, i've, i'll, i'd");
 const PLURAL_PRONOUNS = parsePhrases("we, we're, we've, we'll, we'd");
 
-export function observeFavouriteWord({ analysis }: ObservationContext): Observation | null {
+export function observeRepeatedWord({ analysis }: ObservationContext): Observation | null {
   const { words } = analysis;
-  const indexes = findLargestGroup(findKeywordIndexes(words), (index) => words[index].normalized);
-  if (indexes.length < MIN_FAVOURITE_COUNT) return null;
-  const { text, momentSec } = quoteRepeated(analysis, indexes.map(createWordRange));
-  const times = formatTimes(indexes.length);
+  const indices = findLargestGroup(findKeywordIndices(words), (index) => words[index].normalized);
+  if (indices.length < MIN_REPEATED_WORD_COUNT) return null;
+  const { text, momentSec } = quoteRepeated(analysis, indices.map(createWordRange));
+  const times = formatTimes(indices.length);
   return {
-    kind: 'favourite_word',
+    kind: 'repeated_word',
     topic: 'vocabulary',
-    weight: computeWeight(indexes.length, 4, 9),
+    weight: computeWeight(indices.length, 4, 9),
     momentSec,
     statements: [
-      `one word kept drawing you back: you said ${text} ${times}`,
-      `the word ${text} was clearly on your mind, coming up ${times}`,
+      `one word ran through this take: you said ${text} ${times}`,
+      `the word ${text} was on your mind, coming up ${times}`,
       `if this take had a title, it might be ${text}: you said it ${times}`,
     ],
     effects: [],
@@ -43,10 +44,10 @@ export function observeFavouriteWord({ analysis }: ObservationContext): Observat
 }
 
 /** A three-word phrase, ending on a keyword, that returns later in the take. */
-export function observeRefrain({ analysis }: ObservationContext): Observation | null {
+export function observeRepeatedPhrase({ analysis }: ObservationContext): Observation | null {
   const { words } = analysis;
-  const ranges = findKeywordIndexes(words)
-    .map((index) => ({ startIndex: index + 1 - REFRAIN_WORD_COUNT, endIndex: index + 1 }))
+  const ranges = findKeywordIndices(words)
+    .map((index) => ({ startIndex: index + 1 - REPEATED_PHRASE_WORD_COUNT, endIndex: index + 1 }))
     .filter(
       ({ startIndex }) =>
         startIndex >= 0 &&
@@ -54,12 +55,12 @@ export function observeRefrain({ analysis }: ObservationContext): Observation | 
     )
     .filter(({ startIndex }) => isKeyword(words[startIndex]) || isKeyword(words[startIndex + 1]));
   const uses = findLargestGroup(ranges, (range) => getRangeKey(words, range));
-  // Repeats that lie close together are a restart, not a refrain.
-  if (uses.length < 2 || uses[1].startIndex - uses[0].endIndex < BOOKEND_WORD_COUNT) return null;
+  // Repeats that lie close together are a restart.
+  if (uses.length < 2 || uses[1].startIndex - uses[0].endIndex < EDGE_WORD_COUNT) return null;
   const { text, momentSec } = quoteRepeated(analysis, uses);
   const times = formatTimes(uses.length);
   return {
-    kind: 'refrain',
+    kind: 'repeated_phrase',
     topic: 'vocabulary',
     weight: computeWeight(uses.length, 1.5, 4),
     momentSec,
@@ -72,19 +73,19 @@ export function observeRefrain({ analysis }: ObservationContext): Observation | 
 }
 
 /** A keyword that appears in the opening and the closing, and nowhere between. */
-export function observeBookend({ analysis }: ObservationContext): Observation | null {
+export function observeRepeatedOpeningWord({ analysis }: ObservationContext): Observation | null {
   const { words } = analysis;
-  if (words.length < 4 * BOOKEND_WORD_COUNT) return null;
+  if (words.length < 4 * EDGE_WORD_COUNT || isCutOff(analysis)) return null;
   const normalizedWords = words.map(({ normalized }) => normalized);
   const [closingIndex] = words
-    .slice(0, BOOKEND_WORD_COUNT)
+    .slice(0, EDGE_WORD_COUNT)
     .filter(isKeyword)
-    .map(({ normalized }) => normalizedWords.indexOf(normalized, BOOKEND_WORD_COUNT))
-    .filter((index) => index >= words.length - BOOKEND_WORD_COUNT);
+    .map(({ normalized }) => normalizedWords.indexOf(normalized, EDGE_WORD_COUNT))
+    .filter((index) => index >= words.length - EDGE_WORD_COUNT);
   if (closingIndex === undefined) return null;
   const { text, momentSec } = quoteRange(analysis, createWordRange(closingIndex));
   return {
-    kind: 'bookend',
+    kind: 'repeated_opening_word',
     topic: 'vocabulary',
     weight: 0.75,
     momentSec,
@@ -149,8 +150,8 @@ export function observeFinalWords({ analysis }: ObservationContext): Observation
     weight: 0.1,
     momentSec,
     statements: [
-      `of all the places this could have ended, you arrived at ${text}`,
-      `the words you left in the air were ${text}`,
+      `the last words on the recording are ${text}`,
+      `one prompt led you all the way to ${text}`,
     ],
     effects: [],
   };

@@ -1,17 +1,23 @@
-import type { Analysis, AnalyzedWord } from '@/analysis/types';
+import { computeMean, computeMedian } from '@/analysis/statistics';
+import type { Analysis, AnalyzedWord, SeriesPoint } from '@/analysis/types';
 
 import { computeDeviation } from '../bands';
-import { ENDING_DURATION_SEC, getSpeechSpan } from '../measurements';
+import { formatPosition } from '../format';
+import { CUTOFF_MARGIN_SEC, ENDING_DURATION_SEC, getSpeechSpan, isCutOff } from '../measurements';
 import { findMaxBy } from '../statistics';
 import { createWordRange, isKeyword } from '../text/phrases';
-import { quoteEnding, quoteRange, type Quote } from '../text/quotes';
+import { describeLocation, quoteEnding, quoteRange, type Quote } from '../text/quotes';
 import { computeWeight } from './collect';
 import { MAX_PITCH_PEAK_SEMITONES } from './outliers';
 import type { Observation, ObservationContext, PatternObservation } from './types';
 
 const MIN_FIRM_ENDING_DB = 0.75;
 const MIN_PITCH_LIFT_SEMITONES = 3;
-const MIN_EMPHASIS_DB = 4;
+const MIN_EMPHASIS_DB = 5;
+const QUIET_STRETCH_SEC = 5;
+const MIN_QUIET_DROP_DB = 4;
+const MONOTONE_STRETCH_SEC = 10;
+const MAX_MONOTONE_RANGE_SEMITONES = 2.5;
 
 export function observeFadingEnding({
   analysis,
@@ -19,7 +25,7 @@ export function observeFadingEnding({
 }: ObservationContext): PatternObservation | null {
   if (endingLevelDb === undefined) return null;
   const deviation = computeDeviation('endingLevelDb', endingLevelDb, analysis.language);
-  if (deviation <= 1) return null;
+  if (deviation <= 1 || isCutOff(analysis)) return null;
   const { text } = quoteEnding(analysis);
   return {
     kind: 'fading_ending',
@@ -31,7 +37,7 @@ export function observeFadingEnding({
       `your voice grew softer on the way to ${text}`,
       `your volume dipped in the closing lines, up to ${text}`,
     ],
-    effects: ['so the ending was easy to miss', 'and last words are the ones that stay'],
+    effects: ['so the ending is easier to miss', 'and last words are the ones that stay'],
   };
 }
 
@@ -39,7 +45,8 @@ export function observeFirmEnding({
   analysis,
   measurements: { endingLevelDb },
 }: ObservationContext): Observation | null {
-  if (endingLevelDb === undefined || endingLevelDb < MIN_FIRM_ENDING_DB) return null;
+  if (endingLevelDb === undefined || endingLevelDb < MIN_FIRM_ENDING_DB || isCutOff(analysis))
+    return null;
   const { text } = quoteEnding(analysis);
   return {
     kind: 'firm_ending',
@@ -47,25 +54,94 @@ export function observeFirmEnding({
     weight: computeWeight(endingLevelDb, MIN_FIRM_ENDING_DB, 6),
     momentSec: getSpeechSpan(analysis).endSec - ENDING_DURATION_SEC,
     statements: [
-      `your voice stayed strong to the finish at ${text}`,
+      `your voice stayed strong right through to ${text}`,
       `you still had plenty of voice as you closed on ${text}`,
     ],
     effects: ['where it’s easy to fade', 'so your last lines carried'],
   };
 }
 
-/** The keyword with the largest value. Null when word times are only estimates. */
+/** Every run of `length` consecutive seconds in `series`. */
+function listWindows(
+  series: SeriesPoint[],
+  length: number,
+): { timeSec: number; values: number[] }[] {
+  return series.flatMap((first, index) => {
+    const points = series.slice(index, index + length);
+    const isUnbroken = points[length - 1]?.timeSec - first.timeSec < length;
+    return isUnbroken ? { timeSec: first.timeSec, values: points.map(({ value }) => value) } : [];
+  });
+}
+
+/** A dip in level before the ending, which `observeFadingEnding` covers. */
+export function observeQuietStretch({ analysis }: ObservationContext): PatternObservation | null {
+  const endingStartSec = getSpeechSpan(analysis).endSec - ENDING_DURATION_SEC;
+  const windows = listWindows(analysis.energySeries, QUIET_STRETCH_SEC)
+    .filter(({ timeSec }) => timeSec + QUIET_STRETCH_SEC <= endingStartSec)
+    .map(({ timeSec, values }) => ({ timeSec, dropDb: -computeMean(values) }));
+  const quietest = findMaxBy(windows, ({ dropDb }) => dropDb);
+  if (!quietest || quietest.dropDb < MIN_QUIET_DROP_DB) return null;
+  const { text, momentSec } = describeLocation(analysis, quietest.timeSec + 1);
+  return {
+    kind: 'quiet_stretch',
+    topic: 'energy',
+    goal: 'steady_volume',
+    weight: computeWeight(quietest.dropDb, 6, 14),
+    momentSec,
+    statements: [
+      `your voice dropped for a few seconds ${text}`,
+      `you went noticeably quieter ${text}`,
+    ],
+    effects: ['so that part is easier to miss', 'which can make a point sound like an aside'],
+  };
+}
+
+/** Ten seconds on one pitch. A take that is level throughout gets the metric's pattern instead. */
+export function observeMonotoneStretch({
+  analysis,
+  measurements: { pitchRangeSemitones },
+}: ObservationContext): PatternObservation | null {
+  if (pitchRangeSemitones === undefined) return null;
+  if (computeDeviation('pitchRangeSemitones', pitchRangeSemitones, analysis.language) > 1)
+    return null;
+  const measureRange = (values: number[]): number => Math.max(...values) - Math.min(...values);
+  const windows = listWindows(analysis.pitchSeries, MONOTONE_STRETCH_SEC).map(
+    ({ timeSec, values }) => ({ timeSec, range: measureRange(values) }),
+  );
+  const flattest = findMaxBy(windows, ({ range }) => -range);
+  if (!flattest || flattest.range > MAX_MONOTONE_RANGE_SEMITONES) return null;
+  if (2 * flattest.range >= computeMedian(windows.map(({ range }) => range))) return null;
+  const position = formatPosition(flattest.timeSec, analysis.durationSec);
+  return {
+    kind: 'monotone_stretch',
+    topic: 'pitch',
+    goal: 'varied_pitch',
+    weight: 0.35,
+    momentSec: flattest.timeSec,
+    statements: [
+      `your pitch levelled out for about ten seconds ${position}`,
+      `${position}, your voice had less melody than in the rest`,
+    ],
+    effects: ['so that part can sound recited', 'and attention drifts most easily there'],
+  };
+}
+
+/**
+ * The keyword with the largest value, and its excess over the median keyword. Null when word times
+ * are only estimates. A word that the end of the recording cut short is left out.
+ */
 function findPeakKeyword(
   analysis: Analysis,
   getValue: (word: AnalyzedWord) => number,
 ): (Quote & { value: number }) | null {
-  const word = analysis.hasWordTimings
-    ? findMaxBy(analysis.words.filter(isKeyword), getValue)
-    : undefined;
-  if (!word) return null;
+  const keywords = analysis.words.filter(
+    (word) => isKeyword(word) && word.endSec < analysis.durationSec - CUTOFF_MARGIN_SEC,
+  );
+  const word = findMaxBy(keywords, getValue);
+  if (!analysis.hasWordTimings || !word) return null;
   return {
     ...quoteRange(analysis, createWordRange(analysis.words.indexOf(word))),
-    value: getValue(word),
+    value: getValue(word) - computeMedian(keywords.map(getValue)),
   };
 }
 
@@ -99,7 +175,7 @@ export function observeEmphasisedWord({ analysis }: ObservationContext): Observa
     statements: [
       `you put extra weight on the word ${peak.text}`,
       `your voice swelled on ${peak.text}`,
-      `the word ${peak.text} came out with real force`,
+      `the word ${peak.text} came out stronger than most`,
     ],
     effects: [],
   };

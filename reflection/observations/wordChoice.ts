@@ -57,7 +57,7 @@ export function observeHedges({ analysis }: ObservationContext): PatternObservat
     ],
     effects: [
       'which can sound less sure than you are',
-      'so your firm views and your guesses sounded alike',
+      'so your firm views and your guesses can sound alike',
     ],
   };
 }
@@ -162,12 +162,12 @@ export function observeChainedClauses({ analysis }: ObservationContext): Pattern
 /** Applies only to a transcript that is punctuated throughout. */
 export function observeLongSentence({ analysis }: ObservationContext): PatternObservation | null {
   const { words } = analysis;
-  const startIndexes = words
+  const startIndices = words
     .map((_, index) => index)
     .filter((index) => isSentenceStart(words, index));
-  const sentences = startIndexes.map((startIndex, index) => ({
+  const sentences = startIndices.map((startIndex, index) => ({
     startIndex,
-    wordCount: (startIndexes[index + 1] ?? words.length) - startIndex,
+    wordCount: (startIndices[index + 1] ?? words.length) - startIndex,
   }));
   const longest = findMaxBy(sentences, ({ wordCount }) => wordCount);
   if (

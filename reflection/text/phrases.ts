@@ -85,6 +85,6 @@ export function isKeyword(word: Token): boolean {
   );
 }
 
-export function findKeywordIndexes(words: Token[]): number[] {
+export function findKeywordIndices(words: Token[]): number[] {
   return words.map((_, index) => index).filter((index) => isKeyword(words[index]));
 }

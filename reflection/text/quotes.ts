@@ -13,8 +13,16 @@ import {
 } from '@/analysis/text/lexicon';
 import type { Analysis } from '@/analysis/types';
 
+import { formatPosition } from '../format';
 import { findRestarts } from './disfluencies';
-import { isFunctionWord, isKeyword, type WordRange } from './phrases';
+import {
+  findPhrases,
+  getRangeKey,
+  indexPhrases,
+  isFunctionWord,
+  isKeyword,
+  type WordRange,
+} from './phrases';
 
 /** An exact substring of the transcript in quotation marks, and when it was said. */
 export interface Quote {
@@ -25,6 +33,7 @@ export interface Quote {
 const MIN_PHRASE_WORD_COUNT = 3;
 const MAX_PHRASE_WORD_COUNT = 9;
 const MAX_PHRASE_LENGTH = 50;
+const MIN_WORD_COUNT_AFTER_MARKER = 2;
 
 const CONJUNCTIONS = createWordSet(COORDINATORS, SUBORDINATORS, HINDI_CONJUNCTIONS);
 export const CLAUSE_OPENERS = createWordSet(SUBJECT_PRONOUNS, SUBJECT_CONTRACTIONS, CONJUNCTIONS);
@@ -39,10 +48,16 @@ export function quoteRange(
   return { text: `“${text}”`, momentSec: words[startIndex].startSec };
 }
 
-/** Quotes a repeated word or phrase, preferring an occurrence in lower case. */
+/** Quotes the first of `ranges`, in lower case when the transcript has that spelling anywhere. */
 export function quoteRepeated(analysis: Analysis, ranges: WordRange[]): Quote {
-  const quotes = ranges.map((range) => quoteRange(analysis, range));
-  return quotes.find(({ text }) => text === text.toLowerCase()) ?? quotes[0];
+  const { words } = analysis;
+  const quote = quoteRange(analysis, ranges[0]);
+  const lowerCaseText = quote.text.toLowerCase();
+  const phrase = indexPhrases([getRangeKey(words, ranges[0]).split(' ')]);
+  const hasLowerCaseUse = findPhrases(words, phrase).some(
+    (range) => quoteRange(analysis, range).text === lowerCaseText,
+  );
+  return hasLowerCaseUse ? { ...quote, text: lowerCaseText } : quote;
 }
 
 function fitsPhrase({ words }: Analysis, startIndex: number, endIndex: number): boolean {
@@ -63,6 +78,7 @@ function quotePhrase(analysis: Analysis, range: WordRange): Quote | null {
     words.some(isKeyword) &&
     !hasFiller &&
     !words.some(({ normalized }) => INTERJECTIONS.has(normalized)) &&
+    !words.some((word, index) => word.normalized === words[index - 1]?.normalized) &&
     findRestarts(words).length === 0;
   return isReadable ? quoteRange(analysis, range) : null;
 }
@@ -84,7 +100,10 @@ export function quoteForward(analysis: Analysis, marker: WordRange): Quote | nul
   for (let index = marker.endIndex; index < words.length; index++) {
     if (!fitsPhrase(analysis, startIndex, index + 1)) break;
     const previousPunctuation = words[index - 1].trailingPunctuation;
-    const isAfterMarkerComma = index === marker.endIndex && previousPunctuation === ',';
+    const isAfterMarkerComma =
+      index === marker.endIndex &&
+      previousPunctuation === ',' &&
+      !ARTICLES.has(words[index - 1].normalized);
     if (previousPunctuation !== '' && !isAfterMarkerComma) break;
     if (endIndex > startIndex && CONJUNCTIONS.has(words[index].normalized)) break;
     const endsSentence = /[.?।]/.test(words[index].trailingPunctuation);
@@ -93,7 +112,8 @@ export function quoteForward(analysis: Analysis, marker: WordRange): Quote | nul
     if (startsNewClause && endIndex === index + 1 && endIndex - startIndex > MIN_PHRASE_WORD_COUNT)
       break;
   }
-  return endIndex > startIndex ? quotePhrase(analysis, { startIndex, endIndex }) : null;
+  const hasContent = endIndex - marker.endIndex >= MIN_WORD_COUNT_AFTER_MARKER;
+  return hasContent ? quotePhrase(analysis, { startIndex, endIndex }) : null;
 }
 
 /** Quotes the clause that ends at `endIndex` or, when that is too long, its last phrase. */
@@ -136,4 +156,25 @@ export function quoteEnding(analysis: Analysis): Quote {
   )
     startIndex--;
   return quoteBackward(analysis, endIndex) ?? quoteRange(analysis, { startIndex, endIndex });
+}
+
+/** The readable phrase that is being spoken at `timeSec`, if there is one. */
+function quoteAt(analysis: Analysis, timeSec: number): Quote | null {
+  const { words } = analysis;
+  const wordIndex = words.findIndex(({ endSec }) => endSec > timeSec);
+  if (wordIndex < 0) return null;
+  const lastIndex = Math.min(words.length, wordIndex + MAX_PHRASE_WORD_COUNT) - 1;
+  for (let index = wordIndex; index <= lastIndex; index++) {
+    const quote = isPhraseEnd(analysis, index) ? quoteBackward(analysis, index + 1) : null;
+    if (quote && quote.momentSec <= timeSec) return quote;
+  }
+  return null;
+}
+
+/** Names the point `timeSec` by the words around it, or else by its position in the take. */
+export function describeLocation(analysis: Analysis, timeSec: number): Quote {
+  const quote = quoteAt(analysis, timeSec);
+  return quote
+    ? { ...quote, text: `around ${quote.text}` }
+    : { text: formatPosition(timeSec, analysis.durationSec), momentSec: timeSec };
 }

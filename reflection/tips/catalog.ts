@@ -3,8 +3,9 @@
  * `{quote}` stands for the pattern's `tipQuote`; a tip that has it is skipped when there is none.
  * Today shows the last tip on its own, so none may depend on the rest of its reflection.
  *
- * Goals that a rule reflection can repeat daily have eight tips: one for each day of a week and
- * the day after. With `general`, every goal has more tips than the 30 takes of history.
+ * Goals that a rule reflection can repeat daily have eight tips without `{quote}`: one for each
+ * day of a week and the day after. With `general`, every goal has more tips than the 30 takes of
+ * history.
  */
 export const TIPS = {
   slower_pace: [
@@ -62,6 +63,9 @@ export const TIPS = {
     'Use shorter sentences: they leave fewer gaps for padding to fill.',
     'Replay ten seconds of your last take, then say them again with the padding left out.',
     'Link your points with words that do a job: first, because, next.',
+    'When a filler is on its way, swap it for one beat of silence.',
+    'Say your first sentence in your head, then say only those words aloud.',
+    'Slow down where two thoughts meet. That is where fillers tend to slip in.',
   ],
   fewer_ums: [
     'When you need a moment to think, take it in silence.',
@@ -98,6 +102,12 @@ export const TIPS = {
     'Say your final three words as firmly as your first three.',
     'Keep your head up until the last word is out, then reach for Stop.',
     'End on a short sentence, so you have the air to finish it.',
+  ],
+  steady_volume: [
+    'Take a fresh breath before each new point, so your voice has air behind it.',
+    'Keep the phone at the same distance, and give your asides your full voice too.',
+    'Speak to someone two steps away, from your first line to your last.',
+    'When you reach the part you’re least sure of, say it a little louder.',
   ],
   clear_opening: [
     'Make your very first sentence the answer, then explain it.',

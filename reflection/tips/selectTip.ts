@@ -7,11 +7,31 @@ import { TIPS, type TipGoal } from './catalog';
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 const KIND_SEPARATOR = ':';
 
+/** Matches a quotation that is capitalised only because it opened a sentence. */
+const SENTENCE_CASE_PATTERN = /^“(?!I\b)[A-Z]/;
+/** Tells the reader that a general tip is not about the pattern above it. */
+const GENERAL_TIP_PREFIX = 'For a change, ';
+
+/** Goals whose tips also help with a goal, closest first. */
+const RELATED_GOALS: Partial<Record<TipGoal, TipGoal[]>> = {
+  slower_pace: ['more_pauses', 'calm_opening', 'shorter_sentences'],
+  faster_pace: ['fewer_gaps'],
+  calm_opening: ['slower_pace'],
+  more_pauses: ['shorter_sentences', 'slower_pace'],
+  fewer_gaps: ['faster_pace'],
+  fewer_fillers: ['shorter_sentences', 'more_pauses'],
+  fewer_ums: ['fewer_gaps', 'more_pauses'],
+  varied_energy: ['varied_pitch'],
+  varied_pitch: ['varied_energy'],
+  shorter_sentences: ['more_pauses'],
+};
+
 type TipSubject = Pick<PatternObservation, 'goal' | 'tipQuote'>;
 
 function listTips({ goal, tipQuote }: TipSubject): ReflectionPart[] {
+  const canQuote = tipQuote !== undefined && !SENTENCE_CASE_PATTERN.test(tipQuote);
   return TIPS[goal].flatMap((template, index) => {
-    if (tipQuote === undefined && template.includes(QUOTE_PLACEHOLDER)) return [];
+    if (!canQuote && template.includes(QUOTE_PLACEHOLDER)) return [];
     const text = insertQuote(template, tipQuote);
     return { kind: `${goal}${KIND_SEPARATOR}${index}`, text, momentSec: null };
   });
@@ -48,7 +68,16 @@ export function findFreshTip(
   return isRecent ? null : tip;
 }
 
-/** A fresh tip for the subject's goal, or else the least recently given general tip. */
+/** A fresh tip for the subject's goal or a related one, or else the oldest general tip. */
 export function selectTip(subject: TipSubject, request: ReflectionRequest): ReflectionPart {
-  return findFreshTip(subject, request) ?? findLeastRecentTip({ goal: 'general' }, request).tip;
+  const relatedSubjects = (RELATED_GOALS[subject.goal] ?? []).map((goal) => ({ goal }));
+  for (const candidate of [subject, ...relatedSubjects]) {
+    const tip = findFreshTip(candidate, request);
+    if (tip) return tip;
+  }
+  const { tip } = findLeastRecentTip({ goal: 'general' }, request);
+  return {
+    ...tip,
+    text: GENERAL_TIP_PREFIX + tip.text.charAt(0).toLowerCase() + tip.text.slice(1),
+  };
 }

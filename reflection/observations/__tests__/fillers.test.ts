@@ -1,31 +1,31 @@
 import { createTextContext } from '../../__tests__/fixtures';
 import {
-  observeCleanStretch,
-  observeFavouriteFiller,
+  observeFillerFreeStretch,
+  observeRepeatedFiller,
   observeFillerCluster,
   observeSentenceStartFillers,
 } from '../fillers';
 
 const PLAIN_SENTENCE = 'The train crossed the old bridge. ';
 
-describe('observeFavouriteFiller', () => {
+describe('observeRepeatedFiller', () => {
   it('counts the most frequent filler', () => {
     const context = createTextContext(
       'It was, you know, late. We were, you know, lost. I was, you know, cold.',
     );
-    expect(observeFavouriteFiller(context)?.statements[0]).toContain('“you know” three times');
+    expect(observeRepeatedFiller(context)?.statements[0]).toContain('“you know” three times');
   });
 
   it('quotes a Devanagari filler as it was transcribed', () => {
     const context = createTextContext('मतलब, ट्रेन सही है। मतलब, सस्ती है। मतलब, तेज़ है।', {
       language: 'hinglish',
     });
-    expect(observeFavouriteFiller(context)?.statements[0]).toContain('“मतलब” three times');
+    expect(observeRepeatedFiller(context)?.statements[0]).toContain('“मतलब” three times');
   });
 
   it('ignores a filler that is used twice', () => {
     const context = createTextContext('It was, you know, late. We were, you know, lost.');
-    expect(observeFavouriteFiller(context)).toBeNull();
+    expect(observeRepeatedFiller(context)).toBeNull();
   });
 });
 
@@ -59,16 +59,21 @@ describe('observeFillerCluster', () => {
   });
 });
 
-describe('observeCleanStretch', () => {
+describe('observeFillerFreeStretch', () => {
   it('measures the longest stretch without a filler', () => {
     const context = createTextContext(
       `${PLAIN_SENTENCE.repeat(10)} ${'Basically, we left. '.repeat(4)}`,
     );
-    expect(observeCleanStretch(context)?.statements[0]).toContain('for 60 words in a row');
+    expect(observeFillerFreeStretch(context)?.statements[0]).toContain('for 60 words in a row');
+  });
+
+  it('does not praise a stretch that has ums in the audio', () => {
+    const text = `${PLAIN_SENTENCE.repeat(10)} ${'Basically, we left. '.repeat(4)}`;
+    expect(observeFillerFreeStretch(createTextContext(text, { umCount: 2 }))).toBeNull();
   });
 
   it('needs fillers elsewhere in the take', () => {
     const context = createTextContext(PLAIN_SENTENCE.repeat(12));
-    expect(observeCleanStretch(context)).toBeNull();
+    expect(observeFillerFreeStretch(context)).toBeNull();
   });
 });

@@ -3,9 +3,10 @@ import {
   observeClearClosing,
   observeDirectOpening,
   observeLateStart,
+  observePreamble,
   observePromptEcho,
+  observeTimeLimitCutoff,
   observeTrailingClosing,
-  observeWarmUpOpening,
 } from '../framing';
 
 describe('observeDirectOpening', () => {
@@ -27,15 +28,15 @@ describe('observeDirectOpening', () => {
   });
 });
 
-describe('observeWarmUpOpening', () => {
+describe('observePreamble', () => {
   it('quotes the words before the answer', () => {
     const context = createTextContext('Okay, so, basically, trains beat cars.');
-    expect(observeWarmUpOpening(context)?.statements[0]).toContain('“Okay, so, basically”');
+    expect(observePreamble(context)?.statements[0]).toContain('“Okay, so, basically”');
   });
 
   it('allows a single opening word', () => {
     const context = createTextContext('Well, trains beat cars.');
-    expect(observeWarmUpOpening(context)).toBeNull();
+    expect(observePreamble(context)).toBeNull();
   });
 });
 
@@ -85,5 +86,27 @@ describe('observeTrailingClosing', () => {
   it('ignores the same phrase before the end', () => {
     const context = createTextContext('So yeah, trains beat cars.');
     expect(observeTrailingClosing(context)).toBeNull();
+  });
+});
+
+describe('observeTimeLimitCutoff', () => {
+  function createContextSpokenUntil(text: string, durationSec: number) {
+    return createTextContext(text, {
+      durationSec,
+      speechRuns: [{ startSec: 0, endSec: durationSec }],
+    });
+  }
+
+  it('quotes the words on which the time ran out', () => {
+    const context = createContextSpokenUntil('We left. Then the bridge turned', 120);
+    expect(observeTimeLimitCutoff(context)?.statements[0]).toContain('“Then the bridge turned”');
+  });
+
+  it('ignores a sentence that ended at the limit', () => {
+    expect(observeTimeLimitCutoff(createContextSpokenUntil('The bridge turned.', 120))).toBeNull();
+  });
+
+  it('ignores a take that the speaker stopped', () => {
+    expect(observeTimeLimitCutoff(createContextSpokenUntil('The bridge turned', 80))).toBeNull();
   });
 });

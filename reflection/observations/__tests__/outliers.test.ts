@@ -33,10 +33,34 @@ describe('observeLongestRun', () => {
 
 describe('observeLoudestMoment', () => {
   it('points to the loudest second', () => {
-    const context = createTextContext(SPEECH, {
+    const context = createTextContext('', {
       energySeries: createSeries((timeSec) => (timeSec === 55 ? 8 : 0)),
     });
     expect(observeLoudestMoment(context)).toMatchObject({ momentSec: 55 });
+  });
+
+  it('quotes the phrase spoken in that second', () => {
+    const context = createTextContext('We missed the train. Nobody minded the delay.', {
+      energySeries: createSeries((timeSec) => (timeSec === 40 ? 8 : 0)),
+    });
+    expect(observeLoudestMoment(context)?.statements[0]).toContain(
+      'around “Nobody minded the delay”',
+    );
+  });
+
+  it('ignores a loud second without voice, such as a cough', () => {
+    const context = createTextContext(SPEECH, {
+      energySeries: createSeries((timeSec) => (timeSec === 30 ? 12 : 0)),
+      pitchSeries: createSeries(() => 0).filter(({ timeSec }) => timeSec !== 30),
+    });
+    expect(observeLoudestMoment(context)).toBeNull();
+  });
+
+  it('ignores the last second of the recording', () => {
+    const context = createTextContext(SPEECH, {
+      energySeries: createSeries((timeSec) => (timeSec === 59 ? 12 : 0)),
+    });
+    expect(observeLoudestMoment(context)).toBeNull();
   });
 
   it('ignores a level that never peaks', () => {
@@ -47,7 +71,7 @@ describe('observeLoudestMoment', () => {
 
 describe('observeHighestPitch', () => {
   it('points to the highest second', () => {
-    const context = createTextContext(SPEECH, {
+    const context = createTextContext('', {
       pitchSeries: createSeries((timeSec) => (timeSec === 5 ? 6 : 0)),
     });
     expect(observeHighestPitch(context)).toMatchObject({ momentSec: 5 });

@@ -37,6 +37,12 @@ describe('observeFollowedTip', () => {
     expect(observeFollowedTip(createContextAfterTip('slower_pace:0', 80), [])).toBeNull();
   });
 
+  it('looks past a silent take to the last real tip', () => {
+    const context = createContextAfterTip('slower_pace:0', 160);
+    context.history.unshift(createDigest(createAnalysis(null, { hasEnoughSpeech: false })));
+    expect(observeFollowedTip(context, [])).not.toBeNull();
+  });
+
   it('ignores a tip that did not come from the catalog', () => {
     expect(observeFollowedTip(createContextAfterTip('cloud', 160), [])).toBeNull();
   });

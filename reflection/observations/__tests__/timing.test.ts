@@ -10,7 +10,7 @@ import {
 import {
   observeAcceleration,
   observeFastestStretch,
-  observeLandedPause,
+  observeClauseEndPause,
   observeLongRun,
   observeMidPhrasePauses,
   observeRushedOpening,
@@ -26,21 +26,21 @@ function createRushedAnalysis(hasWordTimings: boolean) {
   return { ...analysis, words };
 }
 
-describe('observeLandedPause', () => {
+describe('observeClauseEndPause', () => {
   it('quotes the line before a pause', () => {
     const context = createContext(createAnalysisWithPausesBefore(LANDED_SPEECH, 'Try'));
-    expect(observeLandedPause(context)?.statements[0]).toContain('“Breakfast took two hours”');
+    expect(observeClauseEndPause(context)?.statements[0]).toContain('“Breakfast took two hours”');
   });
 
   it('makes no claim from estimated word times', () => {
     const analysis = createAnalysisWithPausesBefore(LANDED_SPEECH, 'Try');
     const context = createContext({ ...analysis, hasWordTimings: false });
-    expect(observeLandedPause(context)).toBeNull();
+    expect(observeClauseEndPause(context)).toBeNull();
   });
 
   it('ignores a pause inside a phrase', () => {
     const context = createContext(createAnalysisWithPausesBefore(LANDED_SPEECH, 'hours'));
-    expect(observeLandedPause(context)).toBeNull();
+    expect(observeClauseEndPause(context)).toBeNull();
   });
 });
 
@@ -117,6 +117,8 @@ describe('observeFastestStretch', () => {
     const context = createTextContext(SPEECH, {
       paceSeries: createSeries((timeSec) => (timeSec === 30 ? 220 : 150)),
     });
-    expect(observeFastestStretch(context)).toMatchObject({ momentSec: 30 });
+    expect(observeFastestStretch(context)?.statements[0]).toContain(
+      'around “breakfast took two hours”',
+    );
   });
 });

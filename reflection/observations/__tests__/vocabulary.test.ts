@@ -1,52 +1,52 @@
 import { createTextContext } from '../../__tests__/fixtures';
 import {
-  observeBookend,
-  observeFavouriteWord,
+  observeRepeatedOpeningWord,
+  observeRepeatedWord,
   observeFinalWords,
   observeLongestWord,
   observePointOfView,
-  observeRefrain,
+  observeRepeatedPhrase,
 } from '../vocabulary';
 
 const MIDDLE = 'Then we sat by it. '.repeat(12);
 
-describe('observeFavouriteWord', () => {
+describe('observeRepeatedWord', () => {
   it('counts a keyword regardless of case', () => {
     const context = createTextContext(
       'Coffee helps. I grind coffee and pour COFFEE, then more coffee.',
     );
-    expect(observeFavouriteWord(context)?.statements[0]).toContain('“coffee” four times');
+    expect(observeRepeatedWord(context)?.statements[0]).toContain('“coffee” four times');
   });
 
   it('ignores function words', () => {
     const context = createTextContext('There, there and there, there.');
-    expect(observeFavouriteWord(context)).toBeNull();
+    expect(observeRepeatedWord(context)).toBeNull();
   });
 });
 
-describe('observeRefrain', () => {
+describe('observeRepeatedPhrase', () => {
   it('quotes a phrase that returns', () => {
     const context = createTextContext(`Take one quiet Sunday. ${MIDDLE} Just one quiet Sunday.`);
-    expect(observeRefrain(context)?.statements[0]).toContain('“one quiet Sunday” twice');
+    expect(observeRepeatedPhrase(context)?.statements[0]).toContain('“one quiet Sunday” twice');
   });
 
   it('ignores an immediate repetition', () => {
     const context = createTextContext('Take one quiet Sunday, one quiet Sunday.');
-    expect(observeRefrain(context)).toBeNull();
+    expect(observeRepeatedPhrase(context)).toBeNull();
   });
 });
 
-describe('observeBookend', () => {
+describe('observeRepeatedOpeningWord', () => {
   it('quotes a keyword that opens and closes the take', () => {
     const context = createTextContext(`The lighthouse is old. ${MIDDLE} See the lighthouse.`);
-    expect(observeBookend(context)?.statements[0]).toContain('“lighthouse”');
+    expect(observeRepeatedOpeningWord(context)?.statements[0]).toContain('“lighthouse”');
   });
 
   it('ignores a keyword that also appears in between', () => {
     const context = createTextContext(
       `A lighthouse. ${MIDDLE} A lighthouse. ${MIDDLE} A lighthouse.`,
     );
-    expect(observeBookend(context)).toBeNull();
+    expect(observeRepeatedOpeningWord(context)).toBeNull();
   });
 });
 

@@ -1,6 +1,6 @@
 import { createAnalysis } from '../../__tests__/fixtures';
 import { createWordRange } from '../phrases';
-import { quoteBackward, quoteForward } from '../quotes';
+import { quoteBackward, quoteForward, quoteRepeated } from '../quotes';
 
 function quoteStart(text: string) {
   return quoteForward(createAnalysis(text), createWordRange(0))?.text;
@@ -26,6 +26,19 @@ describe('quoteForward', () => {
     );
   });
 
+  it('does not quote a false start', () => {
+    expect(quoteStart('The, as I wrote earlier, train left.')).toBeUndefined();
+  });
+
+  it('does not quote a doubled word', () => {
+    expect(quoteStart('Last week week ended badly.')).toBeUndefined();
+  });
+
+  it('needs two words after the marker', () => {
+    const analysis = createAnalysis('For example, trains, which are late.');
+    expect(quoteForward(analysis, { startIndex: 0, endIndex: 2 })).toBeNull();
+  });
+
   it('does not read a restart back to its speaker', () => {
     expect(quoteStart('The the train was early.')).toBeUndefined();
   });
@@ -40,5 +53,16 @@ describe('quoteBackward', () => {
     expect(
       quoteEnd('all of the progress they made since spring has helped the mission over time'),
     ).toBe('“the mission over time”');
+  });
+});
+
+describe('quoteRepeated', () => {
+  it('takes the lower-case spelling from any use of the word', () => {
+    const analysis = createAnalysis('So, it rained, and so we left.');
+    expect(quoteRepeated(analysis, [createWordRange(0)])).toEqual({ text: '“so”', momentSec: 0 });
+  });
+
+  it('keeps the capital when the transcript has no other spelling', () => {
+    expect(quoteRepeated(createAnalysis('So, it rained.'), [createWordRange(0)]).text).toBe('“So”');
   });
 });

@@ -19,6 +19,16 @@ describe('selectTip', () => {
     expect(tip.text).toBe('Let one breath pass where “matlab” would go.');
   });
 
+  it('does not put a sentence’s capital in the middle of a tip', () => {
+    const tip = selectTip({ goal: 'fewer_fillers', tipQuote: '“So”' }, createRequest(analysis));
+    expect(tip.text).not.toContain('“So”');
+  });
+
+  it('keeps the capital of "I"', () => {
+    const tip = selectTip({ goal: 'fewer_hedges', tipQuote: '“I think”' }, createRequest(analysis));
+    expect(tip.text).toContain('“I think”');
+  });
+
   it('skips the tips that need a quotation when there is none', () => {
     expect(selectTip({ goal: 'fewer_fillers' }, createRequest(analysis)).kind).toBe(
       'fewer_fillers:1',
@@ -29,6 +39,20 @@ describe('selectTip', () => {
     expect(getTipGoal(selectTip({ goal: 'firm_ending' }, createRequestAfterAllTips(6)))).toBe(
       'general',
     );
+  });
+
+  it('introduces a general tip as a change of subject', () => {
+    expect(selectTip({ goal: 'firm_ending' }, createRequestAfterAllTips(6)).text).toMatch(
+      /^For a change, sum up/,
+    );
+  });
+
+  it('prefers a tip for a related goal to a general one', () => {
+    const history = TIPS.varied_pitch.map((_, index) =>
+      createDigest(analysis, `varied_pitch:${index}`),
+    );
+    const tip = selectTip({ goal: 'varied_pitch' }, createRequest(analysis, { history }));
+    expect(getTipGoal(tip)).toBe('varied_energy');
   });
 
   it('returns to the oldest matching tip after a week', () => {
