@@ -24,6 +24,8 @@ export interface AnalyzeResponse {
   analysisMs: number;
 }
 
+/** As many earlier takes as the app passes to a reflection. */
+const HISTORY_TAKE_COUNT = 30;
 const UNMEASURED_AUDIO_METRICS = {
   wpm: null,
   pauseCount: null,
@@ -46,10 +48,10 @@ function reflectOnTake(analysis: Analysis, history: TakeDigest[]): ReflectionTex
   const createdAt = new Date().toISOString();
   const reflection = createReflection({
     analysis,
-    source: analysis.transcript === null ? 'rule' : 'device',
+    source: 'device',
     prompt: null,
     createdAt,
-    history,
+    history: history.slice(0, HISTORY_TAKE_COUNT),
     previousAttempt: null,
     styleHint: 'default',
   });

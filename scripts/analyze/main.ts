@@ -14,15 +14,26 @@ function getErrorMessage(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }
 
+function readTranscript(transcriptPath: string): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(transcriptPath));
+  } catch (error) {
+    throw new Error(
+      `cannot read transcript=${transcriptPath} as UTF-8 text: ${getErrorMessage(error)}`,
+    );
+  }
+}
+
 /** Writes one response for each request line. A bad request gets `{"error": …}` and exit code 1. */
 async function serveJsonLines(): Promise<void> {
   const history: TakeDigest[] = [];
   let lineNumber = 0;
   for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
     lineNumber++;
-    if (line.trim() === '') continue;
+    const json = line.trim();
+    if (json === '') continue;
     try {
-      console.log(JSON.stringify(await analyzeRequest(parseRequest(JSON.parse(line)), history)));
+      console.log(JSON.stringify(await analyzeRequest(parseRequest(JSON.parse(json)), history)));
     } catch (error) {
       const message = `line ${lineNumber}: ${getErrorMessage(error)}`;
       console.log(JSON.stringify({ error: message }));
@@ -55,7 +66,7 @@ async function main(): Promise<void> {
 
   const request = parseRequest({
     audioPath: positionals[0],
-    transcript: values.transcript && readFileSync(values.transcript, 'utf8'),
+    transcript: values.transcript && readTranscript(values.transcript),
     language: values.language,
   });
   console.log(formatReport(await analyzeRequest(request, []), request.language));

@@ -3,7 +3,12 @@ import { z } from 'zod';
 const requestSchema = z.object({
   audioPath: z.string().nullish(),
   transcript: z.string().nullish(),
-  language: z.enum(['en', 'hinglish']).default('en'),
+  language: z
+    .string()
+    .trim()
+    .toLowerCase()
+    .pipe(z.enum(['en', 'hinglish']))
+    .default('en'),
 });
 
 export type AnalyzeRequest = z.infer<typeof requestSchema>;

@@ -13,14 +13,14 @@ describe('analyze --jsonl', () => {
   const requestLines = [
     JSON.stringify({ audioPath: AUDIO_PATH, transcript: null }),
     'not JSON',
-    JSON.stringify({ transcript: 'Basically we left.', language: 'en' }),
+    JSON.stringify({ transcript: 'Basically we left.', language: 'EN' }),
     JSON.stringify({ language: 'french' }),
   ];
   let result: SpawnSyncReturns<string>;
   let responses: unknown[];
 
   beforeAll(() => {
-    result = runAnalyze(['--jsonl'], requestLines.join('\n'));
+    result = runAnalyze(['--jsonl'], `\uFEFF${requestLines.join('\r\n')}`);
     responses = result.stdout
       .trimEnd()
       .split('\n')
@@ -61,6 +61,11 @@ describe('analyze AUDIO_FILE', () => {
   it.each([
     ['a missing file', ['absent.m4a'], 'audioPath=absent.m4a does not exist'],
     ['a file that is not audio', ['package.json'], 'cannot decode audioPath=package.json'],
+    [
+      'a transcript that is not UTF-8',
+      [AUDIO_PATH, '--transcript', AUDIO_PATH],
+      `cannot read transcript=${AUDIO_PATH} as UTF-8`,
+    ],
     ['no arguments', [], 'Usage:'],
   ])('explains %s on stderr', (_name, commandArguments, expectedMessage) => {
     expect(runAnalyze(commandArguments)).toMatchObject({
