@@ -32,7 +32,7 @@ const TOPIC_OPENERS = createWordSet(
   DETERMINERS,
   SUBORDINATORS,
   `let's let today now first anyway anyways basically hopefully here here's that's there's what's
-  yeah yes okay overall you for in`,
+  yeah yes okay overall maybe eventually finally next sometimes like you for in`,
   COMMON_IMPERATIVES,
 );
 const OPINION_VERBS = createWordSet('mean guess think feel believe say');
@@ -46,6 +46,8 @@ const DEMONSTRATIVE_FOLLOWERS = createWordSet(
 );
 /** Words that "so" completes: "I hope so", "an hour or so". */
 const PRO_FORM_PRECEDERS = createWordSet('hope suppose say said or');
+const MAX_FRAGMENT_WORD_COUNT = 4;
+const CLAUSE_MARKERS = createWordSet(SUBJECT_PRONOUNS, SUBJECT_CONTRACTIONS, FINITE_AUXILIARIES);
 const CONJUNCTIONS = createWordSet('and but');
 
 /** "so far", "so many people", "so that we can". */
@@ -65,6 +67,14 @@ function precedesClause({ next }: WordContext): boolean {
   return SUBJECT_PRONOUNS.has(next) || SUBJECT_CONTRACTIONS.has(next);
 }
 
+/** "spoilers so I ...": the few words before "so" hold no clause that could have a result. */
+function followsFragment({ precedingWords }: WordContext): boolean {
+  return (
+    precedingWords.length <= MAX_FRAGMENT_WORD_COUNT &&
+    !precedingWords.some((word) => CLAUSE_MARKERS.has(word))
+  );
+}
+
 /** "so I think", "so I really feel", "so I'd say". */
 function precedesOpinion({ next, followingWords }: WordContext): boolean {
   const verb = followingWords.slice(1).find((word) => !OPINION_MODIFIERS.has(word)) ?? '';
@@ -81,6 +91,7 @@ function impliesSentenceStart(context: WordContext): boolean {
   if (INTENSIFIER_PRECEDERS.has(previous) && !precedesClause(context)) return false;
   if (TURN_MARKERS.has(previous) || TOPIC_OPENERS.has(next)) return true;
   if (!precedesClause(context)) return false;
+  if (followsFragment(context)) return true;
   return precedingWords.includes('so') || precedesOpinion(context);
 }
 

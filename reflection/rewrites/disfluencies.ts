@@ -15,7 +15,7 @@ import { isSentenceEnd } from '@/analysis/text/tokenize';
 import type { Language, Token } from '@/analysis/types';
 import { findVerb } from '@/reflection/rewrites/english/verbs';
 import type { Word } from '@/reflection/rewrites/types';
-import { getWord, hasComma, isContentWord } from '@/reflection/rewrites/words';
+import { followsDisfluency, getWord, hasComma, isContentWord } from '@/reflection/rewrites/words';
 
 const MAX_REPEAT_WORD_COUNT = 4;
 const LITERAL_I_MEAN_PRECEDERS = createWordSet('what do if that');
@@ -130,6 +130,9 @@ function removeFillers(tokens: Token[], language: Language): Word[] {
       if (previous && !isSentenceEnd(previous)) previous.trailingPunctuation = '.';
       leadInIndex = null;
     } else {
+      // The fillers "so" and "toh" open a sentence, also where the transcript has no punctuation.
+      if (/^(so|toh|तो)$/.test(token.normalized) && previous?.trailingPunctuation === '')
+        previous.trailingPunctuation = '.';
       // A dash after a filler marks a restart, which the next stage must still see.
       if (
         previous &&
@@ -155,7 +158,10 @@ function isRepeat(words: Word[], startIndex: number, wordCount: number): boolean
   if (wordCount > 1) return true;
   // "what it is is a tool" has two verbs.
   if (firstWord === 'is' && getWord(words, startIndex - 2) === 'what') return false;
-  if (DOUBLING_WORDS.has(firstWord)) return firstWord === 'that' && hasComma(words[startIndex]);
+  if (DOUBLING_WORDS.has(firstWord)) {
+    const isInterrupted = hasComma(words[startIndex]) || followsDisfluency(words[startIndex + 1]);
+    return firstWord === 'that' && isInterrupted;
+  }
   return FUNCTION_WORDS.has(firstWord) || firstWord.includes("'");
 }
 

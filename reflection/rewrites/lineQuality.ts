@@ -1,4 +1,5 @@
 /** Rates how likely a line is to be a whole thought that is worth rewriting. */
+import { createWordSet } from '@/analysis/text/lexicon';
 import type { Token } from '@/analysis/types';
 import { splitOpinion } from '@/reflection/rewrites/padding';
 import type { Grammar } from '@/reflection/rewrites/segmentation';
@@ -27,9 +28,10 @@ const MAX_REWARDED_CONTENT_WORD_COUNT = 6;
 const MAX_UNPENALIZED_LINE_WORD_COUNT = 17;
 const MAX_UNPENALIZED_CLAUSE_WORD_COUNT = 10;
 const EXCESS_WORD_PENALTY = 0.7;
+/** An unpunctuated run-on costs more than any three variants earn, which makes it a last resort. */
 const CLAUSE_PENALTIES = {
   punctuated: { embeddedClause: 1, possibleBoundary: 2 },
-  unpunctuated: { embeddedClause: 4, possibleBoundary: 16 },
+  unpunctuated: { embeddedClause: 4, possibleBoundary: 30 },
 };
 /** Where punctuation exists, a clause without any before it is usually a relative clause. */
 const RELATIVE_CLAUSE_PENALTY = 4;
@@ -38,6 +40,9 @@ const AMBIGUOUS_ENDING_PENALTY = 16;
 /** A line that opens with a pronoun is harder to recognise out of context. */
 const PRONOUN_OPENING_PENALTY = 2;
 const PRONOUN_OPENING_PATTERN = /^(it|that|this|they|these|wo|woh|ye|yeh|वो|वह|ये|यह)('|$)/;
+/** Without punctuation, these may open a new sentence ("so") or close the previous one ("once"). */
+const AMBIGUOUS_CONNECTORS = createWordSet('so once before');
+const AMBIGUOUS_CONNECTOR_PENALTY = 20;
 
 function computeLengthPenalty(words: Word[], maxWordCount: number): number {
   return Math.max(0, words.length - maxWordCount) * EXCESS_WORD_PENALTY;
@@ -75,7 +80,10 @@ export function rateLine(
   const words = segments.flatMap((segment) => segment.words);
   const startBoundary = segments[0].boundaryBefore;
   const isPunctuated = tokens.some(({ trailingPunctuation }) => /[,.।]/.test(trailingPunctuation));
+  const hasAmbiguousConnector =
+    !isPunctuated && AMBIGUOUS_CONNECTORS.has(segments[1]?.connector?.word ?? '');
   const penalties = [
+    hasAmbiguousConnector ? AMBIGUOUS_CONNECTOR_PENALTY : 0,
     computeLengthPenalty(words, MAX_UNPENALIZED_LINE_WORD_COUNT),
     isPunctuated && startBoundary === 'inferred' ? RELATIVE_CLAUSE_PENALTY : 0,
     PRONOUN_OPENING_PATTERN.test(words[0].normalized) ? PRONOUN_OPENING_PENALTY : 0,

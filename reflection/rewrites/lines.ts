@@ -33,6 +33,7 @@ const MAX_WORD_COUNT = 32;
 const MIN_CONTENT_WORD_COUNT = 2;
 /** Symbols that carry meaning but belong to no token, so a rewrite would lose them. */
 const UNTOKENIZED_SYMBOL_PATTERN = /[#*+/<=>@[\]_^~°×÷¥]|\s[&%$£€₹]\s|\s[-−.]\d/;
+const REPORTING_VERBS = createWordSet('thought said says asked imagine suppose');
 const CORRELATIVES = createWordSet('toh tho तो');
 
 function isSubordinate(segment: Segment | undefined): boolean {
@@ -142,6 +143,14 @@ function dependsOnCondition(segments: Segment[], index: number): boolean {
   return previous.connector?.relation === 'addition' && dependsOnCondition(segments, index - 1);
 }
 
+/** True after "I thought" or "she said", where the speaker does not assert the clause. */
+function isReported(segments: Segment[], index: number): boolean {
+  return (
+    segments[index].boundaryBefore !== 'sentence' &&
+    REPORTING_VERBS.has(getLastWord(segments[index - 1].words))
+  );
+}
+
 /** Returns the longest usable ending of a segment that cannot be quoted whole. */
 function findInnerClause(
   { words, connector }: Segment,
@@ -187,7 +196,8 @@ function findLinesAt(
   const mayNegateReason = second?.connector?.relation === 'reason' && containsNegation(first.words);
   const standsAlone =
     !isSubordinate(first) && !restrictsPrevious(segments, index + 1) && !mayNegateReason;
-  if (isCorrelative(first) || dependsOnCondition(segments, index)) return [];
+  if (isCorrelative(first) || dependsOnCondition(segments, index) || isReported(segments, index))
+    return [];
   if (!first.mood || first.connector?.relation === 'reason') {
     const innerClause = standsAlone ? findInnerClause(first, source.grammar) : null;
     return [innerClause && createLine(source, [innerClause], null, second)];

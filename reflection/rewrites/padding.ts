@@ -228,6 +228,11 @@ export function isRecollection(claim: Word[]): boolean {
   return isPast || claim.slice(-ESTIMATE_WORD_COUNT).some(({ normalized }) => isNumber(normalized));
 }
 
+/** In "I believe it works because I tried it", the reason explains the belief and not the claim. */
+function justifiesOpinion({ link }: Line): boolean {
+  return link?.relation === 'reason' && /^(i|my)('|$)/.test(getWord(link.clause, 0));
+}
+
 export function removePadding(line: Line): EditedLine {
   return editClauses(line, (words, editedPhrases) =>
     applyRules(words, PADDING_RULES, editedPhrases),
@@ -238,7 +243,8 @@ export function removePadding(line: Line): EditedLine {
 export function removeHedges(line: Line): EditedLine {
   return editClauses(line, (words, editedPhrases) => {
     const isConditional = words === line.link?.clause && isSubordinating(line.link.relation);
-    const opinion = isConditional ? null : splitOpinion(words);
+    const keepsOpinion = isConditional || (words === line.mainClause && justifiesOpinion(line));
+    const opinion = keepsOpinion ? null : splitOpinion(words);
     if (!opinion || isRecollection(opinion.claim))
       return applyRules(words, HEDGE_RULES, editedPhrases);
     editedPhrases.push(renderWords(opinion.prefix));

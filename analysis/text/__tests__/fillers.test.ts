@@ -35,6 +35,7 @@ const ENGLISH_CASES: [string, string[]][] = [
   ['And so we left.', []],
   ['I wrote it down so that we remember.', []],
   ['I wrote it down so that students remember.', []],
+  ['Cats or dogs? So I grew up with both.', ['so']],
   ['So that was the plan.', ['so']],
   ['We waited an hour or so. The bus came.', []],
   ['The shop closed. So I really think we need a new one.', ['so']],

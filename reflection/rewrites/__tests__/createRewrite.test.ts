@@ -68,6 +68,12 @@ describe('createRewrite', () => {
       'hinglish',
       'main roz office jaata hoon',
     ],
+    [
+      'holds a second Hindi subject',
+      'maine pichle saal cycling start ki pehle din main bahut thak gaya ab meri sehat kaafi theek hai sab khush hain',
+      'hinglish',
+      'ab meri sehat kaafi theek hai',
+    ],
   ])('avoids an unpunctuated line that %s', (_, transcript, language, expected) => {
     expect(createRewrite(transcript, language)?.originalLine).toBe(expected);
   });

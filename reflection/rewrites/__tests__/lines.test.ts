@@ -10,6 +10,11 @@ describe('findLines', () => {
   it.each([
     ['fillers', 'Um, we tested the, you know, new design.', 'we tested the new design'],
     ['repeats', 'We, we tested the new, the new design.', 'we tested the new design'],
+    [
+      'a repeated "that"',
+      'We tested a design that, uh, that works.',
+      'we tested a design that works',
+    ],
     ['a cut-off word', 'We tested the new de- design.', 'we tested the new design'],
     ['"I mean"', 'I mean, we tested the new design.', 'we tested the new design'],
     ['opening connectors', 'Well, and we tested the new design.', 'we tested the new design'],
@@ -132,6 +137,16 @@ describe('findLines', () => {
   it('reads "main" as an adjective in an English subject', () => {
     expect(listLines('The main problem is the budget.')).toEqual([
       'the main problem is the budget',
+    ]);
+  });
+
+  it('never quotes a reported thought as a claim', () => {
+    expect(listLines('I thought if we open early, we will sell more bread.')).toEqual([]);
+  });
+
+  it('starts a sentence at an unpunctuated filler "so"', () => {
+    expect(listLines('the old kitchen is too small so every time')).toEqual([
+      'the old kitchen is too small',
     ]);
   });
 

@@ -229,6 +229,7 @@ const HINGLISH_CASES: Case[] = [
 const UNSAFE_CASES: [reason: string, strategy: Strategy, sentence: string][] = [
   ['a line with nothing to trim', trimDisfluencies, 'And we tested the new design.'],
   ['an uncertain memory', trimHedges, 'I think we met in Goa.'],
+  ['a reason for the belief', trimHedges, 'I believe the method works because I tried it myself.'],
   ['an uncertain number', trimHedges, 'I think the ticket costs 40 rupees.'],
   ['a stated possibility', trimHedges, 'Maybe we need a bigger office.'],
   [
@@ -250,6 +251,7 @@ const UNSAFE_CASES: [reason: string, strategy: Strategy, sentence: string][] = [
     'We planned to leave the party when it got dark.',
   ],
   ['a time that completes the verb', putTimeFirst, 'The final project deadline is next week.'],
+  ['the time of an inner clause', putTimeFirst, 'The odd thing is my dad retired last year.'],
   ['a coordinated noun', repeatSubject, 'I bought some bread and fresh milk.'],
   ['a time that follows a number', putTimeFirst, 'They cooked from five in the morning.'],
   [
@@ -263,6 +265,7 @@ const UNSAFE_CASES: [reason: string, strategy: Strategy, sentence: string][] = [
   ['a negation that would spread', dropRepeatedSubject, 'I eat no meat and I drink green tea.'],
   ['an idiom without an affirmative', askPolarQuestion, "I can't wait to see the new office."],
   ['a time of day as a figure', offerFigure, 'The main gate opens at nine thirty.'],
+  ['an inner clause', askPolarQuestion, 'My topic is whether friends should share a flat.'],
   ['coordinated commands', softenCommand, 'Open the window and take a breath.'],
   ['a negative command', softenCommand, "Don't read your slides aloud."],
   ['a person of unknown gender', askAboutTopic, 'My manager loves the new design.'],

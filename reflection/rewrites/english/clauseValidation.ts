@@ -107,7 +107,7 @@ function isUnattachedInterjection(words: Word[], index: number): boolean {
 
 /** Detects the join of a restart, such as "the a", "of we" or "is was". */
 function isInvalidPair(word: string, next: string): boolean {
-  if (word === next) return !/^(very|had|that)$/.test(word);
+  if (word === next) return !/^(very|had)$/.test(word);
   if (NOUN_MARKERS.has(word)) return INVALID_AFTER_NOUN_MARKER.has(next);
   if (STRICT_PREPOSITIONS.has(word)) return INVALID_AFTER_PREPOSITION.has(next);
   if (COORDINATORS.has(word)) return COORDINATORS.has(next);

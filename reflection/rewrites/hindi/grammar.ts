@@ -41,6 +41,8 @@ const PERFECTIVE_VERBS = createWordSet(`
   gaya gayi gaye gya kiya diya liya hua hui hue aaya aayi aaye mila mili laga lagi dekha dekhi socha
   seekha sikha banaya bataya kaha bola pada padi di li chuka pahuncha pahunche samjha samjhi
   poocha pucha khaya chala chali nikla nikli bani bana lagaya sikhaya dikhaya padha likha suna
+  maanga manga rakha bheja kharida khola chhoda
+  माँगा मांगा रखा भेजा ख़रीदा खरीदा खोला छोड़ा
   पूछा खाया निकला निकली पहुँचा पहुँचे सिखाया दिखाया पढ़ा लिखा सुना दी ली
   गया गई गए किया दिया लिया हुआ हुई हुए आया आई आए मिला मिली लगा लगी देखा सोचा सीखा बनाया बताया कहा पड़ा पड़ी`);
 const IMPERATIVE_VERBS = createWordSet(`
@@ -49,7 +51,11 @@ const IMPERATIVE_VERBS = createWordSet(`
   करो कीजिए करिए लो लीजिए दीजिए जाओ जाइए आओ रखो रखिए सीखो बोलो बोलिए सोचो सुनो पढ़ो लिखो खाओ बनाओ बताओ`);
 const FUTURE_VERB_PATTERN =
   /^.{2,}(ega|egi|enge|engi|unga|ungi|oge)$|.(ेगा|ेगी|ेंगे|ूँगा|ूंगा|ूँगी|ूंगी|एगा|एगी|एंगे|एँगे)$/;
-const ENGLISH_HOMOGRAPHS = createWordSet('challenge revenge avenge omega');
+/** The perfective of a stem in -aa, such as "paaya" and "बचाया". */
+const PERFECTIVE_PATTERN = /.(aya|ाया)$/;
+const NON_VERBS = createWordSet(
+  'challenge revenge avenge omega kiraya maya papaya किराया माया छाया',
+);
 const AGENT_PATTERN = /^(mai|hum|ham|tum|aap|us|is|unho|sab|मैं|हम|तुम|आप|उस|इस|उन्हों|सब)?(ne|ने)$/;
 const PARTICIPLE_PATTERN = /(ta|ti|te|raha|rahi|rahe|ता|ती|ते)$/;
 const NEGATIVE_PARTICLES = createWordSet('nahi nahin nhi नहीं');
@@ -66,9 +72,8 @@ const RELATIVE_WORDS = createWordSet('jo jis jise jitna jaise jahan जो ज�
 /** The emphatic "toh" follows the first phrase of its clause. */
 const MAX_PARTICLE_INDEX = 2;
 const MAX_VERB_GROUP_WORD_COUNT = 4;
-const SUBJECT_WORDS = createWordSet(
-  'main mai maine hum ham humne hamne mera mere meri मैं मैंने हम हमने मेरा मेरे मेरी',
-);
+const SUBJECT_PRONOUNS = createWordSet('main maine hum ham humne hamne मैं मैंने हम हमने');
+const SUBJECT_STARTS = createWordSet(SUBJECT_PRONOUNS, 'mera mere meri मेरा मेरे मेरी');
 /** Adverbs that may precede the subject of their clause. */
 const CLAUSE_ADVERBS = createWordSet(`
   ab phir fir tab aaj kal pehle saal din baar wahan yahan kabhi shayad bas
@@ -83,7 +88,7 @@ function isFiniteVerb(words: Word[], index: number): boolean {
   const word = getWord(words, index);
   if (HINDI_AUXILIARIES.has(word) || PERFECTIVE_VERBS.has(word) || IMPERATIVE_VERBS.has(word))
     return true;
-  if (FUTURE_VERB_PATTERN.test(word)) return !ENGLISH_HOMOGRAPHS.has(word);
+  if (FUTURE_VERB_PATTERN.test(word) || PERFECTIVE_PATTERN.test(word)) return !NON_VERBS.has(word);
   const previous = getWord(words, index - 1);
   // Romanised "थे" is spelled like the English article.
   if (word === 'the') {
@@ -153,12 +158,17 @@ function isCompleteClause(words: Word[]): boolean {
   return (isFiniteVerb(words, words.length - 1) || endsInPerfective(words)) && isWellFormed(words);
 }
 
-/** A first-person subject comes first in its clause, or after an adverb or a postposition. */
+/** A clause has one first-person subject, at its start or after an adverb or a postposition. */
 function isLateSubject(words: Word[], index: number): boolean {
-  const previous = getWord(words, index - 1);
+  const [previous, word] = [getWord(words, index - 1), getWord(words, index)];
+  if (SUBJECT_PRONOUNS.has(word) && containsWord(words.slice(0, index), SUBJECT_PRONOUNS))
+    return true;
+  // "main aur meri behen" is one subject.
   const followsPhrase =
-    CLAUSE_ADVERBS.has(previous) || HINDI_POSTPOSITIONS.has(previous) || CONNECTORS.has(previous);
-  return index > 1 && SUBJECT_WORDS.has(getWord(words, index)) && !followsPhrase;
+    CLAUSE_ADVERBS.has(previous) ||
+    HINDI_POSTPOSITIONS.has(previous) ||
+    (index === 2 && CONNECTORS.has(previous));
+  return index > 1 && SUBJECT_STARTS.has(word) && !followsPhrase;
 }
 
 /** True when the word at `index` belongs at the start or at the end of a clause but is inside one. */

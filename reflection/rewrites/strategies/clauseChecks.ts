@@ -1,7 +1,8 @@
 /** Conditions under which clauses can be moved or separated without a change of meaning. */
-import { createWordSet, PREPOSITIONS } from '@/analysis/text/lexicon';
+import { createWordSet, FINITE_BE_FORMS, PREPOSITIONS } from '@/analysis/text/lexicon';
 import { ENGLISH_GRAMMAR } from '@/reflection/rewrites/english/grammar';
 import { parsePredication, type Predication } from '@/reflection/rewrites/english/predicate';
+import { findSubjectAt } from '@/reflection/rewrites/english/subject';
 import { findVerb, takesClause } from '@/reflection/rewrites/english/verbs';
 import { HINDI_GRAMMAR } from '@/reflection/rewrites/hindi/grammar';
 import { splitOpinion } from '@/reflection/rewrites/padding';
@@ -97,12 +98,18 @@ export function hasInfinitive(words: Word[]): boolean {
   );
 }
 
+/** "The funny thing is my dad started": a whole clause follows the copula at `index`. */
+function precedesPredicateClause(words: Word[], index: number): boolean {
+  return FINITE_BE_FORMS.has(getWord(words, index)) && findSubjectAt(words, index + 1) !== null;
+}
+
 /** True when a phrase at the end of `words` could modify something other than the main verb. */
 export function hasSecondVerb(line: Line, words: Word[]): boolean {
   return (
     hasEmbeddedClause(line, words) ||
     hasInfinitive(words) ||
     takesClause(getWord(words, 1)) ||
+    words.some((_, index) => precedesPredicateClause(words, index)) ||
     words.some(({ normalized }) => /^(and|that|who)$/.test(normalized))
   );
 }

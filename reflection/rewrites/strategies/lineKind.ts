@@ -60,7 +60,8 @@ function classifyEnglishClause(clause: Word[]): LineKind {
     return 'habit';
   const predication = parsePredication(words);
   if (predication && isPlan(predication)) return 'plan';
-  if (containsWord(words, EVALUATIVE_WORDS)) return 'opinion';
+  const isOpenQuestion = words.some(({ normalized }) => normalized === 'whether');
+  if (containsWord(words, EVALUATIVE_WORDS) && !isOpenQuestion) return 'opinion';
   return statesFigure(words) ? 'figure' : 'statement';
 }
 

@@ -1,5 +1,5 @@
 /** The rewrite that turns a claim into a yes-or-no question and answers it. */
-import { COORDINATORS, createWordSet } from '@/analysis/text/lexicon';
+import { createWordSet } from '@/analysis/text/lexicon';
 import { invertSubject, parseDenial } from '@/reflection/rewrites/english/predicate';
 import { isAdverb } from '@/reflection/rewrites/english/subject';
 import { takesClause } from '@/reflection/rewrites/english/verbs';
@@ -81,12 +81,7 @@ function createExchange(line: Line): Exchange | null {
   if (mainClause.length > MAX_QUESTION_WORD_COUNT || mainClause.slice(0, -1).some(hasComma))
     return null;
   if (containsWord(mainClause, ASSERTIVE_WORDS)) return null;
-  // A question cannot span a clause that is coordinated with the main one.
-  if (
-    hasEmbeddedClause(line, mainClause) &&
-    (locale !== 'en' || containsWord(mainClause, COORDINATORS))
-  )
-    return null;
+  if (hasEmbeddedClause(line, mainClause)) return null;
   if (containsNegation(mainClause)) return locale === 'en' ? createDenialExchange(line) : null;
   if (locale === 'en') return createEnglishExchange(line);
   if (getHindiTense(mainClause) === 'past') return null;
