@@ -1,7 +1,7 @@
 import { computeMedian } from '@/analysis/statistics';
 import type { Language } from '@/analysis/types';
 
-import { computeDeviation, type BandedName } from './bands';
+import { computeDeviation, getBand, type BandedName } from './bands';
 import type { Measurements } from './measurements';
 import type { Topic } from './observations/types';
 import type { TipGoal } from './tips/catalog';
@@ -30,7 +30,7 @@ export interface Change extends Direction {
   topic: Topic;
   /** Signed difference in multiples of the measurement's `minDelta`. */
   scaledDelta: number;
-  /** True when the value moved from near or beyond a limit of its band towards the target. */
+  /** True when the value moved from near or beyond a limit of its band towards the target, and not out of the other side. */
   isImprovement: boolean;
 }
 
@@ -172,7 +172,10 @@ export function findChanges(
     const scaledDelta = (afterValue - beforeValue) / minDelta;
     if (Math.abs(scaledDelta) < 1) return [];
     const beforeDeviation = computeDeviation(name, beforeValue, language);
+    const { min, max } = getBand(name, language);
+    const hasOvershot = scaledDelta > 0 ? afterValue > max : afterValue < min;
     const isImprovement =
+      !hasOvershot &&
       beforeDeviation >= MIN_IMPROVABLE_DEVIATION &&
       computeDeviation(name, afterValue, language) <= beforeDeviation - MIN_DEVIATION_GAIN;
     return { name, topic, scaledDelta, isImprovement, ...(scaledDelta > 0 ? increase : decrease) };

@@ -24,6 +24,9 @@ const QUOTE_BONUS = { default: 0.05, concise: 0.2 };
 /** Observations this close together are about the same words. */
 const MIN_MOMENT_GAP_SEC = 1.5;
 
+/** Kinds that read alike, so that using one counts as using them all. */
+const VOICE_PEAK_KINDS = ['pitch_lift', 'emphasised_word', 'highest_pitch', 'loudest_moment'];
+
 interface Ranked<Result extends Observation> {
   observation: Result;
   priority: number;
@@ -47,14 +50,18 @@ function computeRecentUse(usedKeys: (string | null)[], key: string): number {
   );
 }
 
+function getNoveltyKey(kind: string): string {
+  return VOICE_PEAK_KINDS.includes(kind) ? 'voice_peak' : kind;
+}
+
 function rankObservations<Result extends Observation>(
   observations: Result[],
   role: keyof Selection,
   { history, styleHint }: ReflectionRequest,
 ): Ranked<Result>[] {
-  const usedKinds = history.map(({ reflection }) => reflection[role].kind);
+  const usedKinds = history.map(({ reflection }) => getNoveltyKey(reflection[role].kind));
   return observations.map((observation) => {
-    const penalty = KIND_PENALTY * computeRecentUse(usedKinds, observation.kind);
+    const penalty = KIND_PENALTY * computeRecentUse(usedKinds, getNoveltyKey(observation.kind));
     const bonus = hasQuote(observation) ? QUOTE_BONUS[styleHint] : 0;
     return { observation, priority: observation.weight - penalty + bonus };
   });

@@ -70,7 +70,7 @@ export function describeRecentTrend(history: TakeDigest[]): string | null {
       return fillerClause ?? trendClause ?? [];
     });
   if (clauses.length > 0) return `${capitalizeText(clauses.slice(0, 2).join(', and '))}.`;
-  return [...recent, ...earlier].every(hasComfortablePace)
+  return recent.every(hasComfortablePace)
     ? 'Your pace has been easy to follow from one take to the next.'
     : null;
 }

@@ -1,5 +1,13 @@
 import type { ReflectionRequest } from '../types';
-import { createAnalysis, createRequest, DAY_MS, getTexts, simulateTakes, SPEECH } from './fixtures';
+import {
+  createAnalysis,
+  createRequest,
+  createSeries,
+  DAY_MS,
+  getTexts,
+  simulateTakes,
+  SPEECH,
+} from './fixtures';
 
 const TAKE_COUNT = 30;
 const analysis = createAnalysis(SPEECH, { wpm: 195 });
@@ -55,4 +63,17 @@ it('does not let frequent fillers crowd out a fast pace', () => {
   });
   const takes = simulateTakes(createRequest(fillerAnalysis), 5, DAY_MS);
   expect(takes.map(({ reflection }) => reflection.pattern.kind)).toContain('fast_pace');
+});
+
+it('does not follow a surprise about volume with one about pitch', () => {
+  const peakAnalysis = createAnalysis(SPEECH, {
+    energySeries: createSeries((timeSec) => (timeSec === 20 ? 12 : 0)),
+    pitchSeries: createSeries((timeSec) => (timeSec === 40 ? 9 : 0)),
+  });
+  const kinds = simulateTakes(createRequest(peakAnalysis), 2, DAY_MS).map(
+    ({ reflection }) => reflection.surprise.kind,
+  );
+  expect(kinds.filter((kind) => ['loudest_moment', 'highest_pitch'].includes(kind))).toHaveLength(
+    1,
+  );
 });

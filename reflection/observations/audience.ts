@@ -1,7 +1,6 @@
 import { FINITE_AUXILIARIES, QUESTION_WORDS } from '@/analysis/text/lexicon';
 import type { Analysis } from '@/analysis/types';
 
-import { formatTimes } from '../format';
 import { findPhrases, isSentenceStart, parsePhrases, type WordRange } from '../text/phrases';
 import { quoteFirstReadable, quoteRange } from '../text/quotes';
 import { computeWeight } from './collect';
@@ -78,8 +77,8 @@ export function observeDirectAddress({ analysis }: ObservationContext): Observat
     weight: computeWeight(uses.length, MIN_ADDRESS_COUNT, 20),
     momentSec: quote.momentSec,
     statements: [
-      `you put your listener in the picture with lines like ${quote.text}`,
-      `you brought your listener in ${formatTimes(uses.length)}, as in ${quote.text}`,
+      `you spoke straight to your listener, as in ${quote.text}`,
+      `you kept addressing your listener, with lines like ${quote.text}`,
     ],
     effects: ['which makes it a conversation', 'so it felt meant for them'],
   };

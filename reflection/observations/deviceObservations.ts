@@ -144,9 +144,13 @@ export function collectDeviceObservations(context: ObservationContext): Candidat
     ...collectObservations(PATTERN_OBSERVERS, context),
     ...observeMetricPatterns(context),
   ];
+  const hasLongRun = patterns.some(({ kind }) => kind === 'long_run');
   return {
     strengths: strengths.concat(observeFollowedTip(context, strengths) ?? []),
     patterns: patterns.concat(observeOpenTip(context, patterns) ?? []),
-    surprises: collectObservations(SURPRISE_OBSERVERS, context),
+    // A run that is long enough to be a pattern is not also presented as a pleasant surprise.
+    surprises: collectObservations(SURPRISE_OBSERVERS, context).filter(
+      ({ kind }) => !(hasLongRun && kind === 'longest_run'),
+    ),
   };
 }

@@ -3,12 +3,15 @@ import type { TipGoal } from '../tips/catalog';
 import { getTipGoal } from '../tips/selectTip';
 import type { TakeDigest } from '../types';
 import { computeWeight } from './collect';
-import type { Observation, ObservationContext, PatternObservation } from './types';
+import type { Observation, ObservationContext, PatternObservation, Topic } from './types';
 
 const RECENT_TAKE_COUNT = 5;
 const MIN_RECENT_TAKE_COUNT = 3;
 /** A weaker pattern is not clear enough evidence that the last tip still applies. */
 const MIN_OPEN_TIP_WEIGHT = 0.5;
+
+/** On other topics, a change that is no improvement is a setback and makes a poor surprise. */
+const NEUTRAL_TOPICS: Topic[] = ['pace', 'pauses', 'energy', 'pitch'];
 
 /** Completes "your last tip was about …". Goals without an entry are not followed up. */
 const GOAL_SUBJECTS: Partial<Record<TipGoal, string>> = {
@@ -135,7 +138,9 @@ export function observeRecentImprovement(context: ObservationContext): Observati
 
 /** A difference from the speaker's own habit, stated without judgement. */
 export function observeRecentChange(context: ObservationContext): Observation | null {
-  const change = findRecentChanges(context).find(({ isImprovement }) => !isImprovement);
+  const change = findRecentChanges(context).find(
+    ({ isImprovement, topic }) => !isImprovement && NEUTRAL_TOPICS.includes(topic),
+  );
   if (!change) return null;
   return {
     kind: 'recent_change',

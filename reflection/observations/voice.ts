@@ -128,14 +128,17 @@ export function observeMonotoneStretch({
 
 /**
  * The keyword with the largest value, and its excess over the median keyword. Null when word times
- * are only estimates. A word that the end of the recording cut short is left out.
+ * are only estimates. Adverbs, and a word that the end of the recording cut short, are left out.
  */
 function findPeakKeyword(
   analysis: Analysis,
   getValue: (word: AnalyzedWord) => number,
 ): (Quote & { value: number }) | null {
   const keywords = analysis.words.filter(
-    (word) => isKeyword(word) && word.endSec < analysis.durationSec - CUTOFF_MARGIN_SEC,
+    (word) =>
+      isKeyword(word) &&
+      !word.normalized.endsWith('ly') &&
+      word.endSec < analysis.durationSec - CUTOFF_MARGIN_SEC,
   );
   const word = findMaxBy(keywords, getValue);
   if (!analysis.hasWordTimings || !word) return null;

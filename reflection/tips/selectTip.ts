@@ -4,7 +4,8 @@ import { findMaxBy } from '../statistics';
 import type { ReflectionPart, ReflectionRequest, TakeDigest } from '../types';
 import { TIPS, type TipGoal } from './catalog';
 
-const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+/** A week and half a day, so that the same weekday counts even at a later hour. */
+const MIN_REPEAT_INTERVAL_MS = 7.5 * 24 * 60 * 60 * 1000;
 const KIND_SEPARATOR = ':';
 
 /** Matches a quotation that is capitalised only because it opened a sentence. */
@@ -64,7 +65,8 @@ export function findFreshTip(
 ): ReflectionPart | null {
   const { tip, lastUse } = findLeastRecentTip(subject, request);
   const isRecent =
-    lastUse && Date.parse(request.createdAt) - Date.parse(lastUse.createdAt) <= WEEK_MS;
+    lastUse &&
+    Date.parse(request.createdAt) - Date.parse(lastUse.createdAt) < MIN_REPEAT_INTERVAL_MS;
   return isRecent ? null : tip;
 }
 

@@ -74,6 +74,13 @@ describe('observeRecentImprovement', () => {
     expect(observeRecentImprovement(context)?.statements[0]).toContain('you spoke more slowly');
   });
 
+  it('does not praise a pace that went from too fast to too slow', () => {
+    const context = createContext(createAnalysis(SPEECH, { wpm: 115 }), {
+      history: createPaceHistory([200, 205, 210]),
+    });
+    expect(observeRecentImprovement(context)).toBeNull();
+  });
+
   it('needs three recent takes', () => {
     const context = createContext(analysis, { history: createPaceHistory([190, 195]) });
     expect(observeRecentImprovement(context)).toBeNull();
@@ -88,6 +95,13 @@ describe('observeRecentImprovement', () => {
 });
 
 describe('observeRecentChange', () => {
+  it('does not present more fillers as a surprise', () => {
+    const context = createContext(createAnalysis(`${'Basically, we left. '.repeat(6)} ${SPEECH}`), {
+      history: createPaceHistory([150, 148, 152]),
+    });
+    expect(observeRecentChange(context)).toBeNull();
+  });
+
   it('states a departure from the usual', () => {
     const context = createContext(createAnalysis(SPEECH, { wpm: 185 }), {
       history: createPaceHistory([150, 148, 152]),

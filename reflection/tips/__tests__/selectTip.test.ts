@@ -55,6 +55,12 @@ describe('selectTip', () => {
     expect(getTipGoal(tip)).toBe('varied_energy');
   });
 
+  it('does not repeat a tip later on the same weekday', () => {
+    expect(getTipGoal(selectTip({ goal: 'firm_ending' }, createRequestAfterAllTips(7.2)))).toBe(
+      'general',
+    );
+  });
+
   it('returns to the oldest matching tip after a week', () => {
     expect(selectTip({ goal: 'firm_ending' }, createRequestAfterAllTips(8)).kind).toBe(
       'firm_ending:3',
