@@ -14,6 +14,7 @@ export const devSettingsSchema = z.strictObject({
   identityProvider: z.enum(['apple', 'google']).default('apple'),
   signInOutcome: z.enum(['complete', 'cancel', 'fail']).default('complete'),
   billingOutcome: z.enum(['complete', 'cancel', 'fail', 'pending', 'restore']).default('complete'),
+  areProductsAvailable: z.boolean().default(true),
   audioSource: z.enum([...SAMPLE_NAMES, 'microphone']).default('steady'),
   replaySpeed: z.number().nonnegative().default(1),
   /** A sample recording stops advancing at this duration, so that a test can assert on it. */

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions } from '@react-navigation/native';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useStore } from 'zustand';
@@ -39,13 +40,14 @@ export function useCustomPromptScreen(): CustomPromptScreenModel {
       navigation.replace('Record', { prompt: await prompts.saveCustomPrompt(text, kind) });
     }),
   );
+  const leaveGuard = useLeaveGuard(draftText.trim() !== '', submit.isPending);
 
   return {
     form,
     earlierPrompts: useStore(prompts.customStore, (state) => state.prompts),
     submit,
-    recordPrompt: (prompt) => navigation.navigate('Record', { prompt }),
+    recordPrompt: (prompt) => leaveGuard.requestLeave(StackActions.replace('Record', { prompt })),
     deletePrompt: (promptId) => prompts.deleteCustomPrompt(promptId),
-    leaveGuard: useLeaveGuard(draftText.trim() !== '', submit.isPending),
+    leaveGuard,
   };
 }

@@ -4,6 +4,8 @@ import { useState } from 'react';
 export interface LeaveGuard {
   /** True while a blocked navigation waits for the user's answer. */
   isConfirming: boolean;
+  /** Dispatches `action`, after asking when there is unsaved work. */
+  requestLeave: (action: NavigationAction) => void;
   confirmLeave: () => void;
   cancelLeave: () => void;
 }
@@ -16,12 +18,15 @@ export function useLeaveGuard(hasUnsavedWork: boolean, isSaving: boolean): Leave
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedWork, ({ data: { action } }) => {
-    // A covered screen cannot present its sheet, so it lets the action pass.
-    if (action.type === 'REPLACE' || !navigation.isFocused()) navigation.dispatch(action);
+    if (action.type === 'REPLACE') navigation.dispatch(action);
     else if (!isSaving) setBlockedAction(action);
   });
   return {
     isConfirming: blockedAction !== null,
+    requestLeave: (action) => {
+      if (hasUnsavedWork) setBlockedAction(action);
+      else navigation.dispatch(action);
+    },
     confirmLeave: () => {
       if (blockedAction) navigation.dispatch(blockedAction);
     },

@@ -6,6 +6,7 @@ import type { TestServices } from '@/dev/testing/createTestServices';
 import {
   changeSettings,
   enterText,
+  finishTransitions,
   openTab,
   pressControl,
   renderSignedInApp,
@@ -81,6 +82,7 @@ describe('History', () => {
     await openHistory();
     await pressControl('Delete the take from Yesterday');
     await pressControl('Delete take');
+    await finishTransitions();
 
     expect(getPromptTexts()).toHaveLength(TAKES.length - 1);
     expect(getPromptTexts()).not.toContain('Argue for trains.');

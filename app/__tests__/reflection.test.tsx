@@ -8,6 +8,7 @@ import { deferNextCall } from '@/dev/testing/deferCall';
 import {
   advanceTimers,
   countCommits,
+  finishTransitions,
   getButton,
   pressControl,
   renderReflection,
@@ -21,7 +22,6 @@ import { POLL_INTERVAL_MS } from '@/hooks/recording/RecordingController';
 setUpScreenTests();
 
 const WAVEFORM_WIDTH = 280;
-const TRANSITION_DURATION_MS = 1000;
 
 let services: TestServices;
 
@@ -108,6 +108,16 @@ describe('the check-in', () => {
     expect(screen.getByText(/shorter and more concrete/)).toBeOnTheScreen();
   });
 
+  test('appears when the 5th take is silent', async () => {
+    await renderReflection(async (app) => {
+      for (let takeCount = 0; takeCount < 4; takeCount += 1) await app.saveTake();
+      app.services.settings.setState({ audioSource: 'silent' });
+      await app.saveTake();
+    });
+
+    expect(screen.getByText('Have your reflections been helpful?')).toBeOnTheScreen();
+  });
+
   test.each([4, 6])('is absent from take %i', async (takeCount) => {
     await renderReflection((app) => seedHistory(app, takeCount));
 
@@ -120,7 +130,7 @@ describe('playback', () => {
   beforeEach(async () => {
     services = await renderReflection();
     fireEvent(getSlider(), 'layout', { nativeEvent: { layout: { width: WAVEFORM_WIDTH } } });
-    await advanceTimers(TRANSITION_DURATION_MS);
+    await finishTransitions();
   });
 
   function dragWaveform(endX: number, endState: State = State.END) {

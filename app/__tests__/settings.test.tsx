@@ -5,6 +5,7 @@ import type { TestServices } from '@/dev/testing/createTestServices';
 import {
   changeSettings,
   enterText,
+  finishTransitions,
   getButton,
   openTab,
   pressControl,
@@ -58,6 +59,7 @@ describe('cloud reflections', () => {
     await openSettings(subscribeMonthly);
     await pressControl('Cloud reflections');
     await runAndFlush(() => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose'));
+    await finishTransitions();
 
     expect(screen.queryByLabelText('Agree and turn on')).toBeNull();
     expect(getToggle()).not.toBeChecked();

@@ -4,9 +4,9 @@ import { RewriteCards } from '@/components/rewrite/RewriteCards';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { NavigationHeader } from '@/components/ui/NavigationHeader';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/SkeletonList';
+import { StateMessage } from '@/components/ui/StateMessage';
 import { BalanceChip } from '@/components/wallet/BalanceChip';
 import { OffersSection } from '@/components/wallet/OffersSection';
 import type { StackScreenProps } from '@/hooks/routes';
@@ -14,8 +14,8 @@ import { type RewriteAccess, useRewriteScreen } from '@/hooks/useRewriteScreen';
 import { TOKEN_COSTS } from '@/practice/prices';
 
 const CAPTIONS: Partial<Record<RewriteAccess, string>> = {
-  locked: `Any plan or pack unlocks rewrites.\nEach set of three is ${TOKEN_COSTS.rewrite} tokens.`,
-  unaffordable: `Rewrites cost ${TOKEN_COSTS.rewrite} tokens, a little more than you have.`,
+  locked: `Unlock with any plan or pack · ${TOKEN_COSTS.rewrite}\u00A0tokens\u00A0a\u00A0set`,
+  unaffordable: `Top up to reveal these for ${TOKEN_COSTS.rewrite} tokens.`,
   revealed: 'Say each one aloud.\nKeep the one that sounds like you.',
 };
 
@@ -43,7 +43,11 @@ export function RewriteScreen({ route, navigation }: StackScreenProps<'Rewrite'>
     >
       {access === 'loading' && <SkeletonList rowCount={3} />}
       {access === 'noLine' && (
-        <Notice message="This take has no line that we could rewrite three good ways, so there’s nothing to pay. Another take may have one." />
+        <StateMessage
+          icon="create"
+          title="No line to rewrite in this take."
+          message="We only offer a line that we can put three good ways. There’s nothing to pay, and your next take may have one."
+        />
       )}
       {rewrite && <RewriteCards rewrite={rewrite} isRevealed={access === 'revealed'} />}
       {CAPTIONS[access] && (

@@ -35,7 +35,11 @@ export function HistoryScreen(): ReactElement {
   }
 
   const noMatchMessage = (
-    <StateMessage icon="search" title="No takes match that.">
+    <StateMessage
+      icon="search"
+      title="No takes match that."
+      message="Try a word from the prompt, or another kind."
+    >
       <Button title="Show all takes" variant="secondary" onPress={history.clearFilter} />
     </StateMessage>
   );

@@ -60,32 +60,36 @@ export function FeedCardSheet({ item, onRemoved, onClose }: FeedCardSheetProps):
   };
   return (
     <Sheet title={titles[step]} onClose={onClose}>
-      {step === 'menu' && (
-        <Column>
-          <ListRow icon="flag" title="Report this take" onPress={() => setStep('report')} />
-          <ListRow icon="ban" title="Block this voice" onPress={() => setStep('block')} />
-        </Column>
-      )}
-      {step === 'report' && (
-        <ReasonForm
-          message="They won’t know who reported it, and you won’t see it again."
-          reasons={REPORT_REASONS}
-          onReport={reportTake}
-        />
-      )}
-      {(step === 'reported' || step === 'block') && (
+      {(close) => (
         <>
-          <AppText color="textMuted">
-            {step === 'block'
-              ? BLOCK_MESSAGE
-              : `A moderator will listen. Block this voice too? ${BLOCK_MESSAGE}`}
-          </AppText>
-          <ConfirmActions
-            confirmTitle="Block voice"
-            cancelTitle={step === 'block' ? 'Cancel' : 'Done'}
-            onConfirm={blockVoice}
-            onClose={onClose}
-          />
+          {step === 'menu' && (
+            <Column>
+              <ListRow icon="flag" title="Report this take" onPress={() => setStep('report')} />
+              <ListRow icon="ban" title="Block this voice" onPress={() => setStep('block')} />
+            </Column>
+          )}
+          {step === 'report' && (
+            <ReasonForm
+              message="They won’t know who reported it, and you won’t see it again."
+              reasons={REPORT_REASONS}
+              onReport={reportTake}
+            />
+          )}
+          {(step === 'reported' || step === 'block') && (
+            <>
+              <AppText color="textMuted">
+                {step === 'block'
+                  ? BLOCK_MESSAGE
+                  : `A moderator will listen. Block this voice too? ${BLOCK_MESSAGE}`}
+              </AppText>
+              <ConfirmActions
+                confirmTitle="Block voice"
+                cancelTitle={step === 'block' ? 'Cancel' : 'Done'}
+                onConfirm={blockVoice}
+                onClose={close}
+              />
+            </>
+          )}
         </>
       )}
     </Sheet>

@@ -36,19 +36,21 @@ export function PromptSelector({
       </Touchable>
       {isOpen && (
         <Sheet title="Choose a day" onClose={() => setIsOpen(false)}>
-          <RadioGroup
-            label="Day"
-            options={recentPrompts.map(({ dayText, prompt }, index) => ({
-              value: index,
-              overline: dayText,
-              label: prompt.text,
-            }))}
-            selectedValue={selectedIndex}
-            onSelect={(index) => {
-              setIsOpen(false);
-              onSelect(index);
-            }}
-          />
+          {(close) => (
+            <RadioGroup
+              label="Day"
+              options={recentPrompts.map(({ dayText, prompt }, index) => ({
+                value: index,
+                overline: dayText,
+                label: prompt.text,
+              }))}
+              selectedValue={selectedIndex}
+              onSelect={(index) => {
+                close();
+                onSelect(index);
+              }}
+            />
+          )}
         </Sheet>
       )}
     </>

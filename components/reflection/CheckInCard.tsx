@@ -8,11 +8,12 @@ import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 
 interface CheckInCardProps {
+  question: string;
   helpful: boolean | null;
   onAnswer: (helpful: boolean) => void;
 }
 
-export function CheckInCard({ helpful, onAnswer }: CheckInCardProps): ReactElement {
+export function CheckInCard({ question, helpful, onAnswer }: CheckInCardProps): ReactElement {
   if (helpful !== null) {
     const message = helpful
       ? 'Thanks. Your reflections will carry on like this.'
@@ -22,7 +23,7 @@ export function CheckInCard({ helpful, onAnswer }: CheckInCardProps): ReactEleme
   return (
     <Card>
       <AppText variant="heading" role="heading">
-        Was this reflection helpful?
+        {question}
       </AppText>
       <Row gap="sm">
         {[true, false].map((answer) => (

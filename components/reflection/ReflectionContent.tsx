@@ -37,6 +37,17 @@ export function ReflectionContent({
     void controller.playFrom(take.id, positionSec);
   }
 
+  const checkInCard = take.ordinal % CHECK_IN_INTERVAL === 0 && (
+    <CheckInCard
+      question={
+        analysis.hasEnoughSpeech
+          ? 'Was this reflection helpful?'
+          : 'Have your reflections been helpful?'
+      }
+      helpful={detail.helpful}
+      onAnswer={onAnswerCheckIn}
+    />
+  );
   const tryAgainButton = (
     <Button
       title="Try again"
@@ -55,9 +66,7 @@ export function ReflectionContent({
           {note && <ReflectionNoteCard note={note} language={take.language} />}
           <ReflectionParts reflection={reflection} onPlayFrom={playFrom} />
           <SurpriseCallout surprise={reflection.surprise} onPlayFrom={playFrom} />
-          {take.ordinal % CHECK_IN_INTERVAL === 0 && (
-            <CheckInCard helpful={detail.helpful} onAnswer={onAnswerCheckIn} />
-          )}
+          {checkInCard}
           {tryAgainButton}
           <MetricsSection analysis={analysis} />
           {analysis.words.length > 0 && (
@@ -70,13 +79,16 @@ export function ReflectionContent({
           )}
         </>
       ) : (
-        <StateMessage
-          icon="ear"
-          title="We couldn’t hear enough to reflect on."
-          message={`${reflection.tryNext.text} No tokens were used.`}
-        >
-          {tryAgainButton}
-        </StateMessage>
+        <>
+          <StateMessage
+            icon="ear"
+            title="We couldn’t hear enough to reflect on."
+            message={`${reflection.tryNext.text} No tokens were used.`}
+          >
+            {tryAgainButton}
+          </StateMessage>
+          {checkInCard}
+        </>
       )}
       <TakeActions take={take} isCloudReflection={reflection.source === 'cloud'} />
     </>

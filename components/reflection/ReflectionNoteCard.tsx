@@ -12,7 +12,7 @@ const FIXED_MESSAGES = {
   not_enough_speech: 'There were only a few words to go on, so no tokens were used.',
   cloud_offline: `${OFFLINE_MESSAGE} This reflection was made on your phone instead.`,
   cloud_failed:
-    'The cloud didn’t answer, so this reflection was made on your phone, at that price.',
+    'The cloud didn’t answer, so this reflection was made on your phone, for the lower price.',
 };
 
 interface ReflectionNoteCardProps {

@@ -22,7 +22,9 @@ export function TakeProblem({ take, onReload }: TakeProblemProps): ReactElement 
   return (
     <StateMessage
       icon="bandage"
-      title={hasAnalysisFailed ? 'No reflection for this take yet.' : 'This take won’t open.'}
+      title={
+        hasAnalysisFailed ? 'No reflection for this take yet.' : 'Something’s wrong with this take.'
+      }
       message={take.failureMessage ?? 'Your other takes are not affected.'}
     >
       {isRetryable && <Button title="Retry" isBusy={retry.isPending} onPress={retry.run} />}

@@ -18,7 +18,7 @@ export function BlurredText({ text }: { text: string }): ReactElement {
   return (
     <View aria-hidden testID="blurred-text" style={styles.frame}>
       <BlurTargetView ref={targetRef} style={[styles.target, { backgroundColor }]}>
-        <AppText>{maskLetters(text)}</AppText>
+        <AppText numberOfLines={1}>{maskLetters(text)}</AppText>
       </BlurTargetView>
       <BlurView
         blurTarget={targetRef}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText, MutedText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -14,11 +15,12 @@ import { useIsCompact } from '@/hooks/useTheme';
 export function PlanCard(): ReactElement {
   const navigation = useStackNavigation();
   const wallet = useWalletState();
+  const isCompact = useIsCompact();
   const isFree = wallet.tier === 'free';
   return (
     <Card>
       <AdaptiveRow gap="md">
-        <Row gap="md" isFlexible={!useIsCompact()}>
+        <Row gap="md" isFlexible={!isCompact}>
           <IconTile icon="sparkles" tone="accent" size={44} />
           <Column isFlexible>
             <AppText variant="heading">
@@ -27,7 +29,7 @@ export function PlanCard(): ReactElement {
             <MutedText text={describeNextGrant(wallet)} />
           </Column>
         </Row>
-        <Column style={{ justifyContent: 'center' }}>
+        <Column style={styles.action}>
           <Button
             title={isFree ? 'Upgrade' : 'Tokens'}
             variant={isFree ? 'primary' : 'secondary'}
@@ -39,3 +41,5 @@ export function PlanCard(): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ action: { justifyContent: 'center' } });

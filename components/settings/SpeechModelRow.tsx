@@ -23,24 +23,31 @@ export function SpeechModelRow(): ReactElement {
       isBusy={download.isPending}
       renderSheet={(onClose) => (
         <Sheet title={TITLE} onClose={onClose}>
-          <AppText color="textMuted">
-            Your phone turns each take into words by itself, so no audio is sent anywhere for that.
-            Without it, reflections use pauses and energy, and are free.
-          </AppText>
-          {statusText && (
-            <Notice tone={status === 'ready' ? 'success' : 'primary'} message={statusText.advice} />
-          )}
-          {status === 'downloadable' ? (
-            <Button
-              title="Download speech model"
-              icon="download"
-              onPress={() => {
-                onClose();
-                void download.run();
-              }}
-            />
-          ) : (
-            <Button title="Done" variant="secondary" onPress={onClose} />
+          {(close) => (
+            <>
+              <AppText color="textMuted">
+                Your phone turns each take into words by itself, so no audio is sent anywhere for
+                that. Without it, reflections use pauses and energy, and are free.
+              </AppText>
+              {statusText && (
+                <Notice
+                  tone={status === 'ready' ? 'success' : 'primary'}
+                  message={statusText.advice}
+                />
+              )}
+              {status === 'downloadable' ? (
+                <Button
+                  title="Download speech model"
+                  icon="download"
+                  onPress={() => {
+                    close();
+                    void download.run();
+                  }}
+                />
+              ) : (
+                <Button title="Done" variant="secondary" onPress={close} />
+              )}
+            </>
           )}
         </Sheet>
       )}

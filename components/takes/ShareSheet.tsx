@@ -31,31 +31,39 @@ export function ShareSheet({ take, onClose }: ShareSheetProps): ReactElement {
   if (take.prompt.isCustom) {
     return (
       <Sheet title="This one stays with you" onClose={onClose}>
-        <AppText color="textMuted">
-          The community gathers around the daily prompt. A custom prompt is yours alone, so there’s
-          no feed to share this take to.
-        </AppText>
-        <Button title="Got it" variant="secondary" onPress={onClose} />
+        {(close) => (
+          <>
+            <AppText color="textMuted">
+              The community gathers around the daily prompt. A custom prompt is yours alone, so
+              there’s no feed to share this take to.
+            </AppText>
+            <Button title="Got it" variant="secondary" onPress={close} />
+          </>
+        )}
       </Sheet>
     );
   }
   return (
     <Sheet title="Share anonymously?" onClose={onClose}>
-      <FactList facts={SHARING_FACTS} />
-      <MutedText text={COMMUNITY_RULES_SUMMARY} />
-      <ChoiceRow
-        role="checkbox"
-        title="I accept the community rules"
-        isChecked={hasAcceptedRules}
-        onPress={() => setHasAcceptedRules(!hasAcceptedRules)}
-      />
-      {!isOnline && <OfflineNotice />}
-      <ConfirmActions
-        confirmTitle="Share take"
-        isDisabled={!hasAcceptedRules || !isOnline}
-        onConfirm={() => sharing.shareTake(take.id)}
-        onClose={onClose}
-      />
+      {(close) => (
+        <>
+          <FactList facts={SHARING_FACTS} />
+          <MutedText text={COMMUNITY_RULES_SUMMARY} />
+          <ChoiceRow
+            role="checkbox"
+            title="I accept the community rules"
+            isChecked={hasAcceptedRules}
+            onPress={() => setHasAcceptedRules(!hasAcceptedRules)}
+          />
+          {!isOnline && <OfflineNotice />}
+          <ConfirmActions
+            confirmTitle="Share take"
+            isDisabled={!hasAcceptedRules || !isOnline}
+            onConfirm={() => sharing.shareTake(take.id)}
+            onClose={close}
+          />
+        </>
+      )}
     </Sheet>
   );
 }

@@ -32,7 +32,6 @@ export function TakeActions({ take, isCloudReflection }: TakeActionsProps): Reac
 
   async function reportReflection(reason: ReflectionReportReason): Promise<void> {
     await takes.reportCloudReflection(take.id, reason);
-    setOpenSheet(null);
     showToast('Thanks. A moderator will read it.');
   }
 
@@ -62,11 +61,13 @@ export function TakeActions({ take, isCloudReflection }: TakeActionsProps): Reac
       {openSheet === 'delete' && <DeleteTakeSheet take={take} onClose={() => setOpenSheet(null)} />}
       {openSheet === 'report' && (
         <Sheet title="Report this reflection" onClose={() => setOpenSheet(null)}>
-          <ReasonForm
-            message="A moderator reads the reflection, with the words it quotes, but not your recording."
-            reasons={REPORT_REASONS}
-            onReport={reportReflection}
-          />
+          {(close) => (
+            <ReasonForm
+              message="A moderator reads the reflection, with the words it quotes, but not your recording."
+              reasons={REPORT_REASONS}
+              onReport={(reason) => reportReflection(reason).then(close)}
+            />
+          )}
         </Sheet>
       )}
     </>

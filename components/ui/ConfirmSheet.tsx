@@ -14,13 +14,18 @@ export function ConfirmSheet({
   title,
   message,
   children,
+  onClose,
   ...actionProps
 }: ConfirmSheetProps): ReactElement {
   return (
-    <Sheet title={title} onClose={actionProps.onClose}>
-      <AppText color="textMuted">{message}</AppText>
-      {children}
-      <ConfirmActions {...actionProps} />
+    <Sheet title={title} onClose={onClose}>
+      {(close) => (
+        <>
+          <AppText color="textMuted">{message}</AppText>
+          {children}
+          <ConfirmActions {...actionProps} onClose={close} />
+        </>
+      )}
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SPACING } from '@/constants/spacing';
@@ -28,11 +28,13 @@ export function ListSection({ title, children }: ListSectionProps): ReactElement
     <Column gap="sm">
       {title ? <SectionLabel text={title} /> : null}
       <Card isFlush style={styles.card}>
-        {Children.toArray(children).map((row, rowIndex) => (
-          <View key={(row as ReactElement).key} style={rowIndex > 0 && styles.divider}>
-            {row}
-          </View>
-        ))}
+        {Children.toArray(children)
+          .filter(isValidElement)
+          .map((row, rowIndex) => (
+            <View key={row.key} style={rowIndex > 0 && styles.divider}>
+              {row}
+            </View>
+          ))}
       </Card>
     </Column>
   );

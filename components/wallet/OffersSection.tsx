@@ -1,21 +1,26 @@
 import type { ReactElement } from 'react';
 
 import { LegalLinks } from '@/components/settings/LegalLinks';
+import { SectionLabel } from '@/components/ui/ListSection';
 import { Notice, OfflineNotice } from '@/components/ui/Notice';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { TextLink } from '@/components/ui/TextLink';
+import { useWalletState } from '@/hooks/useAccountState';
 import { useOffers } from '@/hooks/useOffers';
 import { useRestorePurchases } from '@/hooks/useRestorePurchases';
 
+import { LifetimeOffer } from './LifetimeOffer';
 import { PackList } from './PackList';
 import { PlanPicker } from './PlanPicker';
 
 /** Plans and packs at the store's prices, with Restore, Terms and Privacy. */
 export function OffersSection({ onPurchased }: { onPurchased?: () => void }): ReactElement {
   const offers = useOffers(onPurchased);
+  const { tier } = useWalletState();
   const restore = useRestorePurchases();
   return (
     <>
+      {offers.status !== 'ready' && <SectionLabel text="Plans and token packs" />}
       {offers.status === 'offline' && <OfflineNotice />}
       {offers.status === 'loading' && <SkeletonList rowCount={2} />}
       {offers.status === 'error' && (
@@ -27,8 +32,13 @@ export function OffersSection({ onPurchased }: { onPurchased?: () => void }): Re
       )}
       {offers.status === 'ready' && (
         <>
-          <PlanPicker offers={offers} />
+          {tier === 'free' ? (
+            <PlanPicker offers={offers} />
+          ) : (
+            <SectionLabel text="Token packs, which never expire" />
+          )}
           <PackList offers={offers} />
+          {(tier === 'pro_monthly' || tier === 'pro_annual') && <LifetimeOffer offers={offers} />}
         </>
       )}
       <LegalLinks>

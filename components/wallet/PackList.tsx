@@ -1,49 +1,47 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { ListRow } from '@/components/ui/ListRow';
-import { ListSection } from '@/components/ui/ListSection';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
+import { Spinner } from '@/components/ui/Spinner';
 import { formatCount } from '@/constants/format';
 import type { Offers } from '@/hooks/useOffers';
-import { useIsCompact } from '@/hooks/useTheme';
 import type { PackId } from '@/platform/billing/Billing';
-import { PACK_TOKENS, TOKEN_COSTS } from '@/practice/prices';
+import { PACK_TOKENS } from '@/practice/prices';
+
+import { OfferTile, OfferTileGroup } from './OfferTile';
 
 const PACK_IDS: PackId[] = ['pack_600', 'pack_1800', 'pack_4500'];
 
 export function PackList({ offers }: { offers: Offers }): ReactElement {
-  const isCompact = useIsCompact();
+  const { prices, busyProductId } = offers;
   return (
-    <ListSection title="Token packs, which never expire">
-      {PACK_IDS.map((packId) => {
-        const price = offers.prices[packId];
-        if (!price) return null;
-        const title = `${formatCount(PACK_TOKENS[packId])} tokens`;
+    <OfferTileGroup>
+      {PACK_IDS.filter((packId) => prices[packId]).map((packId) => {
+        const tokenCount = formatCount(PACK_TOKENS[packId]);
+        const isBusy = busyProductId === packId;
         return (
-          <ListRow
+          <OfferTile
             key={packId}
-            icon={isCompact ? undefined : 'sparkles'}
-            tone="accent"
-            title={title}
-            subtitle={`${PACK_TOKENS[packId] / TOKEN_COSTS.device_reflection} reflections`}
-            accessory={
-              <Button
-                title={price}
-                label={`Buy ${title} for ${price}`}
-                variant="secondary"
-                isSmall
-                isBusy={offers.busyProductId === packId}
-                isDisabled={offers.busyProductId !== null}
-                onPress={() => offers.purchase(packId)}
-                style={styles.priceButton}
-              />
-            }
-          />
+            label={`Buy ${tokenCount} tokens for ${prices[packId]}`}
+            disabled={busyProductId !== null}
+            aria-busy={isBusy}
+            onPress={() => offers.purchase(packId)}
+          >
+            <Row gap="xs">
+              <Icon name="sparkles" size={15} color="accent" />
+              <AppText variant="heading">{tokenCount}</AppText>
+            </Row>
+            {isBusy ? (
+              <Spinner />
+            ) : (
+              <AppText variant="button" color="primary">
+                {prices[packId]}
+              </AppText>
+            )}
+          </OfferTile>
         );
       })}
-    </ListSection>
+    </OfferTileGroup>
   );
 }
-
-const styles = StyleSheet.create({ priceButton: { minWidth: 84 } });

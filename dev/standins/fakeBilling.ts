@@ -82,7 +82,7 @@ export function createFakeBilling(
   });
 
   return {
-    getProducts: async () => PRODUCTS,
+    getProducts: async () => (settings.getState().areProductsAvailable ? PRODUCTS : []),
 
     async purchase(productId, userId) {
       assertStoreAvailable();

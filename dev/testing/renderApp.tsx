@@ -17,6 +17,9 @@ const TIMER_ROUND_COUNT = 3;
 /** Monday 11 January 2027, 09:00 local time: the day of `TEST_PROMPT`. */
 const START_TIME = new Date(2027, 0, 11, 9);
 
+/** Longer than a screen transition or a sheet's exit. */
+const TRANSITION_DURATION_MS = 1000;
+
 let commitCount = 0;
 
 /** Installs a fake clock at `START_TIME`, and fails any test that logs an error or a warning. */
@@ -52,6 +55,10 @@ export async function runAndFlush(action: () => unknown = () => {}): Promise<voi
 
 export function advanceTimers(durationMs: number): Promise<void> {
   return runAndFlush(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export function finishTransitions(): Promise<void> {
+  return advanceTimers(TRANSITION_DURATION_MS);
 }
 
 export async function renderApp(services: TestServices): Promise<void> {

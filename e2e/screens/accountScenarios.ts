@@ -30,6 +30,10 @@ export const showRewrites: Scenario = async (app, inspect) => {
 export const showPaidPlan: Scenario = async (app, inspect) => {
   await app.signIn();
   await app.buyAnnualPlan();
+  await app.press(/^[\d,]+ tokens$/);
+  await expect(app.getButton('Continue with Lifetime')).toBeVisible();
+  await inspect('wallet-subscriber');
+  await app.press('Back');
   await app.openTab('Settings');
   await app.page.getByRole('switch').click();
   await inspect('cloud-consent-sheet');

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { ApiUser } from '../support/ApiUser';
 import { holdRequests, replaceResponses, type Scenario } from './scenario';
 
 export const showCloudFaults: Scenario = async (app, inspect) => {
@@ -26,7 +27,16 @@ export const showCloudFaults: Scenario = async (app, inspect) => {
 
 export const showRecorderFaults: Scenario = async (app, inspect) => {
   await app.signIn();
+  await app.page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('The microphone is busy'));
+  });
+  await app.configure({ audioSource: 'microphone' });
   await app.press('Record');
+  await app.press('Start now');
+  await expect(app.getHeading('We couldn’t record just now.')).toBeVisible();
+  await inspect('record-start-failed');
+  await app.configure({ audioSource: 'steady' });
+  await app.press('Try again');
   await app.recordUntil(20);
   await app.configure({ recorderFault: 'failure' });
   await expect(app.getText(/^The microphone stopped early/)).toBeVisible();
@@ -40,6 +50,43 @@ export const showRecorderFaults: Scenario = async (app, inspect) => {
   await inspect('record-empty-file');
 };
 
+export const showFailedAnalysis: Scenario = async (app, inspect) => {
+  await app.signIn();
+  await app.page.evaluate(() => {
+    BaseAudioContext.prototype.decodeAudioData = () => Promise.reject(new Error('Decoding failed'));
+  });
+  await app.press('Record');
+  await app.recordUntil(70);
+  await app.press('Save');
+  await expect(app.getButton('Retry')).toBeVisible();
+  await inspect('reflection-failed');
+  await app.press('Back');
+  await app.openTab('History');
+  await inspect('history-failed-take');
+};
+
+export const showPurchaseFaults: Scenario = async (app, inspect) => {
+  await app.signIn();
+  await app.configure({ audioSource: 'rushed', areProductsAvailable: false });
+  await app.saveTake();
+  await app.press('Try it like this');
+  await expect(app.getText(/^The store isn’t answering/)).toBeVisible();
+  await inspect('rewrite-prices-failed');
+  await app.configure({ areProductsAvailable: true, billingOutcome: 'fail' });
+  await app.press('Retry');
+  await app.press(/^Buy 600 tokens/);
+  await inspect('rewrite-purchase-failed');
+  await app.configure({ billingOutcome: 'pending' });
+  await app.press(/^Buy 600 tokens/);
+  await expect(app.getText(/still confirming/)).toBeVisible();
+  await inspect('rewrite-purchase-pending');
+  await app.configure({ billingOutcome: 'complete' });
+  await app.expectBalance(740);
+  await (await ApiUser.signIn(app.testLogin)).spendAllTokens();
+  await app.expectBalance(0);
+  await inspect('rewrite-unaffordable');
+};
+
 export const showDamagedTake: Scenario = async (app, inspect) => {
   await app.signIn();
   await app.saveTake();
@@ -50,7 +97,7 @@ export const showDamagedTake: Scenario = async (app, inspect) => {
   await app.page.reload();
   await app.openTab('History');
   await app.getHistoryRows().click();
-  await expect(app.getHeading('This take won’t open.')).toBeVisible();
+  await expect(app.getHeading('Something’s wrong with this take.')).toBeVisible();
   await inspect('reflection-unavailable');
 };
 

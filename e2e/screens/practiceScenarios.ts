@@ -7,6 +7,10 @@ const MONTH_SAMPLES = ['rushed', 'rushed', 'rushed', 'rushed', 'pauses', 'steady
 
 export const showFirstRun: Scenario = async (app, inspect) => {
   await inspect('sign-in');
+  await app.configure({ identityProvider: 'google' });
+  await app.page.reload();
+  await expect(app.getButton('Sign in with Google')).toBeVisible();
+  await inspect('sign-in-google');
   await app.configure({ signInOutcome: 'fail' });
   await app.press(/^Sign in with/);
   await expect(app.getText(/couldn’t sign you in/)).toBeVisible();
@@ -14,7 +18,8 @@ export const showFirstRun: Scenario = async (app, inspect) => {
   await app.press('Terms');
   await inspect('terms');
   await app.press('Back');
-  await app.configure({ signInOutcome: 'complete' });
+  await app.configure({ signInOutcome: 'complete', identityProvider: 'apple' });
+  await app.page.reload();
   await app.signIn();
   await inspect('today-first-run');
   await app.configure({ isOnline: false });

@@ -23,6 +23,7 @@ export async function inspectSheet(
 
 export async function closeSheet(app: AppDriver): Promise<void> {
   await app.getDialog().getByRole('button', { name: 'Close' }).click();
+  await expect(app.getDialog()).toBeHidden();
 }
 
 /** Holds requests to `urlPattern` until the returned function is called. */
