@@ -1,10 +1,12 @@
 import json
+import re
 import uuid
 from dataclasses import replace
 from pathlib import Path
 
 from saywell.database import get_utc_now
 from saywell.prompts.pool import PromptKind
+from saywell.reflections.writers.builtin.writer import BuiltinWriter
 from saywell.reflections.writers.interface import StyleHint, WriterInput
 
 # Invented answers, by name: {"kind", "prompt", "transcript"}.
@@ -26,6 +28,18 @@ def build_take(name="complete_case", **overrides) -> WriterInput:
         style_hint=StyleHint.DEFAULT,
     )
     return replace(take, **overrides)
+
+
+def write_reflection(name, **overrides):
+    return BuiltinWriter().write_reflection(build_take(name, **overrides))
+
+
+def remove_punctuation(name):
+    return re.sub("[.,?।]", "", ANSWERS[name]["transcript"]).lower()
+
+
+def extend_answer(name, before="", after=""):
+    return f"{before} {ANSWERS[name]['transcript']} {after}"
 
 
 def build_reflection_body(ref_id=REF_ID, **overrides):

@@ -37,6 +37,8 @@ class Gap:
 
     finding: Finding
     tip: str
+    # Replaces `tip` when the style hint and the length limit allow it.
+    long_tip: str | None = None
 
 
 @dataclass(frozen=True)

@@ -9,6 +9,12 @@ from saywell.reflections.writers.builtin.habits import find_habit
 from saywell.reflections.writers.builtin.move_copy import GAP_COPY_BY_MOVE
 from saywell.reflections.writers.builtin.moves import Move
 from saywell.reflections.writers.builtin.outline import Outline
+from saywell.reflections.writers.builtin.plans import (
+    CLOSING_STEPS,
+    OPENING_STEPS,
+    build_planned_gap,
+    find_key_lines,
+)
 from saywell.reflections.writers.builtin.refinements import find_refinement
 
 MIN_PROMPT_STEM_COUNT = 3
@@ -71,20 +77,22 @@ def _find_late_point(outline: Outline, wording: Wording) -> Gap | None:
     ):
         return None
     quotation = outline.quote_move(Move.CLAIM)
-    return Gap(
-        Finding(
-            wording.choose(
-                f"Your main point, {quotation}, arrives in the second half.",
-                f"It takes more than half of your words to reach {quotation}.",
-            ),
-            "Until then, a listener holds details without knowing what they are for.",
-            [outline.lines[Move.CLAIM]],
-        ),
+    finding = Finding(
         wording.choose(
-            "Say that line first next time, and let everything else back it up.",
-            "Record it again with that line as your opening sentence.",
+            f"Your main point, {quotation}, arrives in the second half.",
+            f"It takes more than half of your words to reach {quotation}.",
         ),
+        "Until then, a listener holds details without knowing what they are for.",
+        [outline.lines[Move.CLAIM]],
     )
+    key_lines = find_key_lines(outline)
+    return build_planned_gap(
+        outline,
+        finding,
+        (wording.choose(*OPENING_STEPS), key_lines.opening),
+        ("back it with {}", key_lines.support),
+        (wording.choose(*CLOSING_STEPS), key_lines.closing),
+    ) or Gap(finding, "Say that line first next time, and let everything else back it up.")
 
 
 def _find_missing_move(outline: Outline, wording: Wording) -> Gap | None:

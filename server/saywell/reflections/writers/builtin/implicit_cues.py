@@ -4,7 +4,13 @@ The lists are broad on purpose: a false "I didn't hear" costs more than a missed
 can be made with any words, such as an offer or a turn, has no list and is never called missing.
 """
 
-from saywell.reflections.writers.builtin.move_cues import EMOTION, IMPERATIVE, NUMBER, PAST_TIME
+from saywell.reflections.writers.builtin.move_cues import (
+    EMOTION,
+    HINDI_NUMBER,
+    IMPERATIVE,
+    NUMBER,
+    PAST_TIME,
+)
 from saywell.reflections.writers.builtin.moves import Move
 from saywell.reflections.writers.builtin.transcript import compile_cues
 
@@ -35,10 +41,12 @@ IMPLICIT_CUES_BY_MOVE = {
         _PAST_VERB,
         PAST_TIME,
         NUMBER,
+        HINDI_NUMBER,
     ),
     Move.ASK: compile_cues(
         r"i (?:need|hope|want)|i'd|we (?:should|need|can|could)|let(?:'s)?|please|ask(?:ing)?",
         r"tomorrow|today|tonight|this week(?:end)?|next (?:time|week)|try|join|start|vote",
+        r"give (?:me|us|it)|(?:mon|tues|wednes|thurs|fri|satur|sun)day",
         r"karo|\S+iye|aaj|kal|चलो|करो|\S+िए|आज|कल",
         IMPERATIVE,
         _SECOND_PERSON,

@@ -22,6 +22,11 @@ NUMBER = (
     r"(?:[$₹£€]?\d\S*|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|fifteen"
     r"|(?:twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety)(?:-\S+)?|hundred|thousand)"
 )
+# Omits "ek", which is also the article, and "do", which is also an English word.
+HINDI_NUMBER = (
+    r"(?:teen|chaar|paanch|aath|das|pandrah|bees|tees|chalis|pachas|sau|hazaar"
+    r"|तीन|चार|पाँच|पांच|आठ|दस|बीस|तीस|पचास|सौ|हज़ार|हजार)"
+)
 PAST_TIME = (
     r"(?:last (?:year|month|week|weekend|summer|winter|night|diwali|\w{3,6}day)"
     rf"|(?:{NUMBER}|a|a few|a couple of|many|some) (?:years?|months?|weeks?|days) (?:ago|back))"
@@ -82,7 +87,8 @@ CUES_BY_MOVE = {
             r"do me a favou?r|how about (?:we|you)|why (?:don't (?:we|you)|not try)",
             r"^come (?:over|with|along|and|to)|^let me (?:do|try|have|run)|i'd like \S+ minutes",
             r"shall we|chal(?:o|iye)",
-            r"i(?:'m| am) asking|i (?:ask|urge|invite) you|i(?:'d like| want| need) you to|my ask",
+            r"i(?:'m| am) asking|i (?:ask|urge|invite) you|my ask",
+            r"i(?:'d like| would like| want| need) you to",
             r"please|can we|^(?:let's|just try|try|join|give (?:it|me|us) a|sign up|will you)",
             r"(?:i'm|i am|we're|we are) (?:now )?looking for",
             r"(?:try|shuru|start) (?:karo|kijiye)|(?:karke|kar ke) dekh(?:o|iye)",

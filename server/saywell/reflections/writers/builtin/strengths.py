@@ -1,6 +1,7 @@
 """What worked in the content of a take."""
 
 from saywell.reflections.writers.builtin import vocabulary
+from saywell.reflections.writers.builtin.details import describe_detail
 from saywell.reflections.writers.builtin.findings import Finding, Wording, join_items
 from saywell.reflections.writers.builtin.move_copy import GENRE_BY_KIND, STRENGTH_COPY_BY_MOVE
 from saywell.reflections.writers.builtin.moves import EXPECTED_MOVES
@@ -20,9 +21,10 @@ def find_strength(
     moves = [move for move in outline.made_moves if outline.lines[move] not in used_spans]
     if not moves:
         return None
-    move = wording.choose(*reversed(moves))
+    detailed_moves = [move for move in moves if describe_detail(outline, move)]
+    move = wording.choose(*reversed(detailed_moves), *reversed(moves))
     copy, quotation = STRENGTH_COPY_BY_MOVE[move], outline.quote_move(move)
-    fact = f"You {copy.action}: {quotation}."
+    fact = f"You {describe_detail(outline, move) or copy.action}: {quotation}."
     if is_concise or len(outline.made_moves) < MIN_STRUCTURE_MOVE_COUNT:
         return Finding(fact, wording.choose(*copy.benefits), [outline.lines[move]])
     nouns = [

@@ -6,7 +6,7 @@ from collections.abc import Iterator
 from saywell.prompts.pool import PromptKind
 from saywell.reflections.words import split_words
 from saywell.reflections.writers.builtin import vocabulary
-from saywell.reflections.writers.builtin.cues import CONTRAST_CUES, FIGURE_CUES, SPEECH_CUES
+from saywell.reflections.writers.builtin.cues import CONTRAST_CUES, QUANTITY_CUES, SPEECH_CUES
 from saywell.reflections.writers.builtin.findings import Finding, Wording, format_count
 from saywell.reflections.writers.builtin.move_copy import GENRE_BY_KIND
 from saywell.reflections.writers.builtin.moves import EXPECTED_MOVES, Move
@@ -165,7 +165,7 @@ def _find_questions(outline: Outline, wording: Wording) -> Iterator[Finding]:
 
 
 def _find_figures(outline: Outline, wording: Wording) -> Iterator[Finding]:
-    for line in outline.transcript.find_lines(FIGURE_CUES):
+    for line in outline.transcript.find_lines(QUANTITY_CUES):
         quotation = outline.transcript.quote(line)
         yield Finding(
             wording.choose(

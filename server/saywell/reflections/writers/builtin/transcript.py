@@ -10,8 +10,11 @@ from saywell.reflections.writers.builtin.clauses import find_clause_starts, pars
 
 MIN_QUOTE_WORD_COUNT = 5
 MAX_QUOTE_WORD_COUNT = 20
+# A shorter line is quoted only if it has a word outside `STOP_WORDS`.
+MIN_STOP_WORD_QUOTE_WORD_COUNT = 6
 # Shorter, since a missed boundary would run a quotation into the next sentence.
 MAX_UNPUNCTUATED_QUOTE_WORD_COUNT = 13
+MAX_STATEMENT_WORD_COUNT = 15
 # A recogniser that punctuates ends a sentence at least this often.
 MAX_WORDS_PER_SENTENCE = 60
 # Marks the start of a clause in the text that cues are matched against.
@@ -40,7 +43,7 @@ class Transcript:
         self.words = parse_words(self.text)
         sentence_count = sum(word.ends_sentence for word in self.words[:-1]) + 1
         self.is_punctuated = sentence_count > max(1, len(self.words) / MAX_WORDS_PER_SENTENCE)
-        self.is_hindi = any(word.text in vocabulary.HINDI_FINAL_VERBS for word in self.words)
+        self.is_hindi = any(word.text in vocabulary.HINDI_MARKERS for word in self.words)
         starts = find_clause_starts(self.words, self.is_punctuated)
         self.clauses = [Span(start, end) for start, end in pairwise([*starts, len(self.words)])]
         self._clause_ends = {clause.end for clause in self.clauses}
@@ -56,6 +59,9 @@ class Transcript:
             for match in pattern.finditer(self._cue_text)
         ]
 
+    def has_cue(self, pattern: re.Pattern[str], span: Span) -> bool:
+        return any(map(span.overlaps, self.find_cues(pattern)))
+
     def get_words(self, span: Span) -> list[str]:
         return [word.text for word in self.words[span.start : span.end]]
 
@@ -70,10 +76,7 @@ class Transcript:
 
     def find_line(self, cue: Span) -> Span | None:
         """Return a quotable line around `cue`, or None when the speech there is too broken."""
-        clause_index = bisect_right(self.clauses, cue.start, key=lambda clause: clause.start) - 1
-        start = self.clauses[clause_index].start
-        while start < cue.start and self.words[start].text in vocabulary.LEAD_INS:
-            start += 1
+        start = self._find_clause_start(cue)
         # In mid-clause, a cue starts a quotation only if it could start a sentence.
         is_cue_opener = (
             self.words[cue.start].text in vocabulary.SUBJECTS | vocabulary.CLAUSE_OPENERS
@@ -87,8 +90,24 @@ class Transcript:
         return None
 
     def find_lines(self, pattern: re.Pattern[str]) -> list[Span]:
-        """Return the quotable line around each match of `pattern`."""
-        return [*filter(None, map(self.find_line, self.find_cues(pattern)))]
+        """Return the self-contained line around each match of `pattern`."""
+        lines = filter(None, map(self.find_line, self.find_cues(pattern)))
+        return [*filter(self.is_self_contained, lines)]
+
+    def is_self_contained(self, line: Span) -> bool:
+        """Return whether `line` starts where a sentence could, going by punctuation or clause."""
+        return self.is_punctuated or line.start == self._find_clause_start(line)
+
+    def widen_to_statement(self, line: Span) -> Span:
+        """Return `line` from its main clause to the end of its sentence, if that is quotable."""
+        start = line.start
+        if self.words[start].text in vocabulary.SUBORDINATORS:
+            commas = (i for i in range(start, line.end - 1) if "," in self.words[i].separator)
+            start = next(commas, start - 1) + 1
+        for end in range(line.end, min(start + MAX_STATEMENT_WORD_COUNT, len(self.words)) + 1):
+            if self.words[end - 1].ends_sentence:
+                return Span(start, end) if self._is_fluent(Span(start, end)) else line
+        return line
 
     def list_whole_lines(self) -> list[Span]:
         """Return the clauses that are quotable from their first word to their last."""
@@ -101,6 +120,14 @@ class Transcript:
 
     def find_closing_line(self) -> Span | None:
         return next((line for line in self.list_whole_lines() if line.end == len(self.words)), None)
+
+    def _find_clause_start(self, span: Span) -> int:
+        """Return the index at which the clause of `span` starts, after its lead-in words."""
+        clause_index = bisect_right(self.clauses, span.start, key=lambda clause: clause.start) - 1
+        start = self.clauses[clause_index].start
+        while start < span.start and self.words[start].text in vocabulary.LEAD_INS:
+            start += 1
+        return start
 
     def _extend_line(self, start: int, cue: Span) -> Span | None:
         """Return the span from `start` to the first natural stop that says more than `cue`."""
@@ -132,7 +159,10 @@ class Transcript:
             and ("you", "know") not in pairs
             and all(first != second for first, second in pairs)
             and all(first != second for first, second in zip(pairs, pairs[2:], strict=False))
-            and any(word not in vocabulary.STOP_WORDS for word in words)
+            and (
+                len(words) >= MIN_STOP_WORD_QUOTE_WORD_COUNT
+                or not vocabulary.STOP_WORDS.issuperset(words)
+            )
         )
 
     def _starts_phrase(self, index: int) -> bool:

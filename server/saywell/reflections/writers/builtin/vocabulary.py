@@ -40,9 +40,11 @@ DETERMINERS = _parse_word_set("the a an my our your his her their every")
 COORDINATORS = _parse_word_set("and so or aur और")
 # Hindi clauses end on the verb.
 HINDI_FINAL_VERBS = _parse_word_set(
-    "hai hain tha thi hoon hun chahiye hoga hogi karo kijiye dekho "
-    "है हैं था थी थे हूँ हूं चाहिए होगा होगी करो कीजिए"
+    "hai hain tha thi hoon hun chahiye hoga hogi karo kijiye dijiye dekho "
+    "है हैं था थी थे हूँ हूं चाहिए होगा होगी करो कीजिए दीजिए"
 )
+# Any of these marks a take as Hindi. A run of Hindi instructions can lack every final verb.
+HINDI_MARKERS = HINDI_FINAL_VERBS | _parse_word_set("aur phir pehle mein और फिर पहले में")
 PREPOSITIONS = _parse_word_set(
     "of to in on at for with from by about into onto over under through between without as than"
 )

@@ -69,10 +69,11 @@ class _Draft:
     def _compose_pattern_and_tip(self) -> tuple[str, str]:
         if gap := find_gap(self.outline, self.wording):
             content = self._render_finding(gap.finding)
-            return self._append_delivery_note(content, ObservationRole.PATTERN), gap.tip
-        pattern = self.delivery_notes.get(ObservationRole.PATTERN)
+            pattern = self._append_delivery_note(content, ObservationRole.PATTERN)
+            return pattern, self._extend_text(gap.tip, gap.long_tip or gap.tip)
+        note = self.delivery_notes.get(ObservationRole.PATTERN)
         tip = self.delivery_notes.get(ObservationRole.TRY_NEXT)
-        return (pattern, tip) if pattern and tip else (FALLBACK_PATTERN, FALLBACK_TIP)
+        return (note, tip) if note and tip else (FALLBACK_PATTERN, FALLBACK_TIP)
 
     def _compose_surprise(self) -> str:
         if surprise := find_surprise(self.outline, self.wording, self.used_spans):
