@@ -12,7 +12,7 @@ export function RecoveryScreen({ onRetry }: { onRetry: () => void }): ReactEleme
       <StateMessage
         icon="bandage"
         title="Saywell lost its place."
-        message="Your saved takes are still on this phone."
+        message="Your saved takes are safe."
       >
         <Button title="Reopen Saywell" onPress={onRetry} />
       </StateMessage>

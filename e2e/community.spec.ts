@@ -75,7 +75,7 @@ test('a blocked voice returns once it is unblocked in Settings', async ({
   await listener.openTab('Settings');
   await listener.press('Blocked voices');
   await listener.press(`Unblock ${anonHandle}`);
-  await expect(listener.getHeading('You haven’t blocked anyone.')).toBeVisible();
+  await expect(listener.getHeading('No blocked voices.')).toBeVisible();
   await listener.press('Back');
   await listener.openTab('Community');
   await expect(listener.getHeading(anonHandle)).toBeVisible();

@@ -41,7 +41,7 @@ export function useOffers(onPurchased?: () => void): Offers {
       showToast('The store is still confirming your payment. It’s added as soon as that’s done.');
     } else if (outcome === 'purchased') {
       playSuccessHaptic();
-      showToast('Thank you. Your purchase is ready to use.');
+      showToast('Thank you. It’s ready to use.');
       onPurchased?.();
     }
   });

@@ -210,6 +210,6 @@ describe('Community', () => {
     await pressControl('Blocked voices');
     await pressControl('Unblock Voice 1001');
 
-    expect(screen.getByText('You haven’t blocked anyone.')).toBeOnTheScreen();
+    expect(screen.getByText('No blocked voices.')).toBeOnTheScreen();
   });
 });

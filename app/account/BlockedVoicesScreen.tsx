@@ -26,7 +26,7 @@ export function BlockedVoicesScreen(): ReactElement {
       return (
         <StateMessage
           icon="ban"
-          title="You haven’t blocked anyone."
+          title="No blocked voices."
           message="To block a voice, open the menu on its card in Community."
         />
       );
@@ -38,7 +38,7 @@ export function BlockedVoicesScreen(): ReactElement {
             <BlockRow key={block.id} block={block} onUnblocked={query.refetch} />
           ))}
         </ListSection>
-        <MutedText text="Each person is listed under the name of the take you blocked." />
+        <MutedText text="Each name is from the take you blocked." />
       </>
     );
   }

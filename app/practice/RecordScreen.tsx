@@ -66,11 +66,16 @@ export function RecordScreen({ route, navigation }: StackScreenProps<'Record'>):
       footer={footer}
       isFooterPlain
     >
-      <RecordingStage prompt={prompt} state={state} meterStore={controller.meterStore} />
+      <RecordingStage
+        prompt={prompt}
+        state={state}
+        hasSaveFailed={phase === 'stopped' && save.errorMessage !== null}
+        meterStore={controller.meterStore}
+      />
       {leaveGuard.isConfirming && (
         <ConfirmSheet
           title="Discard this take?"
-          message="It hasn’t been saved, and you can’t get it back."
+          message="It isn’t saved, so it goes for good."
           confirmTitle="Discard take"
           cancelTitle="Keep it"
           isDestructive

@@ -16,6 +16,7 @@ import { TOKEN_COSTS } from '@/practice/prices';
 const CAPTIONS: Partial<Record<RewriteAccess, string>> = {
   locked: `Unlock with any plan or pack · ${TOKEN_COSTS.rewrite}\u00A0tokens\u00A0a\u00A0set`,
   unaffordable: `Top up to reveal these for ${TOKEN_COSTS.rewrite} tokens.`,
+  revealable: 'Each rewrite comes with its reason.\nYou pay once, and they stay with this take.',
   revealed: 'Say each one aloud.\nKeep the one that sounds like you.',
 };
 
@@ -45,8 +46,8 @@ export function RewriteScreen({ route, navigation }: StackScreenProps<'Rewrite'>
       {access === 'noLine' && (
         <StateMessage
           icon="create"
-          title="No line to rewrite in this take."
-          message="We only offer a line that we can put three good ways. There’s nothing to pay, and your next take may have one."
+          title="No line to rewrite."
+          message="Nothing in this take could be put three good ways, so there’s nothing to pay."
         />
       )}
       {rewrite && <RewriteCards rewrite={rewrite} isRevealed={access === 'revealed'} />}

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { EmptyHistory } from '@/components/history/EmptyHistory';
 import { HistoryFilters } from '@/components/history/HistoryFilters';
@@ -11,6 +12,7 @@ import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { TabList } from '@/components/ui/TabList';
+import { SPACING } from '@/constants/spacing';
 import type { HistoryItem } from '@/hooks/historyItems';
 import { useStackNavigation } from '@/hooks/routes';
 import { useHistoryScreen } from '@/hooks/useHistoryScreen';
@@ -35,13 +37,15 @@ export function HistoryScreen(): ReactElement {
   }
 
   const noMatchMessage = (
-    <StateMessage
-      icon="search"
-      title="No takes match that."
-      message="Try a word from the prompt, or another kind."
-    >
-      <Button title="Show all takes" variant="secondary" onPress={history.clearFilter} />
-    </StateMessage>
+    <View style={styles.noMatch}>
+      <StateMessage
+        icon="search"
+        title="No takes match that."
+        message="Try a word from the prompt, or another kind."
+      >
+        <Button title="Show all takes" variant="secondary" onPress={history.clearFilter} />
+      </StateMessage>
+    </View>
   );
 
   return (
@@ -70,3 +74,5 @@ export function HistoryScreen(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ noMatch: { paddingTop: SPACING.xl } });

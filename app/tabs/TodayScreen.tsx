@@ -26,7 +26,7 @@ export function TodayScreen(): ReactElement {
       <SessionExpiredNotice />
       <PromptCard prompt={prompt} onRecord={() => navigation.navigate('Record', { prompt })} />
       {!flags.isOnline && (
-        <Notice icon="airplane" message="You’re offline. Recording and reflections still work." />
+        <Notice icon="airplane" message="You’re offline. Practice still works." />
       )}
       {lastTip ? (
         <Card>

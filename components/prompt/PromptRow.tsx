@@ -44,7 +44,7 @@ export function PromptRow({
         onPress={() => onOpen()}
         style={styles.main}
       >
-        {!isCompact && <IconTile icon={PROMPT_KIND_DISPLAY[prompt.kind].icon} size={44} />}
+        {!isCompact && <IconTile icon={PROMPT_KIND_DISPLAY[prompt.kind].icon} size={36} />}
         <Column gap="xs" isFlexible>
           <AppText variant="bodyMedium" numberOfLines={3}>
             {prompt.text}
@@ -61,7 +61,7 @@ export function PromptRow({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
+  card: { flexDirection: 'row', alignItems: 'center' },
   main: {
     flex: 1,
     flexDirection: 'row',

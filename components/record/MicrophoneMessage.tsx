@@ -20,7 +20,7 @@ export function MicrophoneMessage({ phase, controller }: MicrophoneMessageProps)
         <StateMessage
           icon="mic"
           title="Saywell listens only while you record."
-          message="Your phone will ask for the microphone next. The recording stays here unless you choose otherwise."
+          message="Your phone will ask for the microphone next. Takes stay here unless you choose otherwise."
         >
           <Button title="Continue" onPress={() => void controller.requestPermission()} />
         </StateMessage>
@@ -29,8 +29,8 @@ export function MicrophoneMessage({ phase, controller }: MicrophoneMessageProps)
       return (
         <StateMessage
           icon="mic-off"
-          title="The microphone is off for Saywell."
-          message="It’s needed to record your take. Turn it on in your phone’s settings, then come back."
+          title="The microphone is off."
+          message="Saywell needs it to record your take. Turn it on in your phone’s settings, then come back."
         >
           <Button title="Open settings" onPress={openSettings.run} />
         </StateMessage>
@@ -39,7 +39,7 @@ export function MicrophoneMessage({ phase, controller }: MicrophoneMessageProps)
       return (
         <StateMessage
           icon="mic-off"
-          title="We couldn’t record just now."
+          title="We couldn’t record."
           message="A call or another app may be using the microphone, or the phone may be out of space."
         >
           <Button title="Try again" onPress={() => void controller.startOver()} />

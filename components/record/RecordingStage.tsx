@@ -14,6 +14,8 @@ import { OutlineCard } from './OutlineCard';
 import { TimerRing } from './TimerRing';
 
 const SHORT_WINDOW_HEIGHT = 700;
+/** Keeps the hint on screen while recording. */
+const SHORT_WINDOW_PROMPT_LINE_COUNT = 5;
 const LONG_PROMPT_LENGTH = 110;
 
 const STATUS_DISPLAY = {
@@ -25,11 +27,18 @@ const STATUS_DISPLAY = {
 interface RecordingStageProps {
   prompt: Prompt;
   state: RecordingState;
+  /** Hides the hint, which would contradict the save error shown under it. */
+  hasSaveFailed: boolean;
   meterStore: RecordingController['meterStore'];
 }
 
 /** The prompt, the ring and, under it, the outline before recording or the waveform during it. */
-export function RecordingStage({ prompt, state, meterStore }: RecordingStageProps): ReactElement {
+export function RecordingStage({
+  prompt,
+  state,
+  hasSaveFailed,
+  meterStore,
+}: RecordingStageProps): ReactElement {
   const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const { phase, wholeSeconds, countdownSec } = state;
   const status =
@@ -41,6 +50,7 @@ export function RecordingStage({ prompt, state, meterStore }: RecordingStageProp
       <AppText
         variant={isShort || prompt.text.length > LONG_PROMPT_LENGTH ? 'quote' : 'promptSmall'}
         isCentered
+        numberOfLines={isShort && status ? SHORT_WINDOW_PROMPT_LINE_COUNT : undefined}
         maxFontSizeMultiplier={1.4}
       >
         {prompt.text}
@@ -69,7 +79,7 @@ export function RecordingStage({ prompt, state, meterStore }: RecordingStageProp
             isCentered
             style={styles.hint}
           >
-            {getRecordingHint(state)}
+            {hasSaveFailed ? null : getRecordingHint(state)}
           </AppText>
         </Column>
       ) : (

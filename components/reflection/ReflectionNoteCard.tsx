@@ -11,8 +11,7 @@ import type { ReflectionNote } from '@/practice/types';
 const FIXED_MESSAGES = {
   not_enough_speech: 'There were only a few words to go on, so no tokens were used.',
   cloud_offline: `${OFFLINE_MESSAGE} This reflection was made on your phone instead.`,
-  cloud_failed:
-    'The cloud didn’t answer, so this reflection was made on your phone, for the lower price.',
+  cloud_failed: 'The cloud didn’t answer, so this was made on your phone, at the lower price.',
 };
 
 interface ReflectionNoteCardProps {

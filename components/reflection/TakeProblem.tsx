@@ -22,9 +22,7 @@ export function TakeProblem({ take, onReload }: TakeProblemProps): ReactElement 
   return (
     <StateMessage
       icon="bandage"
-      title={
-        hasAnalysisFailed ? 'No reflection for this take yet.' : 'Something’s wrong with this take.'
-      }
+      title={hasAnalysisFailed ? 'No reflection yet.' : 'This take won’t open.'}
       message={take.failureMessage ?? 'Your other takes are not affected.'}
     >
       {isRetryable && <Button title="Retry" isBusy={retry.isPending} onPress={retry.run} />}

@@ -51,7 +51,7 @@ export function AccountSection(): ReactElement {
         renderSheet={(onClose) => (
           <TypedDeletionSheet
             title="Delete your account?"
-            message="Your history, shared takes and tokens go for good. Only anonymous billing records are kept."
+            message="Your history, shared takes and tokens go for good. We keep only billing records, which don’t say who you are."
             confirmTitle="Delete my account"
             onConfirm={deleteAccount}
             onClose={onClose}

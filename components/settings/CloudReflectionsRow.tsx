@@ -46,7 +46,7 @@ export function CloudReflectionsRow(): ReactElement {
         icon="cloud"
         title={TITLE}
         subtitle={
-          isCloudMode ? `${TOKEN_COSTS.cloud_reflection} tokens each` : 'Made on this phone'
+          isCloudMode ? `${TOKEN_COSTS.cloud_reflection} tokens each` : 'Off, so takes stay here'
         }
         accessory={
           <Toggle

@@ -30,7 +30,7 @@ export function ShareSheet({ take, onClose }: ShareSheetProps): ReactElement {
 
   if (take.prompt.isCustom) {
     return (
-      <Sheet title="This one stays with you" onClose={onClose}>
+      <Sheet title="This one stays private" onClose={onClose}>
         {(close) => (
           <>
             <AppText color="textMuted">

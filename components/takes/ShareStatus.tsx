@@ -43,7 +43,7 @@ export function ShareStatus({ take }: { take: TakeSummary }): ReactElement | nul
   if (take.shareState === 'private') return null;
   if (take.shareState !== 'publishing') return <Notice {...SETTLED_NOTICES[take.shareState]} />;
   const message = isOnline
-    ? 'Sharing your take. You can carry on meanwhile.'
+    ? 'Sharing your take in the background.'
     : `${OFFLINE_MESSAGE} Sharing continues when you’re back online.`;
   return (
     <Notice icon="cloud-upload" message={message}>

@@ -23,7 +23,9 @@ export function LifetimeOffer({ offers }: { offers: Offers }): ReactElement | nu
           <AppText variant="heading" role="heading">
             Keep Pro for good
           </AppText>
-          <MutedText text={`${formatCount(MONTHLY_GRANTS.lifetime)} tokens every month`} />
+          <MutedText
+            text={`${prices.lifetime} once · ${formatCount(MONTHLY_GRANTS.lifetime)}\u00A0tokens a\u00A0month`}
+          />
         </Column>
       </Row>
       <Button
@@ -34,7 +36,7 @@ export function LifetimeOffer({ offers }: { offers: Offers }): ReactElement | nu
         onPress={() => offers.purchase('lifetime')}
       />
       <AppText variant="caption" color="textMuted" isCentered>
-        {`${prices.lifetime} once. Nothing renews.\nCancel your subscription in the store afterwards.`}
+        Afterwards, cancel your subscription in the store.
       </AppText>
     </Card>
   );

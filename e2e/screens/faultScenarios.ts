@@ -33,7 +33,7 @@ export const showRecorderFaults: Scenario = async (app, inspect) => {
   await app.configure({ audioSource: 'microphone' });
   await app.press('Record');
   await app.press('Start now');
-  await expect(app.getHeading('We couldn’t record just now.')).toBeVisible();
+  await expect(app.getHeading('We couldn’t record.')).toBeVisible();
   await inspect('record-start-failed');
   await app.configure({ audioSource: 'steady' });
   await app.press('Try again');
@@ -97,7 +97,7 @@ export const showDamagedTake: Scenario = async (app, inspect) => {
   await app.page.reload();
   await app.openTab('History');
   await app.getHistoryRows().click();
-  await expect(app.getHeading('Something’s wrong with this take.')).toBeVisible();
+  await expect(app.getHeading('This take won’t open.')).toBeVisible();
   await inspect('reflection-unavailable');
 };
 

@@ -117,7 +117,10 @@ export const showHistory: Scenario = async (app, inspect) => {
     await app.configure({ clockOffsetDays, audioSource: MONTH_SAMPLES[index] ?? 'steady' });
     await app.page.reload();
     await app.saveTake(64 + 7 * index);
-    if (index === 4) await inspect('reflection-check-in');
+    if (index === 4) {
+      await app.getButton('Yes').scrollIntoViewIfNeeded();
+      await inspect('reflection-check-in');
+    }
     if (clockOffsetDays === 0) await app.shareTake();
     await app.press('Back');
   }

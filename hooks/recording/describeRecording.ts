@@ -20,7 +20,7 @@ export function getRecordingHint({ phase, wholeSeconds, isInputSilent }: Recordi
   const isLongEnough = secondsToMinimum <= 0;
   if (phase === 'paused') {
     return isLongEnough
-      ? 'Paused. Carry on, or save what you have.'
+      ? 'Paused. Carry on, or save it now.'
       : 'Paused. Carry on when you’re ready.';
   }
   if (phase === 'stopped') {
@@ -29,7 +29,7 @@ export function getRecordingHint({ phase, wholeSeconds, isInputSilent }: Recordi
       ? 'That’s two minutes. Save it to see your reflection.'
       : 'Save it to see your reflection.';
   }
-  if (isInputSilent) return 'We can’t hear you. Is something covering the microphone?';
+  if (isInputSilent) return 'We can’t hear you. Check that nothing is covering the microphone.';
   if (!isLongEnough) {
     return `${secondsToMinimum} more ${secondsToMinimum === 1 ? 'second' : 'seconds'} and you can stop.`;
   }
