@@ -43,6 +43,9 @@ def init_celery(app: Flask, settings: Settings) -> None:
             "global_keyprefix": settings.redis_key_prefix,
             "socket_connect_timeout": REDIS_TIMEOUT_SEC,
             "socket_timeout": 5,  # Above the worker's one-second blocking pop.
+            # With emulation, Celery 5.7's worker exits if Redis fails while a message awaits its
+            # acknowledgement. A periodic task finds the work of a lost message in PostgreSQL.
+            "ack_emulation": False,
             "max_retries": 0,  # A publisher fails at once instead of blocking its request.
         },
         task_acks_late=True,
