@@ -118,7 +118,7 @@ export const showHistory: Scenario = async (app, inspect) => {
     await app.page.reload();
     await app.saveTake(64 + 7 * index);
     if (index === 4) {
-      await app.getButton('Yes').scrollIntoViewIfNeeded();
+      await app.getButton('Yes').evaluate((button) => button.scrollIntoView({ block: 'center' }));
       await inspect('reflection-check-in');
     }
     if (clockOffsetDays === 0) await app.shareTake();
