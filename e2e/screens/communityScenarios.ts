@@ -26,15 +26,15 @@ export const showFeed: Scenario = async (app, inspect) => {
   await app.openTab('Community');
   await inspect('community-loading');
   await releaseRequests();
-  await app.page.getByRole('slider').first().click();
+  // Seeded takes last two minutes. A shorter one belongs to a parallel test, which may hide it.
+  const seededSlider = app.page.locator('[role=slider][aria-valuemax="120"]').first();
+  const anonHandle = (await seededSlider.getAttribute('aria-label'))!.replace('Position in ', '');
+  await seededSlider.click();
   await expect(app.getButton(/^Pause Voice/)).toBeVisible();
   await inspect('community');
   await inspectSheet(app, inspect, /Choose another day$/, 'community-day-sheet');
 
-  await app
-    .getButton(/^Report or block/)
-    .first()
-    .click();
+  await app.press(`Report or block ${anonHandle}`);
   await inspect('community-menu-sheet');
   await app.press('Report this take');
   await app.page.getByRole('radio', { name: 'Spam or advertising' }).click();
