@@ -3,3 +3,5 @@ export const RADIUS = { button: 12, card: 16, sheet: 24, pill: 999 } as const;
 export const GUTTER = SPACING.lg;
 export const BUTTON_HEIGHT = 52;
 export const MIN_TARGET_SIZE = 44;
+/** Wider than any phone held upright. */
+export const MAX_CONTENT_WIDTH = 480;

@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SPACING } from '@/constants/spacing';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/constants/spacing';
 import { createStylesHook } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -93,6 +93,9 @@ const useStyles = createStylesHook((palette) => ({
   closing: { pointerEvents: 'none' },
   sheet: {
     flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
     backgroundColor: palette.surface,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
