@@ -15,10 +15,6 @@ export function convertToTimeSpan({ start, end }: FrameSpan): TimeSpan {
   return { startSec: start / FRAMES_PER_SEC, endSec: end / FRAMES_PER_SEC };
 }
 
-export function convertToFrameSpan({ startSec, endSec }: TimeSpan): FrameSpan {
-  return { start: convertToFrames(startSec), end: convertToFrames(endSec) };
-}
-
 export function countFrames({ start, end }: FrameSpan): number {
   return end - start;
 }
