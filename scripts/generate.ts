@@ -10,9 +10,7 @@ import { parseArgs } from 'node:util';
 
 import { format, resolveConfig } from 'prettier';
 
-const ROOT_DIRECTORY = path.resolve(__dirname, '..');
-const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
-const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
+import { PYTHON_PATH, ROOT_DIRECTORY, SERVER_DIRECTORY } from './paths';
 
 const OUTPUT_PATHS = [
   'server/openapi.json',

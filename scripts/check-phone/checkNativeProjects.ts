@@ -4,7 +4,8 @@ import path from 'node:path';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
-import { ROOT_DIRECTORY, runTool } from './runTool';
+import { ROOT_DIRECTORY } from '../paths';
+import { runTool } from './runTool';
 
 const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets/images', 'modules'];
 

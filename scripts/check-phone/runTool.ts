@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
-export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+import { ROOT_DIRECTORY } from '../paths';
 
 /** Runs an installed command offline and returns its standard output. Throws when it fails. */
 export function runTool(command: string, parameters: string[], cwd = ROOT_DIRECTORY): string {

@@ -1,13 +1,11 @@
 /** Prepares the dev database, then runs the API, the worker and Expo until one of them exits. */
 import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import path from 'node:path';
 
 import concurrently from 'concurrently';
 
-const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
-const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
-const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
+import { PYTHON_PATH, ROOT_DIRECTORY, SERVER_DIRECTORY } from '../paths';
+
 /** Loopback by default, because the dev API accepts any test login. */
 const API_HOST = process.env.DEV_API_HOST ?? '127.0.0.1';
 const API_PORT = process.env.EXPO_PUBLIC_DEV_API_PORT ?? '5050';
