@@ -25,11 +25,12 @@ export function filterTakes(
   { searchText, kind }: HistoryFilter,
 ): TakeSummary[] {
   const searchWords = normalizeSearchText(searchText).split(/\s+/).filter(Boolean);
-  return takes.filter(
-    ({ prompt }) =>
-      (kind === null || prompt.kind === kind) &&
-      searchWords.every((word) => normalizeSearchText(prompt.text).includes(word)),
-  );
+  const takesOfKind = takes.filter(({ prompt }) => kind === null || prompt.kind === kind);
+  if (searchWords.length === 0) return takesOfKind;
+  return takesOfKind.filter(({ prompt }) => {
+    const promptText = normalizeSearchText(prompt.text);
+    return searchWords.every((word) => promptText.includes(word));
+  });
 }
 
 function getGroupTitle(date: Date, today: Date): string {
