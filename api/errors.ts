@@ -1,3 +1,4 @@
+import { OFFLINE_MESSAGE } from '@/constants/labels';
 import { DiskFullError } from '@/platform/files/FileStore';
 
 export const DISK_FULL_MESSAGE = 'Your phone is out of space. Free some up, then try again.';
@@ -19,7 +20,7 @@ export class UserFacingError extends Error {
 /** The phone is offline, or the server did not answer in time. */
 export class OfflineError extends UserFacingError {
   constructor() {
-    super('offline', 'Needs a connection.');
+    super('offline', OFFLINE_MESSAGE);
   }
 }
 

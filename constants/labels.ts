@@ -1,4 +1,3 @@
-import type { Language } from '@/analysis/types';
 import type { LedgerEntry, Tier, Wallet } from '@/api/types';
 import type { SpeechModelStatus } from '@/platform/transcriber/Transcriber';
 
@@ -8,8 +7,6 @@ export const OFFLINE_MESSAGE = 'Needs a connection.';
 export const OFFLINE_DELETION_MESSAGE =
   'You’re offline. Anything you shared stays public until you reconnect, and is deleted then.';
 export const EMPTY_HISTORY_MESSAGE = 'Your first take will appear here.';
-
-export const LANGUAGE_LABELS: Record<Language, string> = { en: 'English', hinglish: 'Hinglish' };
 
 export const TIER_LABELS: Record<Tier, string> = {
   free: 'Free',

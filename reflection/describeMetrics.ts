@@ -1,4 +1,5 @@
 import type { Analysis, Language } from '@/analysis/types';
+import { LANGUAGE_LABELS } from '@/constants/languages';
 
 import { getBand } from './bands';
 import { formatSeconds } from './format';
@@ -18,12 +19,11 @@ export interface MetricsDescription {
 }
 
 const NOT_MEASURED = 'Not measured';
-const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', hinglish: 'Hinglish' };
 
 function describePace(analysis: Analysis): MetricsDescription['pace'] {
   const { language, metrics, hasEnoughSpeech } = analysis;
   const { min, max } = getBand('wpm', language);
-  const bandCaption = `Shaded: ${min}–${max}, comfortable for ${LANGUAGE_NAMES[language]}`;
+  const bandCaption = `Shaded: ${min}–${max}, comfortable for ${LANGUAGE_LABELS[language]}`;
   if (metrics.wpm === null || !hasEnoughSpeech) {
     return { title: 'Pace', detail: NOT_MEASURED, bandCaption };
   }

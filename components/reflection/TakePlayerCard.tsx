@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Analysis } from '@/analysis/types';
 import { AudioPlayer } from '@/components/audio/AudioPlayer';
-import { AppText } from '@/components/ui/AppText';
+import { MutedText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import type { PlaybackController } from '@/hooks/playback/PlaybackController';
 import type { TakeSummary } from '@/practice/types';
@@ -18,9 +18,7 @@ interface TakePlayerCardProps {
 export function TakePlayerCard({ take, analysis, controller }: TakePlayerCardProps): ReactElement {
   return (
     <Card>
-      <AppText variant="secondary" color="textMuted">
-        {take.prompt.text}
-      </AppText>
+      <MutedText text={take.prompt.text} />
       <AudioPlayer
         controller={controller}
         source={{

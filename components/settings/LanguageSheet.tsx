@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import type { Language } from '@/analysis/types';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { OptionPicker } from '@/components/ui/OptionPicker';
-import { LANGUAGE_LABELS } from '@/constants/labels';
+import { LANGUAGE_LABELS } from '@/constants/languages';
 import { useAccount } from '@/contexts/AccountContext';
 import { useSettingsState } from '@/hooks/useAccountState';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ListSection } from '@/components/ui/ListSection';
 import { formatMinuteOfDay } from '@/constants/format';
-import { LANGUAGE_LABELS } from '@/constants/labels';
+import { LANGUAGE_LABELS } from '@/constants/languages';
 import { useSettingsState } from '@/hooks/useAccountState';
 
 import { CloudReflectionsRow } from './CloudReflectionsRow';

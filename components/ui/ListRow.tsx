@@ -6,7 +6,7 @@ import type { Tone } from '@/constants/palette';
 import { BUTTON_HEIGHT, SPACING } from '@/constants/spacing';
 import { useIsCompact } from '@/hooks/useTheme';
 
-import { AppText } from './AppText';
+import { AppText, MutedText } from './AppText';
 import { Icon } from './Icon';
 import { IconLabel } from './IconLabel';
 import { IconTile } from './IconTile';
@@ -45,11 +45,7 @@ export function ListRow({
       {icon && <IconTile icon={icon} tone={tone} size={32} />}
       <Column isFlexible>
         <AppText color={tone === 'danger' ? 'danger' : 'text'}>{title}</AppText>
-        {subtitle ? (
-          <AppText variant="secondary" color="textMuted">
-            {subtitle}
-          </AppText>
-        ) : null}
+        {subtitle ? <MutedText text={subtitle} /> : null}
         {isCompact && valueText}
       </Column>
       {!isCompact && valueText}
@@ -80,9 +76,7 @@ function RowValue({ value, isLocked }: { value: string; isLocked?: boolean }): R
   return isLocked ? (
     <IconLabel icon="lock-closed" text={value} variant="secondary" />
   ) : (
-    <AppText variant="secondary" color="textMuted">
-      {value}
-    </AppText>
+    <MutedText text={value} />
   );
 }
 

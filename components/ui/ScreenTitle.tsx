@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/spacing';
 
-import { AppText } from './AppText';
+import { AppText, MutedText } from './AppText';
 import { Column, Row } from './Layout';
 
 interface ScreenTitleProps {
@@ -16,11 +16,7 @@ export function ScreenTitle({ title, overline, accessory }: ScreenTitleProps): R
   return (
     <Row gap="md" style={styles.row}>
       <Column isFlexible>
-        {overline ? (
-          <AppText variant="secondary" color="textMuted">
-            {overline}
-          </AppText>
-        ) : null}
+        {overline ? <MutedText text={overline} /> : null}
         <AppText variant="title" role="heading" maxFontSizeMultiplier={1.4}>
           {title}
         </AppText>
